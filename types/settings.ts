@@ -1,0 +1,21 @@
+export type VoiceGender = 'female' | 'male';
+
+export interface Settings {
+  voice: VoiceGender;
+  rate: number;
+  finishSentences: boolean;
+  dimOpacity: number;
+  dimmedActive: boolean;
+  magnification: number;
+  scanning: boolean;
+  switchCount: 1 | 2;
+  scanPattern: 'sequential' | 'rowcol';
+  scanIntervalMs: number;
+  auditoryPreview: boolean;
+  scanInput: 'bluetooth' | 'touch';
+  /** The keys of switch A and switch B. */
+  switchKeys: [string, string];
+  wordLearning: boolean;
+  tracking: boolean;
+  cloudBackup: boolean;
+}
