@@ -1,0 +1,70 @@
+import type { MediaFiles } from '@/services/interfaces';
+
+import { loadFileSystem, SCRATCH_FOLDER, scratchFile } from './file-system';
+
+/** Where the libraries leave their files. The rest of the cache, such as fonts, may be in use. */
+const TEMPORARY_FOLDERS = [SCRATCH_FOLDER, 'Audio', 'ExpoAudio', 'Camera', 'ImageManipulator', 'ImagePicker'];
+/** On iOS, expo-image-picker can put its copies at the top of the cache, named by a UUID. */
+const PICKED_FILE = /^[0-9a-f-]{36}\./i;
+
+/** The document folder's path changes between updates on iOS, so only names are ever stored. */
+async function mediaFolder() {
+  const { Directory, Paths } = await loadFileSystem();
+  return new Directory(Paths.document, 'media');
+}
+
+async function savedFile(name: string) {
+  const { File } = await loadFileSystem();
+  return new File(await mediaFolder(), name);
+}
+
+function deleteIfPresent(entry: { exists: boolean; delete(): void }) {
+  if (entry.exists) entry.delete();
+}
+
+export const mediaFiles: MediaFiles = {
+  async keep(temporaryUri, name) {
+    const { File } = await loadFileSystem();
+    // Copied aside and then moved, so that half a file never bears a saved name.
+    const copy = await scratchFile(name);
+    try {
+      await new File(temporaryUri).copy(copy, { overwrite: true });
+      (await mediaFolder()).create({ idempotent: true });
+      await copy.move(await savedFile(name), { overwrite: true });
+    } catch (error) {
+      deleteIfPresent(copy);
+      throw error;
+    }
+  },
+
+  async locate(name) {
+    const file = await savedFile(name);
+    return file.exists ? file.uri : null;
+  },
+
+  async remove(names) {
+    for (const name of names) deleteIfPresent(await savedFile(name));
+  },
+
+  async list() {
+    const folder = await mediaFolder();
+    return folder.exists ? folder.list().map(({ name }) => name) : [];
+  },
+
+  discard(temporaryUri) {
+    loadFileSystem()
+      .then(({ File, Paths }) => {
+        const file = new File(temporaryUri);
+        if (file.uri.startsWith(Paths.cache.uri)) deleteIfPresent(file);
+      })
+      .catch(() => {});
+  },
+
+  async clearTemporary() {
+    const { Paths } = await loadFileSystem();
+    Paths.cache
+      .list()
+      .filter(({ name }) => TEMPORARY_FOLDERS.includes(name) || PICKED_FILE.test(name))
+      .forEach(deleteIfPresent);
+  },
+};

@@ -1,0 +1,40 @@
+import type { MediaFiles } from '@/services/interfaces';
+
+import { openBrowserDatabase } from '../storage/browser-database';
+
+const blobs = openBrowserDatabase<Blob>('story-voice-media');
+const addresses = new Map<string, string>();
+
+function forgetAddress(name: string) {
+  const address = addresses.get(name);
+  if (address) URL.revokeObjectURL(address);
+  addresses.delete(name);
+}
+
+export const mediaFiles: MediaFiles = {
+  async keep(temporaryUri, name) {
+    await blobs.set(name, await (await fetch(temporaryUri)).blob());
+    forgetAddress(name);
+  },
+
+  async locate(name) {
+    const [blob] = addresses.has(name) ? [] : await blobs.get([name]);
+    // Another call may have made the address during the wait.
+    if (blob && !addresses.has(name)) addresses.set(name, URL.createObjectURL(blob));
+    return addresses.get(name) ?? null;
+  },
+
+  async remove(names) {
+    await blobs.remove(names);
+    names.forEach(forgetAddress);
+  },
+
+  list: () => blobs.list(''),
+
+  discard(temporaryUri) {
+    if (![...addresses.values()].includes(temporaryUri)) URL.revokeObjectURL(temporaryUri);
+  },
+
+  // A page's temporary blobs end with it.
+  clearTemporary: async () => {},
+};

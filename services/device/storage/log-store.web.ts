@@ -1,0 +1,6 @@
+import type { Store } from '@/services/interfaces';
+
+import { openBrowserDatabase } from './browser-database';
+
+// The stories have localStorage, which holds only about 5 MB, to themselves.
+export const logStore: Store = openBrowserDatabase<string>('story-voice-log');

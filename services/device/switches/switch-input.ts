@@ -1,0 +1,37 @@
+import type { KeyPress, SwitchInput } from '@/services/interfaces';
+
+const MODIFIER = /^(Shift|Control|Alt|Meta|OS)(Left|Right)$|^(Caps|Num|Scroll)Lock$|^Fn$/;
+
+export interface KeySource {
+  /** `report` answers whether the key was taken. Returns a way to stop. */
+  open(report: (press: KeyPress) => boolean): () => void;
+  reclaimFocus(): void;
+}
+
+/** Shares one subscription to the keyboard among any number of listeners. */
+export function createSwitchInput(source: KeySource): SwitchInput {
+  const listeners = new Set<{ hear: (press: KeyPress) => boolean }>();
+  let close: (() => void) | undefined;
+
+  function report(press: KeyPress) {
+    if (MODIFIER.test(press.key)) return false;
+    // A copy, so that a screen opened by this press does not hear it too.
+    return [...listeners].map((listener) => listeners.has(listener) && listener.hear(press)).includes(true);
+  }
+
+  return {
+    reclaimFocus: source.reclaimFocus,
+
+    listen(hear) {
+      const listener = { hear };
+      listeners.add(listener);
+      close ??= source.open(report);
+      return () => {
+        listeners.delete(listener);
+        if (listeners.size > 0) return;
+        close?.();
+        close = undefined;
+      };
+    },
+  };
+}
