@@ -6,7 +6,7 @@ import { createSwitchInput } from '@/services/device/switches/switch-input';
 const mockNative = {
   views: 0,
   send: async (_event: { key: string; repeat?: boolean }) => {},
-  startListening: jest.fn(() => mockNative.views++),
+  startListening: jest.fn((): number => mockNative.views++),
   stopListening: () => (mockNative.views = 0),
   addListener: jest.fn((_name: string, listener: () => Promise<void>) => {
     mockNative.send = listener;
