@@ -24,7 +24,9 @@ const MONOCHROME_MARK =
 
 function draw(mark: string, scale: number, ground = '') {
   const placed = `<g transform="translate(512 512) scale(${scale}) translate(-512 -520)">${mark}</g>`;
-  return sharp(Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1024 1024">${ground}${placed}</svg>`));
+  return sharp(
+    Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1024 1024">${ground}${placed}</svg>`),
+  );
 }
 
 const ground = (corner: number) => `<rect width="1024" height="1024" rx="${corner}" fill="${NAVY}"/>`;

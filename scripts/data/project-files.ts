@@ -14,7 +14,7 @@ export function writeProjectFile(path: string, content: string | Buffer): void {
 }
 
 /** Writes JSON as Prettier would, so that a rebuild passes the format check. */
-export function writeProjectJson(path: string, value: Record<string, string>): void {
+export function writeProjectJson(path: string, value: object): void {
   writeProjectFile(path, `${JSON.stringify(value, null, 2)}\n`);
 }
 
