@@ -2,7 +2,16 @@ const APOSTROPHES = /[‘’‛ʼ`´′]/g;
 const DOUBLE_QUOTES = /[“”„″]/g;
 // Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, and characters that draw nothing.
 const MARKS = /[\u0300-\u036f]|[\u0591-\u05c7]|[\u064b-\u065f]|[\u00ad\u200b\u200e\u200f]|\ufe0f/g;
-const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ς: 'σ' };
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+};
 
 /** The form in which texts are compared: blind to case, accents, the kind of quote and stray spaces. */
 export function foldText(text: string): string {

@@ -1,11 +1,14 @@
 export type VoiceGender = 'female' | 'male';
 
-export interface Settings {
+export interface Dimming {
+  dimOpacity: number;
+  dimmedActive: boolean;
+}
+
+export interface Settings extends Dimming {
   voice: VoiceGender;
   rate: number;
   finishSentences: boolean;
-  dimOpacity: number;
-  dimmedActive: boolean;
   magnification: number;
   scanning: boolean;
   switchCount: 1 | 2;

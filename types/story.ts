@@ -13,16 +13,16 @@ export interface Mask {
 
 /** A photo. Bundled pictures need no record: their id names the file that ships with the app. */
 export interface ImageAsset {
+  /** Also its file's name in the media folder. */
   id: string;
   source: 'camera' | 'user';
-  /** Relative to the media folder, whose own path changes between iOS updates. */
-  localUri: string;
   width: number;
   height: number;
   createdAt: string;
 }
 
 export interface AudioAsset {
+  /** Relative to the media folder, whose own path changes between iOS updates. */
   localUri: string;
   durationMs: number;
 }

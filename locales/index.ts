@@ -1,0 +1,23 @@
+import { createInstance } from 'i18next';
+
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  showSupportNotice: false,
+  // React Native draws text as text, and escaping would put "&#39;" in people's titles.
+  interpolation: { escapeValue: false },
+});
+
+/** For code outside components. */
+export const t = i18n.getFixedT('en');

@@ -1,0 +1,66 @@
+import type { Cell, Stories, Story } from '@/types/story';
+
+import { HOME_COLUMN, linkTarget, type Place } from './links';
+import { baseCells, liveStory, pageIn } from './story';
+import { appearanceOf, type Viewing } from './visibility';
+
+export interface Stage {
+  stories: Stories;
+  viewing: Viewing;
+  editing: boolean;
+}
+
+/** What the player shows at a place. */
+export interface PlayerView {
+  story: Story;
+  /** The base cells, or those of the extra page. */
+  cells: Cell[];
+  /** The positions at which page turns stop. */
+  stops: number[];
+  /** The place asked for, or the nearest one that is still there. */
+  place: Place;
+  cell: Cell | undefined;
+}
+
+const WIDE_SCREENS = [
+  [HOME_COLUMN, 1, 2],
+  [3, 4, 5],
+  [6, 7, 8],
+];
+
+/** Null when the story is deleted, or closed to the communicator. */
+export function viewAt(wanted: Place, { stories, viewing, editing }: Stage): PlayerView | null {
+  const story = liveStory(stories, wanted.storyId);
+  if (!story || !(editing || appearanceOf(story, viewing).responds)) return null;
+
+  const extraPage = pageIn(story, wanted.extraPageId);
+  const cells = extraPage?.cells ?? baseCells(story);
+  const stops = cells.flatMap((cell, index) =>
+    editing || appearanceOf(cell, viewing).drawn ? [index + 1] : [],
+  );
+  const atHomeColumn = story.style === 'swipe' && wanted.position === HOME_COLUMN;
+  const position = atHomeColumn
+    ? HOME_COLUMN
+    : (stops.find((stop) => stop >= wanted.position) ?? stops.at(-1) ?? HOME_COLUMN);
+  const place = { storyId: story.id, extraPageId: extraPage?.id ?? null, position };
+  return { story, cells, stops, place, cell: cells[position - 1] };
+}
+
+export function neighbourStop({ stops, place }: PlayerView, direction: 1 | -1): number | undefined {
+  return direction === 1
+    ? stops.find((stop) => stop > place.position)
+    : stops.findLast((stop) => stop < place.position);
+}
+
+/** The positions on each screen that a swipe can reach. */
+export function screensOf({ story, stops }: PlayerView, wide: boolean): number[][] {
+  const columns = story.style === 'swipe' ? [HOME_COLUMN, ...stops] : stops;
+  if (story.style !== 'swipe' || !wide) return columns.map((position) => [position]);
+  return WIDE_SCREENS.filter((screen) => screen.some((position) => columns.includes(position)));
+}
+
+/** Where the current cell would jump to, if it responds. Edit mode never jumps. */
+export function jumpFrom({ story, cell }: PlayerView, { stories, viewing, editing }: Stage): Place | null {
+  if (!cell || editing || !appearanceOf(cell, viewing).responds) return null;
+  return linkTarget(stories, story, cell, viewing);
+}

@@ -1,0 +1,31 @@
+export type Sheet =
+  | { kind: 'unlock' }
+  | { kind: 'change-code' }
+  | { kind: 'slot-menu'; storyId: string }
+  | { kind: 'rename'; storyId: string }
+  | { kind: 'visibility'; storyId: string; cellId?: string }
+  | { kind: 'cell-order'; storyId: string; pageId: string }
+  | { kind: 'share'; storyId: string }
+  | { kind: 'link'; storyId: string; pageId: string | null; onPick(pageId: string | null): void }
+  | (PictureRequest & { kind: 'picture-source' | 'image-library' | 'user-images' | 'camera' });
+
+export interface PictureRequest {
+  /** The draft that a new photo belongs to until it is saved. */
+  draftKey: string;
+  /** What the Image Library opens on. */
+  label: string;
+  imageId: string | null;
+  onPick(imageId: string | null): void;
+}
+
+export interface Question {
+  title: string;
+  detail: string;
+  confirmLabel: string;
+  onConfirm(): void;
+}
+
+export interface Notice {
+  text: string;
+  tone: 'info' | 'problem';
+}
