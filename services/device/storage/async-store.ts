@@ -18,7 +18,7 @@ async function readBatch(keys: string[]) {
   }
 }
 
-export const recordStore: Store = {
+export const asyncStore: Store = {
   async get(keys) {
     const values: (string | null)[] = [];
     for (let start = 0; start < keys.length; start += BATCH_SIZE) {

@@ -1,0 +1,104 @@
+import * as v from 'valibot';
+
+import { seal, unseal, unsealOr } from '@/rules/envelope';
+import { localDay } from '@/rules/lam';
+import type { ActivityEvent } from '@/types/activity';
+
+import type { Store } from './interfaces';
+import { createQueue } from './queue';
+
+// Events lie in small parts, at `log/<number>/<local day>`, so that one more never rewrites much and a
+// day can be read without the others. The number keeps them in order whatever the clock does.
+const PREFIX = 'log/';
+const PART_SIZE = 16_000;
+const MAX_PARTS = 3000;
+
+const rowsSchema = v.array(
+  v.tuple([
+    v.number(),
+    v.number(),
+    v.picklist(['speak', 'word', 'navigate']),
+    v.picklist(['touch', 'scan']),
+    v.string(),
+    v.string(),
+  ]),
+);
+type Row = v.InferOutput<typeof rowsSchema>[number];
+
+const toRow = (event: ActivityEvent): Row => [
+  event.timestamp,
+  event.utcOffset,
+  event.kind,
+  event.method,
+  event.cellId,
+  event.text,
+];
+const toEvent = ([timestamp, utcOffset, kind, method, cellId, text]: Row): ActivityEvent => ({
+  timestamp,
+  utcOffset,
+  kind,
+  method,
+  cellId,
+  text,
+});
+const dayOf = (key: string) => key.slice(-10);
+const numberOf = (key: string | undefined) => Number(key?.split('/')[1] ?? 0);
+
+export function createActivityLog(store: Store) {
+  const inTurn = createQueue();
+  const listParts = async () => (await store.list(PREFIX)).sort();
+  let open: { key: string; rows: Row[]; size: number } | undefined;
+
+  async function partFor(day: string) {
+    if (open && dayOf(open.key) === day && open.size < PART_SIZE) return open;
+    const keys = await listParts();
+    if (keys.length >= MAX_PARTS) await store.remove(keys.slice(0, keys.length - MAX_PARTS + 1));
+    return {
+      key: `${PREFIX}${String(numberOf(keys.at(-1)) + 1).padStart(9, '0')}/${day}`,
+      rows: [],
+      size: 0,
+    };
+  }
+
+  return {
+    append: (event: ActivityEvent) =>
+      inTurn(async () => {
+        const part = await partFor(localDay(event));
+        const rows = [...part.rows, toRow(event)];
+        const value = seal(rows);
+        await store.set(part.key, value);
+        open = { key: part.key, rows, size: value.length };
+      }),
+
+    /** The days that have events, latest first. */
+    days: () => inTurn(async () => [...new Set((await listParts()).map(dayOf))].sort().reverse()),
+
+    /** The events of one day, or of all, in the order in which they happened. */
+    read: (day: string | null) =>
+      inTurn(async () => {
+        const keys = (await listParts()).filter((key) => day === null || dayOf(key) === day);
+        return (await store.get(keys)).flatMap((value) => unsealOr(value, rowsSchema, []).map(toEvent));
+      }),
+
+    purgeBefore: (cutoff: number) =>
+      inTurn(async () => {
+        open = undefined;
+        const lastDay = localDay({ timestamp: cutoff, utcOffset: 24 * 60 });
+        const keys = (await listParts()).filter((key) => dayOf(key) <= lastDay);
+        const values = await store.get(keys);
+        for (const [index, key] of keys.entries()) {
+          const part = unseal(values[index], rowsSchema);
+          if (part.status !== 'read') continue;
+          const kept = part.data.filter(([timestamp]) => timestamp >= cutoff);
+          if (kept.length === 0) await store.remove([key]);
+          else if (kept.length < part.data.length) await store.set(key, seal(kept));
+        }
+      }),
+
+    clear: () =>
+      inTurn(async () => {
+        open = undefined;
+        await store.remove(await listParts());
+      }),
+  };
+}

@@ -1,0 +1,99 @@
+import type { ImageSource } from 'expo-image';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { DEFAULT_SETTINGS } from '@/constants/default-settings';
+import { NO_CODE, type LockRecord } from '@/rules/lock';
+import type { PlayerState } from '@/rules/player';
+import type { Stage } from '@/rules/player-view';
+import type { UndoStep } from '@/rules/undo';
+import { viewingOf } from '@/rules/visibility';
+import type { Services } from '@/services/interfaces';
+import type { Content } from '@/types/content';
+import type { CurrentScreen } from '@/types/navigation';
+import type { Notice, Question, Sheet } from '@/types/overlay';
+import type { WordStats } from '@/types/words';
+
+/** A picture that is ready to draw. */
+export interface LoadedPicture {
+  source: ImageSource | string | number;
+  /** Width over height. */
+  aspect: number;
+}
+
+/** Beside `Content`, `lock` and `words`, all of this lasts only until the app closes. */
+export interface AppState extends Content {
+  status: 'loading' | 'ready' | 'open-elsewhere' | 'failed';
+  unreadableRecords: number;
+  isNewerFormat: boolean;
+  undoSteps: UndoStep[];
+  lock: LockRecord;
+  words: WordStats;
+
+  editing: boolean;
+  showEverything: boolean;
+  inBackground: boolean;
+  screen: CurrentScreen;
+  sheet: Sheet | null;
+  question: Question | null;
+  notice: Notice | null;
+  searchQuery: string;
+  /** Each form's unsaved changes, oldest first. */
+  drafts: Readonly<Record<string, object[]>>;
+  /** By image id. Null when the file is gone. */
+  pictures: Readonly<Record<string, LoadedPicture | null>>;
+
+  player: PlayerState | null;
+  /** When the message that is being spoken began. */
+  messageSince: number | null;
+  /** The id of the scan's highlighted target. */
+  scanFocus: string | null;
+}
+
+export type StateStore = StoreApi<AppState>;
+
+/** What every part of the store is made from. */
+export interface Core {
+  state: StateStore;
+  services: Services;
+}
+
+export const createStateStore = (): StateStore =>
+  createStore<AppState>(() => ({
+    stories: {},
+    images: {},
+    settings: DEFAULT_SETTINGS,
+    status: 'loading',
+    unreadableRecords: 0,
+    isNewerFormat: false,
+    undoSteps: [],
+    lock: NO_CODE,
+    words: {},
+    editing: false,
+    showEverything: false,
+    inBackground: false,
+    screen: { name: 'Library', params: undefined },
+    sheet: null,
+    question: null,
+    notice: null,
+    searchQuery: '',
+    drafts: {},
+    pictures: {},
+    player: null,
+    messageSince: null,
+    scanFocus: null,
+  }));
+
+export const contentOf = ({ stories, images, settings }: AppState): Content => ({
+  stories,
+  images,
+  settings,
+});
+
+export const stageOf = ({ stories, settings, showEverything, editing }: AppState): Stage => ({
+  stories,
+  editing,
+  viewing: viewingOf(settings, showEverything),
+});
+
+export const isScanning = ({ settings, editing }: AppState) => settings.scanning && !editing;
+export const isCovered = ({ sheet, question }: AppState) => sheet !== null || question !== null;

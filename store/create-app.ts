@@ -1,0 +1,126 @@
+import { TIMING } from '@/constants/timing';
+import { t } from '@/locales';
+import { queueCrashReport } from '@/services/crash-queue';
+import type { Services } from '@/services/interfaces';
+import type { CurrentScreen, Navigator } from '@/types/navigation';
+
+import { createActivity } from './activity';
+import { createStateStore } from './app-state';
+import { createEdits } from './edits';
+import { createKeys } from './keys';
+import { createLock } from './lock';
+import { createMedia } from './media';
+import { createOverlays } from './overlays';
+import { createPlayer } from './player';
+import { createSaving } from './saving';
+import { createScanner } from './scanner';
+import { createVoice } from './voice';
+import { createWords } from './words';
+
+/** The whole app but for its screens, on whatever services it is handed. */
+export function createApp(services: Services, navigator: Navigator) {
+  const state = createStateStore();
+  const core = { state, services };
+  const overlays = createOverlays(core);
+  const media = createMedia(core);
+  const saving = createSaving(core, overlays, media);
+  const edits = createEdits(core, saving, overlays);
+  const activity = createActivity(core, overlays);
+  const voice = createVoice(core, overlays, media);
+  const player = createPlayer(core, voice, activity, navigator);
+  const scanner = createScanner(core, voice, player, navigator);
+  const keys = createKeys(core, overlays, scanner, player);
+  const lock = createLock(core, overlays, activity);
+  const words = createWords(core, overlays);
+  let leftAt = 0;
+
+  /** None of this may hold up the first screen, and each part may fail without the others. */
+  function tidyUp() {
+    const { settings, isNewerFormat } = state.getState();
+    void Promise.allSettled([
+      services.media.clearTemporary(),
+      services.backup.setEnabled(settings.cloudBackup),
+      isNewerFormat || activity.purge(),
+    ]);
+  }
+
+  async function start() {
+    try {
+      state.setState({ status: 'loading' });
+      if (!(await services.device.claimData())) return state.setState({ status: 'open-elsewhere' });
+      const records = await saving.open();
+      await lock.load(records.isNew);
+      if (records.isNew) await records.settle().catch(() => undefined);
+    } catch {
+      return state.setState({ status: 'failed' });
+    }
+    state.setState({ status: 'ready' });
+    keys.listen();
+    services.speaker.warmUp().catch(() => undefined);
+    saving.sweepMedia().catch(() => undefined);
+    services.clock.after(TIMING.afterLaunch, tidyUp);
+  }
+
+  return {
+    state,
+    services,
+    navigator,
+    overlays,
+    media,
+    edits,
+    activity,
+    voice,
+    player,
+    keys,
+    lock,
+    words,
+    start,
+
+    setScreen(screen: CurrentScreen) {
+      const left = state.getState().screen;
+      if (left.name === 'Player' && screen.name !== 'Player') voice.stop();
+      state.setState({ screen });
+    },
+
+    setInBackground(inBackground: boolean) {
+      if (inBackground === state.getState().inBackground) return;
+      if (inBackground) leftAt = services.clock.now();
+      else if (lock.wasAwayTooLong(leftAt)) lock.leaveEditMode();
+      state.setState({ inBackground });
+      if (inBackground) voice.stop();
+    },
+
+    async setCloudBackup(cloudBackup: boolean) {
+      if (!(await edits.changeSettings({ cloudBackup }))) return;
+      try {
+        await services.backup.setEnabled(cloudBackup);
+      } catch {
+        await edits.changeSettings({ cloudBackup: !cloudBackup });
+        overlays.warn(t('settings.backupFailed'));
+      }
+    },
+
+    /** Android's Back. False leaves it to the navigator. */
+    handleSystemBack(): boolean {
+      if (overlays.closeTop()) return true;
+      if (state.getState().screen.name !== 'Player') return false;
+      player.goBack();
+      return true;
+    },
+
+    reportCrash(error: unknown) {
+      const { status, isNewerFormat } = state.getState();
+      if (status !== 'ready' || isNewerFormat) return;
+      queueCrashReport(services.store, error, services.clock.now()).catch(() => undefined);
+    },
+
+    /** Puts away whatever the screens were showing, so that they start again from the Library. */
+    recover() {
+      voice.stop();
+      state.setState({ player: null, sheet: null, question: null, searchQuery: '' });
+      overlays.warn(t('crash.recovered'));
+    },
+  };
+}
+
+export type App = ReturnType<typeof createApp>;

@@ -1,0 +1,75 @@
+import { TIMING } from '@/constants/timing';
+import { BURST_PREFIX, createKeyNamer } from '@/rules/switch-keys';
+import type { KeyPress } from '@/services/interfaces';
+
+import { isCovered, isScanning, type Core } from './app-state';
+import type { Overlays } from './overlays';
+import type { Player } from './player';
+import type { Scanner } from './scanner';
+import { createTimer } from './timer';
+
+const TURNS: Record<string, 1 | -1> = { ArrowRight: 1, ArrowDown: 1, ArrowLeft: -1, ArrowUp: -1 };
+
+/** Sends each key to the switch being mapped, the scanner or the player. */
+export function createKeys({ state, services }: Core, overlays: Overlays, scanner: Scanner, player: Player) {
+  const { clock, switchInput } = services;
+  const nameKey = createKeyNamer();
+  const burstTimer = createTimer(clock);
+  let learner: ((key: string) => void) | null = null;
+  /** What became of the key that is down, so that its repeats go the same way. */
+  let held: { key: string; taken: boolean } | null = null;
+
+  function pressSwitch(which: 'A' | 'B') {
+    if (!overlays.closeTop()) scanner.press(which);
+  }
+
+  function learn(name: string) {
+    burstTimer.stop();
+    if (name === BURST_PREFIX) burstTimer.start(TIMING.keyBurst, () => learner?.(name));
+    else learner?.(name);
+  }
+
+  function drivePlayer({ key, onControl }: KeyPress): boolean {
+    const direction = TURNS[key];
+    if (direction) {
+      switchInput.reclaimFocus();
+      void player.dispatch({ type: 'turn', direction });
+    } else if (key === 'Enter' && !onControl) void player.tap(player.currentView()?.place.position ?? 0);
+    else return false;
+    return true;
+  }
+
+  function route(press: KeyPress): boolean {
+    const now = state.getState();
+    const name = nameKey(press.key, clock.now());
+    if (learner) {
+      learn(name);
+      return true;
+    }
+    if (isScanning(now) && now.settings.scanInput === 'bluetooth') {
+      const keys = now.settings.switchKeys.slice(0, now.settings.switchCount);
+      if (keys.includes(name)) pressSwitch(name === keys[0] ? 'A' : 'B');
+      if (keys.some((key) => key === name || key.startsWith(`${name}+`))) return true;
+    }
+    if (press.key === 'Escape') return overlays.closeTop();
+    return now.screen.name === 'Player' && !isCovered(now) && !isScanning(now) && drivePlayer(press);
+  }
+
+  return {
+    pressSwitch,
+    listen: () =>
+      switchInput.listen((press) => {
+        if (press.repeat) return held?.key === press.key && held.taken;
+        held = { key: press.key, taken: route(press) };
+        return held.taken;
+      }),
+    /** Hands every key to `onKey` until the returned function is called. */
+    learnSwitch(onKey: (key: string) => void) {
+      learner = onKey;
+      switchInput.reclaimFocus();
+      return () => {
+        learner = null;
+      };
+    },
+  };
+}

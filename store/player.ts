@@ -1,0 +1,108 @@
+import { t } from '@/locales';
+import { placeOf, type Place } from '@/rules/links';
+import { startPlayer, stepPlayer, type PlayerEvent } from '@/rules/player';
+import { viewAt } from '@/rules/player-view';
+import { findCell, spokenTextOf } from '@/rules/story';
+import type { AccessMethod } from '@/types/activity';
+import type { Navigator } from '@/types/navigation';
+import type { Cell, Story } from '@/types/story';
+
+import type { Activity } from './activity';
+import { isScanning, stageOf, type Core } from './app-state';
+import type { MessageOutcome, Voice } from './voice';
+
+const startOf = (story: Story): Place => ({ storyId: story.id, extraPageId: null, position: 1 });
+
+/** Runs the player rule and carries out what it asks: speak, move, log. */
+export function createPlayer(
+  { state, services }: Core,
+  voice: Voice,
+  activity: Activity,
+  navigator: Navigator,
+) {
+  const { clock } = services;
+
+  function currentView() {
+    const now = state.getState();
+    return now.player && viewAt(now.player.place, stageOf(now));
+  }
+
+  async function sayCell(cell: Cell, method: AccessMethod): Promise<MessageOutcome> {
+    const text = spokenTextOf(cell);
+    const outcome = await voice.say({ text, audio: cell.audio }, () =>
+      activity.record('speak', text || t('logged.recording'), method, cell.id),
+    );
+    void dispatch({ type: 'sound-ended', cellId: cell.id, outcome }, method);
+    return outcome;
+  }
+
+  /** Resolves once any message that the event began has ended. */
+  function dispatch(event: PlayerEvent, method: AccessMethod = 'touch'): Promise<MessageOutcome> {
+    const now = state.getState();
+    if (!now.player) return Promise.resolve('stopped');
+    const step = stepPlayer(now.player, event, {
+      ...stageOf(now),
+      now: clock.now(),
+      scanning: isScanning(now),
+      mustWait: now.settings.finishSentences && now.messageSince !== null,
+    });
+    const spoken = step.say && sayCell(step.say, method);
+    if (step.say && method === 'touch') services.device.tick();
+    if (step.state !== now.player) state.setState({ player: step.state });
+    if (step.moved && now.settings.tracking) {
+      const position = step.state.place.position;
+      activity.record('navigate', t(`logged.${step.moved}`, { position }), method, currentView()?.cell?.id);
+    }
+    return spoken ?? Promise.resolve('finished');
+  }
+
+  /** Opens a story without a sound: at its start, or at one cell. False if it is closed to the communicator. */
+  function show(storyId: string, cellId?: string, method: AccessMethod = 'touch'): boolean {
+    const now = state.getState();
+    const story = now.stories[storyId];
+    if (!story) return false;
+    const found = cellId ? findCell(story, cellId) : undefined;
+    const view = viewAt(found ? placeOf(story, found.page, found.cell) : startOf(story), stageOf(now));
+    if (!view) return false;
+    const player = startPlayer(view.place, clock.now(), view.place.extraPageId ? [startOf(story)] : []);
+    state.setState({ player });
+    navigator.toPlayer();
+    activity.record('navigate', t('logged.open', { title: story.title }), method);
+    return true;
+  }
+
+  function goHome(method: AccessMethod = 'touch') {
+    const { player, stories } = state.getState();
+    const story = player && stories[(player.trail[0] ?? player.place).storyId];
+    voice.stop();
+    if (story) navigator.toGrid(story.style);
+    else navigator.toLibrary();
+    activity.record('navigate', t('logged.home'), method);
+  }
+
+  return {
+    dispatch,
+    currentView,
+    show,
+    goHome,
+    tap: (position: number, method: AccessMethod = 'touch') =>
+      dispatch({ type: 'tap', position, method }, method),
+
+    /** A slot speaks its title and opens its story. */
+    async open(story: Story, method: AccessMethod = 'touch'): Promise<void> {
+      const now = state.getState();
+      const speaks = viewAt(startOf(story), { ...stageOf(now), editing: false }) !== null;
+      const spoken = speaks ? voice.say({ text: story.title }) : undefined;
+      show(story.id, undefined, method);
+      await spoken;
+    },
+
+    /** Android's Back: retraces a link, else acts as Home. */
+    goBack() {
+      if (state.getState().player?.trail.length) void dispatch({ type: 'retrace' });
+      else goHome();
+    },
+  };
+}
+
+export type Player = ReturnType<typeof createPlayer>;

@@ -1,0 +1,82 @@
+import { t } from '@/locales';
+import { masksChanged } from '@/rules/masking';
+import { unusedFiles } from '@/rules/media';
+import { changedRecords, contentFrom } from '@/rules/records';
+import { Refusal } from '@/rules/refusal';
+import type { UndoStep } from '@/rules/undo';
+import { createQueue } from '@/services/queue';
+import { openRecordStore, type RecordStore } from '@/services/record-store';
+import type { Content, EditContext } from '@/types/content';
+
+import { contentOf, type Core } from './app-state';
+import type { Media } from './media';
+import type { Overlays } from './overlays';
+
+export interface Change {
+  content: Content;
+  undoSteps: UndoStep[];
+}
+
+/** The one way that content changes: a pure function, then storage, and only then the screen. */
+export function createSaving({ state, services }: Core, overlays: Overlays, media: Media) {
+  const inTurn = createQueue();
+  let records: RecordStore | undefined;
+
+  async function apply(change: (before: Change, context: EditContext) => Change): Promise<boolean> {
+    const store = records;
+    if (!store || store.isNewer) {
+      overlays.warn(t('storage.newerFormat'));
+      return false;
+    }
+    const before = contentOf(state.getState());
+    const context = { now: new Date(services.clock.now()).toISOString(), newId: services.device.newId };
+    const next = change({ content: before, undoSteps: state.getState().undoSteps }, context);
+    if (next.content === before) {
+      state.setState({ undoSteps: next.undoSteps });
+      return true;
+    }
+    const saved = await media
+      .commitWithFiles(next.content, (content) => store.commit(changedRecords(before, content)))
+      .catch(() => null);
+    if (!saved) {
+      overlays.warn(t('storage.full'));
+      return false;
+    }
+    state.setState(({ showEverything }) => ({
+      ...saved,
+      undoSteps: next.undoSteps,
+      showEverything: showEverything && !masksChanged(before.stories, saved.stories),
+    }));
+    return true;
+  }
+
+  return {
+    async open(): Promise<RecordStore> {
+      records = await openRecordStore(services.store);
+      state.setState({
+        ...contentFrom(records.records),
+        unreadableRecords: records.unreadable,
+        isNewerFormat: records.isNewer,
+      });
+      return records;
+    },
+
+    /** False when nothing could be saved, which a notice has then explained. */
+    save: (change: (before: Change, context: EditContext) => Change): Promise<boolean> =>
+      inTurn(() => apply(change)).catch((error: unknown) => {
+        if (!(error instanceof Refusal)) throw error;
+        overlays.warn(t(`refusal.${error.reason}`));
+        return false;
+      }),
+
+    /** Only at launch, when no undo step can refer to a file, and only if every record could be read. */
+    sweepMedia: () =>
+      inTurn(async () => {
+        if (!records || records.isNewer || records.unreadable > 0) return;
+        const unused = unusedFiles(contentOf(state.getState()), await services.media.list());
+        if (unused.length > 0) await services.media.remove(unused);
+      }),
+  };
+}
+
+export type Saving = ReturnType<typeof createSaving>;

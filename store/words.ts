@@ -1,0 +1,64 @@
+import * as v from 'valibot';
+
+import { t } from '@/locales';
+import { seal, unseal } from '@/rules/envelope';
+import { foldText } from '@/rules/text';
+import { countWords } from '@/rules/typed-words';
+import { createQueue } from '@/services/queue';
+import type { WordStats } from '@/types/words';
+
+import type { Core } from './app-state';
+import type { Overlays } from './overlays';
+
+const PREFIX = 'words/';
+const statsSchema = v.array(v.object({ word: v.string(), count: v.number(), lastUsed: v.string() }));
+
+// Spread by first letter, so that a pick rewrites little and no value grows large.
+const keyFor = (foldedWord: string) => PREFIX + (foldedWord.charCodeAt(0) % 32);
+
+/** How often each word was used. Read when an editor first needs it. */
+export function createWords({ state, services }: Core, overlays: Overlays) {
+  const { store, clock } = services;
+  const inTurn = createQueue();
+  /** Parts that could not be read, which are left as they are. Null until the first read. */
+  let untouchable: Set<string> | null = null;
+
+  async function read(): Promise<Set<string>> {
+    if (untouchable) return untouchable;
+    const keys = await store.list(PREFIX);
+    const parts = (await store.get(keys)).map((value) => unseal(value, statsSchema));
+    const stats = parts.flatMap((part) => (part.status === 'read' ? part.data : []));
+    state.setState({ words: Object.fromEntries(stats.map((stat) => [foldText(stat.word), stat])) });
+    untouchable = new Set(keys.filter((_, index) => parts[index]?.status !== 'read'));
+    return untouchable;
+  }
+
+  async function count(used: string[]) {
+    const skipped = await read();
+    const changed = countWords(state.getState().words, used, new Date(clock.now()).toISOString());
+    const words: WordStats = { ...state.getState().words, ...changed };
+    for (const key of new Set(Object.keys(changed).map(keyFor))) {
+      const part = Object.entries(words).flatMap(([word, stat]) => (keyFor(word) === key ? [stat] : []));
+      if (!skipped.has(key)) await store.set(key, seal(part));
+    }
+    state.setState({ words });
+  }
+
+  async function clear() {
+    await store.remove(await store.list(PREFIX));
+    untouchable = new Set();
+    state.setState({ words: {} });
+  }
+
+  const attempt = (task: () => Promise<unknown>) =>
+    inTurn(task).catch(() => overlays.warn(t('words.failed')));
+
+  return {
+    load: () => attempt(read),
+    clear: () => attempt(clear),
+    async count(used: string[]) {
+      const { settings, isNewerFormat } = state.getState();
+      if (settings.wordLearning && !isNewerFormat && used.length > 0) await attempt(() => count(used));
+    },
+  };
+}
