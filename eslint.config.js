@@ -2,7 +2,18 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
 // Imports run down this list, never up.
-const LAYERS = ['app', 'components', 'hooks', 'store', 'services', 'rules', 'data', 'locales', 'constants', 'types'];
+const LAYERS = [
+  'app',
+  'components',
+  'hooks',
+  'store',
+  'services',
+  'rules',
+  'data',
+  'locales',
+  'constants',
+  'types',
+];
 
 module.exports = defineConfig([
   { ignores: ['dist', 'release', 'ios', 'android', '.expo', 'test-results'] },
@@ -29,7 +40,9 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [{ regex: '^(react|@react|expo|@expo|zustand)', message: 'Rules are pure TypeScript.' }] },
+        {
+          patterns: [{ regex: '^(react|@react|expo|@expo|zustand)', message: 'Rules are pure TypeScript.' }],
+        },
       ],
     },
   },

@@ -8,7 +8,7 @@ import { createSpeaker } from '@/services/device/sound/speaker';
 import { speechEngine } from '@/services/device/sound/speech-engine';
 import { backup } from '@/services/device/storage/backup';
 import { logStore } from '@/services/device/storage/log-store';
-import { recordStore } from '@/services/device/storage/record-store';
+import { asyncStore } from '@/services/device/storage/async-store';
 import { vault } from '@/services/device/storage/vault';
 import { keySource } from '@/services/device/switches/key-source';
 import { createSwitchInput } from '@/services/device/switches/switch-input';
@@ -17,7 +17,7 @@ import { device } from '@/services/device/system/device';
 import type { Services } from '@/services/interfaces';
 
 export const deviceServices: Services = {
-  store: recordStore,
+  store: asyncStore,
   logStore,
   vault,
   clock,

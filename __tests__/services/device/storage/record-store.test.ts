@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { recordStore } from '@/services/device/storage/record-store';
+import { asyncStore } from '@/services/device/storage/async-store';
 
 jest.mock('@react-native-async-storage/async-storage', () => ({
   multiGet: jest.fn(),
@@ -24,14 +24,14 @@ beforeEach(() => {
 
 it('reads thousands of keys in order', async () => {
   const keys = Array.from({ length: 3001 }, (_, index) => `key ${index}`);
-  expect(await recordStore.get(keys)).toEqual(keys.map((key) => `value of ${key}`));
+  expect(await asyncStore.get(keys)).toEqual(keys.map((key) => `value of ${key}`));
 });
 
 it('reads around an unreadable row, and tells it from a missing one', async () => {
-  expect(await recordStore.get(['a', 'oversized', 'missing'])).toEqual(['value of a', '', null]);
+  expect(await asyncStore.get(['a', 'oversized', 'missing'])).toEqual(['value of a', '', null]);
 });
 
 it('rejects when the database itself cannot be read', async () => {
   storage.getAllKeys.mockRejectedValue(new Error('Database Error'));
-  await expect(recordStore.get(['oversized'])).rejects.toThrow('Database Error');
+  await expect(asyncStore.get(['oversized'])).rejects.toThrow('Database Error');
 });

@@ -1,0 +1,57 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+import { HomeGridScreen } from '@/components/home-grid/home-grid-screen';
+import { editorTools } from '@/components/lazy-parts';
+import { LibraryScreen } from '@/components/library/library-screen';
+import { PlayerScreen } from '@/components/player/player-screen';
+import { Loading } from '@/components/ui/layout';
+import { COLORS } from '@/constants/theme';
+import { useEditing } from '@/hooks/use-app';
+import { useLazy } from '@/hooks/use-lazy';
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
+import type { ScreenProps } from '@/hooks/use-routes';
+import type { Routes } from '@/types/navigation';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const EDITOR_SCREENS = [
+  'StoryForm',
+  'CellEditor',
+  'PageManager',
+  'RestoreBin',
+  'Settings',
+  'ScanSetup',
+  'LearnedWords',
+  'ActivityLog',
+  'Credits',
+] as const;
+type EditorScreenName = (typeof EDITOR_SCREENS)[number];
+
+function EditorScreen(props: ScreenProps<EditorScreenName>) {
+  // The route's name picks the screen, so its params are the ones that screen takes.
+  const Content = useLazy(editorTools)?.[props.route.name] as ComponentType<typeof props> | undefined;
+  return Content ? <Content {...props} /> : <Loading />;
+}
+
+export function Screens() {
+  const editing = useEditing();
+  const reducedMotion = useReducedMotion();
+  return (
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        animation: reducedMotion ? 'none' : 'fade',
+        animationDuration: 150,
+        contentStyle: { backgroundColor: COLORS.ground },
+      }}
+    >
+      <Stack.Screen name="Library" component={LibraryScreen} />
+      <Stack.Screen name="HomeGrid" component={HomeGridScreen} />
+      <Stack.Screen name="Player" component={PlayerScreen} options={{ gestureEnabled: false }} />
+      {/* These exist only while unlocked, so Back cannot reopen them. */}
+      {editing &&
+        EDITOR_SCREENS.map((name) => <Stack.Screen key={name} name={name} component={EditorScreen} />)}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,95 @@
+import { format } from 'date-fns/format';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { Hint } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { EmptyState, Loading, Row, layoutStyles } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/screen';
+import { SPACE } from '@/constants/theme';
+import { useApp } from '@/hooks/use-app';
+import { useAsync } from '@/hooks/use-async';
+
+import { EventList } from './event-list';
+
+export function ActivityLogScreen() {
+  const { t } = useTranslation();
+  const { activity, overlays } = useApp();
+  const [clearings, setClearings] = useState(0);
+  const [day, setDay] = useState<string | null>(null);
+  const days = useAsync(clearings, activity.days);
+  const isEmpty = days.status !== 'ready' || days.value.length === 0;
+
+  async function clear() {
+    await activity.clear().catch(() => overlays.warn(t('log.clearFailed')));
+    setDay(null);
+    setClearings(clearings + 1);
+  }
+
+  const askToClear = () =>
+    overlays.ask({
+      title: t('log.clearTitle'),
+      detail: t('bin.cannotBeUndone'),
+      confirmLabel: t('common.clear'),
+      onConfirm: () => void clear(),
+    });
+
+  return (
+    <Screen title={t('log.title')}>
+      <View style={[layoutStyles.column, styles.tools]}>
+        <Row>
+          <Button
+            stacked
+            tone="accent"
+            icon="share-social"
+            label={t('log.export')}
+            testID="export-lam"
+            onPress={() => void activity.exportLam(day)}
+          />
+          <Button
+            stacked
+            icon="trash"
+            label={t('common.clear')}
+            testID="clear-log"
+            disabled={isEmpty}
+            onPress={askToClear}
+          />
+        </Row>
+        {!isEmpty && (
+          <FlatList
+            horizontal
+            data={[null, ...days.value]}
+            initialNumToRender={6}
+            keyExtractor={(each) => each ?? 'all'}
+            contentContainerStyle={styles.days}
+            renderItem={({ item }) => (
+              <Button
+                role="radio"
+                aria-checked={item === day}
+                tone={item === day ? 'accent' : 'plain'}
+                testID={`log-day-${item ?? 'all'}`}
+                label={item ? format(`${item}T12:00`, 'EEE MMM d') : t('log.allDays')}
+                onPress={() => setDay(item)}
+              />
+            )}
+          />
+        )}
+        {activity.hasGaps() && <Hint color="warningText">{t('log.gaps')}</Hint>}
+      </View>
+      {days.status === 'loading' ? (
+        <Loading />
+      ) : isEmpty ? (
+        <EmptyState
+          icon="list"
+          title={t(days.status === 'failed' ? 'log.unreadable' : 'log.empty')}
+          detail={t('log.emptyDetail')}
+        />
+      ) : (
+        <EventList key={day} days={day ? [day] : days.value} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ tools: { flexGrow: 0 }, days: { gap: SPACE.s } });

@@ -1,0 +1,100 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Ring, ScanRing } from '@/components/ui/ring';
+import { Touchable, type TouchableProps } from '@/components/ui/touchable';
+import { COLORS } from '@/constants/theme';
+import { useAppState, useEditing, useScanFocus, useViewing } from '@/hooks/use-app';
+import { magnify } from '@/rules/magnify';
+import { appearanceOf } from '@/rules/visibility';
+import type { Rect, Size } from '@/types/geometry';
+import type { Cell, Story } from '@/types/story';
+
+import { Card } from './card';
+import { cardRadius } from './cell-face';
+import { describe } from './describe';
+
+interface Props extends Omit<TouchableProps, 'children'> {
+  item: Cell | Story;
+  rect: Rect;
+  /** The space that it may grow into. */
+  area: Size;
+
+  scanId: string;
+  status?: 'speaking' | 'failed' | 'current';
+  /** It lies in a row that is magnified as a whole. */
+  rowZoom?: number;
+  faceTestID?: string;
+  children?: ReactNode;
+}
+
+const STATUS_COLORS = { speaking: 'accent', failed: 'warning', current: 'outline' } as const;
+
+/** A card that the communicator can press, magnified while it is touched, speaking or highlighted. */
+export function CardButton({
+  item,
+  rect,
+  area,
+  scanId,
+  status,
+  rowZoom = 1,
+  faceTestID,
+  children,
+  ...touch
+}: Props) {
+  const editing = useEditing();
+  const viewing = useViewing();
+  const scanned = useScanFocus(scanId);
+  const scanIsElsewhere = useAppState((state) => state.scanFocus !== null) && !scanned;
+  const magnification = useAppState((state) => state.settings.magnification);
+  const [touched, setTouched] = useState(false);
+  const { drawn, responds } = appearanceOf(item, viewing);
+  if (!drawn && !editing) return null;
+
+  const pressed = touched && responds;
+  const zoom =
+    !editing && (pressed || scanned || (status === 'speaking' && !scanIsElsewhere)) ? magnification : 1;
+  const place = magnify(rect, area, zoom);
+  const radius = cardRadius(place);
+  return (
+    <Touchable
+      steady
+      ownPressEffect
+      aria-label={describe(item, viewing, editing)}
+      disabled={!responds && !editing}
+      onPressChange={setTouched}
+      style={[
+        styles.card,
+        place,
+        { borderRadius: radius },
+        zoom * rowZoom > 1 && styles.magnified,
+        scanned && styles.above,
+      ]}
+      {...touch}
+    >
+      <Card
+        item={item}
+        width={place.width}
+        height={place.height}
+        marked={editing}
+        zoom={zoom * rowZoom}
+        faceTestID={faceTestID}
+      />
+      {children}
+      {scanned ? (
+        <ScanRing radius={radius} />
+      ) : (
+        (pressed || status) && (
+          <Ring color={status && !pressed ? STATUS_COLORS[status] : 'accent'} radius={radius} gap={2} />
+        )
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { position: 'absolute' },
+  // Its own ground, so that a dimmed card does not show its neighbours through.
+  magnified: { zIndex: 1, backgroundColor: COLORS.ground },
+  above: { zIndex: 2 },
+});

@@ -1,0 +1,122 @@
+import { Image } from 'expo-image';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { fontFamily } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { COLORS, RADIUS, WEIGHT } from '@/constants/theme';
+import { useApp } from '@/hooks/use-app';
+import { usePicture } from '@/hooks/use-picture';
+import { layOutCard } from '@/rules/card-layout';
+import { markCoreWords } from '@/rules/core-words';
+import type { Face } from '@/rules/face';
+import { clamp } from '@/rules/numbers';
+import type { Size } from '@/types/geometry';
+
+interface Props extends Size {
+  face: Face;
+  opacity?: number;
+  /** How far the label is magnified. */
+  zoom?: number;
+  testID?: string;
+  onPictureDrawn?(): void;
+}
+
+export function cardRadius({ width, height }: Size): number {
+  const side = Math.min(width, height);
+  return side >= 140 ? RADIUS.card : Math.min(RADIUS.thumbnail, side / 5);
+}
+
+/** The one drawing of a card. Its opacity covers colour, picture and label as one layer. */
+export function CellFace({ face, width, height, opacity = 1, zoom = 1, testID, onPictureDrawn }: Props) {
+  const { media } = useApp();
+  const { imageId } = face;
+  const picture = usePicture(imageId);
+  const text = face.label || (picture === null ? face.fallback : '');
+  const layout = layOutCard({ width, height }, text, picture === null ? null : (picture?.aspect ?? 1), zoom);
+  const side = Math.min(width, height);
+  const radius = cardRadius({ width, height });
+  const { label } = layout;
+
+  return (
+    <View
+      testID={testID}
+      needsOffscreenAlphaCompositing
+      style={[
+        styles.card,
+        {
+          width,
+          height,
+          opacity,
+          borderRadius: radius,
+          backgroundColor: face.bgColor,
+          gap: layout.padding / 2,
+        },
+      ]}
+    >
+      {layout.picture && imageId && (
+        <View aria-hidden style={[styles.picture, layout.picture, { borderRadius: radius / 2 }]}>
+          {picture && (
+            <Image
+              source={picture.source}
+              alt=""
+              cachePolicy="memory"
+              contentFit="contain"
+              loading="eager"
+              style={layout.picture}
+              onLoad={onPictureDrawn}
+              onError={() => media.reportBrokenPicture(imageId)}
+            />
+          )}
+        </View>
+      )}
+      {label && (
+        <Text
+          // The size is already the largest that fits.
+          allowFontScaling={false}
+          numberOfLines={label.whole ? undefined : label.lines}
+          textBreakStrategy="simple"
+          style={[
+            styles.label,
+            { width: width - 2 * layout.padding, fontSize: label.fontSize, lineHeight: label.lineHeight },
+          ]}
+        >
+          {markCoreWords(label.text).map((run, index) =>
+            run.isCore ? (
+              <Text key={index} style={styles.coreWord}>
+                {run.text}
+              </Text>
+            ) : (
+              run.text
+            ),
+          )}
+        </Text>
+      )}
+      {!label && !layout.picture && (
+        <Icon name={face.hasLink ? 'arrow-forward-circle' : 'volume-high'} size={side / 3} color="ground" />
+      )}
+      {face.hasLink && (label || layout.picture) && (
+        <View style={[styles.link, { margin: layout.padding / 3 }]}>
+          <Icon name="arrow-forward-circle" size={clamp(side / 9, 12, 36)} color="ground" />
+        </View>
+      )}
+      {face.isCore && (
+        <View style={[styles.coreEdge, { borderRadius: radius, borderWidth: clamp(side / 36, 2, 10) }]} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  picture: { overflow: 'hidden' },
+  label: {
+    fontFamily,
+    fontWeight: WEIGHT.label,
+    color: COLORS.ink,
+    textAlign: 'center',
+    includeFontPadding: false,
+  },
+  coreWord: { fontWeight: WEIGHT.core },
+  link: { position: 'absolute', top: 0, right: 0 },
+  coreEdge: { position: 'absolute', inset: 0, borderColor: COLORS.core },
+});

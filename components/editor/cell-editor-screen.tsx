@@ -1,0 +1,146 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CellFace } from '@/components/cell/cell-face';
+import { PictureSources } from '@/components/pictures/picture-sources';
+import { Field } from '@/components/ui/field';
+import { Fill, Form, Row, Section } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/screen';
+import { Toggle } from '@/components/ui/toggle';
+import { StateChoice } from '@/components/visibility/mask-choices';
+import { MAX_SPOKEN_LENGTH } from '@/constants/limits';
+import { useApp, useAppState, useViewing } from '@/hooks/use-app';
+import { useDraft } from '@/hooks/use-draft';
+import { useRecorder } from '@/hooks/use-recorder';
+import { useRoutes, type ScreenProps } from '@/hooks/use-routes';
+import { useWordCounting } from '@/hooks/use-word-help';
+import { faceOf } from '@/rules/face';
+import { findCell, liveStory, positionOf, spokenTextOf } from '@/rules/story';
+import { tidyText } from '@/rules/text';
+import { looksNonEnglish } from '@/rules/typed-words';
+import type { Cell } from '@/types/story';
+
+import { ColourChoice } from './colour-choice';
+import { LinkField } from './link-field';
+import { RecordingControls } from './recording-controls';
+import { SaveButton } from './save-button';
+import { SuggestionBar } from './suggestion-bar';
+import { lengthError } from './text-errors';
+import { useSuggestingFields } from './use-suggesting-fields';
+
+export function CellEditorScreen({ route, navigation }: ScreenProps<'CellEditor'>) {
+  const { storyId, cellId } = route.params;
+  const story = useAppState(({ stories }) => liveStory(stories, storyId));
+  const found = story && findCell(story, cellId);
+  const isGone = !found;
+  // Undo can take away the page that this cell is on.
+  useEffect(() => {
+    if (isGone) navigation.goBack();
+  }, [isGone, navigation]);
+  return (
+    found && <CellEditor storyId={storyId} saved={found.cell} position={positionOf(found.page, found.cell)} />
+  );
+}
+
+function CellEditor({ storyId, saved, position }: { storyId: string; saved: Cell; position: number }) {
+  const { t } = useTranslation();
+  const { edits, overlays } = useApp();
+  const routes = useRoutes();
+  const viewing = useViewing();
+  const draft = useDraft(saved.id, saved);
+  const cell = draft.values;
+  const fields = useSuggestingFields<'label' | 'spokenText'>('label', (field) => cell[field], draft.type);
+  const recorder = useRecorder(saved.id, (audio) => draft.change('audio', audio));
+  const { countPick, countSaved } = useWordCounting();
+  const labelError = lengthError(cell.label);
+  const spokenError = lengthError(cell.spokenText, MAX_SPOKEN_LENGTH);
+  const languageHint = !cell.audio && looksNonEnglish(spokenTextOf(cell)) ? t('form.nonEnglish') : undefined;
+
+  async function save() {
+    const error = labelError ?? spokenError;
+    if (error) return overlays.warn(error);
+    const audio = (recorder.state.phase === 'recording' && (await recorder.stop())) || cell.audio;
+    const texts = { label: tidyText(cell.label), spokenText: tidyText(cell.spokenText) };
+    if (!(await edits.saveCell(storyId, saved.id, { ...draft.changes, ...texts, audio }))) return;
+    countSaved([saved.label, saved.spokenText], [texts.label, texts.spokenText]);
+    draft.discard();
+    routes.goBack();
+  }
+
+  return (
+    <Screen
+      typing
+      title={t('common.cell', { position })}
+      onUndo={draft.undo}
+      actions={<SaveButton onSave={save} />}
+    >
+      <Form>
+        <Row>
+          <CellFace face={faceOf(cell, viewing)} width={88} height={88} />
+          <Fill>
+            <Field
+              {...fields.propsFor('label')}
+              multiline
+              label={t('cellEditor.label')}
+              testID="cell-label"
+              error={labelError}
+              hint={cell.spokenText ? undefined : languageHint}
+            />
+          </Fill>
+        </Row>
+        <Field
+          {...fields.propsFor('spokenText')}
+          multiline
+          label={t('cellEditor.spoken')}
+          placeholder={t('cellEditor.spokenPlaceholder')}
+          testID="cell-spoken"
+          error={spokenError}
+          hint={cell.spokenText ? languageHint : undefined}
+        />
+        <StateChoice
+          value={cell.visibility}
+          onChange={(visibility) => draft.change('visibility', visibility)}
+        />
+        <Section title={t('pictures.title')}>
+          <PictureSources
+            draftKey={saved.id}
+            label={cell.label}
+            imageId={cell.imageId}
+            onPick={(imageId) => draft.change('imageId', imageId)}
+          />
+        </Section>
+        <Section title={t('audio.title')}>
+          <RecordingControls
+            recorder={recorder}
+            audio={cell.audio}
+            onDelete={() => draft.change('audio', null)}
+          />
+        </Section>
+        <Section title={t('cellEditor.look')}>
+          <ColourChoice value={cell.bgColor} onChange={(bgColor) => draft.change('bgColor', bgColor)} />
+          <Toggle
+            label={t('cellEditor.core')}
+            hint={t('cellEditor.coreHint')}
+            testID="cell-core"
+            value={cell.isCore}
+            onChange={(isCore) => draft.change('isCore', isCore)}
+          />
+        </Section>
+        <Section title={t('link.title')}>
+          <LinkField
+            storyId={storyId}
+            pageId={cell.linkPageId}
+            onPick={(linkPageId) => draft.change('linkPageId', linkPageId)}
+          />
+        </Section>
+      </Form>
+      <SuggestionBar
+        prefix={fields.prefix}
+        onPick={(word) => {
+          fields.complete(word);
+          countPick(word);
+        }}
+      />
+    </Screen>
+  );
+}

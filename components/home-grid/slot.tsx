@@ -1,0 +1,113 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { CardButton } from '@/components/cell/card-button';
+import { describe } from '@/components/cell/describe';
+import { fontFamily } from '@/components/ui/app-text';
+import { Touchable } from '@/components/ui/touchable';
+import { maskNotes } from '@/components/visibility/mask-notes';
+import { COLORS, RADIUS, WEIGHT } from '@/constants/theme';
+import { TIMING } from '@/constants/timing';
+import { useApp, useEditing, useViewing } from '@/hooks/use-app';
+import { useRoutes } from '@/hooks/use-routes';
+import { clamp } from '@/rules/numbers';
+import { scanId } from '@/rules/scan-targets';
+import type { Rect, Size } from '@/types/geometry';
+import type { SlotAddress, Story } from '@/types/story';
+
+const slotHandle = (slotIndex: number) => `slot-${slotIndex + 1}`;
+
+export function StorySlot({
+  story,
+  area,
+  rowZoom,
+  left,
+  top,
+  width,
+  height,
+}: Rect & { story: Story; area: Size; rowZoom: number }) {
+  const { t } = useTranslation();
+  const { player, overlays } = useApp();
+  const editing = useEditing();
+  const viewing = useViewing();
+  const notes = editing ? maskNotes(story, viewing) : null;
+  const openMenu = () => overlays.openSheet({ kind: 'slot-menu', storyId: story.id });
+  const fontSize = clamp(Math.min(width, height) / 8, 10, 14);
+
+  return (
+    <CardButton
+      item={story}
+      rect={{ left, top, width, height }}
+      area={area}
+      rowZoom={rowZoom}
+      scanId={scanId.slot(story.slotIndex)}
+      testID={slotHandle(story.slotIndex)}
+      aria-label={[describe(story, viewing, editing), notes?.masked, notes?.warning]
+        .filter(Boolean)
+        .join(', ')}
+      hold={editing ? { ms: TIMING.slotHold, label: t('slotMenu.open'), onHold: openMenu } : undefined}
+      onPress={() => void player.open(story)}
+    >
+      {notes && (
+        <View style={styles.notes}>
+          {notes.masked && (
+            <Text allowFontScaling={false} style={[styles.note, { fontSize }]}>
+              {notes.masked}
+            </Text>
+          )}
+          {notes.warning && (
+            <Text allowFontScaling={false} style={[styles.note, styles.warning, { fontSize }]}>
+              {notes.warning}
+            </Text>
+          )}
+        </View>
+      )}
+    </CardButton>
+  );
+}
+
+export function EmptySlot({ style, slotIndex, left, top, width, height }: Rect & SlotAddress) {
+  const { t } = useTranslation();
+  const routes = useRoutes();
+  return (
+    <Touchable
+      testID={slotHandle(slotIndex)}
+      aria-label={t('grid.addStory', { slot: slotIndex + 1 })}
+      onPress={() => routes.navigate('StoryForm', { style, slotIndex })}
+      style={[styles.empty, { left, top, width, height }]}
+    >
+      <Text allowFontScaling={false} style={styles.plus}>
+        +
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  notes: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    overflow: 'hidden',
+    borderBottomLeftRadius: RADIUS.thumbnail,
+    borderBottomRightRadius: RADIUS.thumbnail,
+  },
+  note: {
+    fontFamily,
+    fontWeight: WEIGHT.bold,
+    textAlign: 'center',
+    color: COLORS.text,
+    backgroundColor: COLORS.sheet,
+    paddingVertical: 1,
+  },
+  warning: { color: COLORS.ink, backgroundColor: COLORS.warning },
+  empty: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.thumbnail,
+    backgroundColor: COLORS.panel,
+  },
+  plus: { fontFamily, fontSize: 28, color: COLORS.softText },
+});

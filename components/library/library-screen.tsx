@@ -1,0 +1,106 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Field } from '@/components/ui/field';
+import { RoundButton } from '@/components/ui/round-button';
+import { Screen } from '@/components/ui/screen';
+import { SPACE } from '@/constants/theme';
+import { useApp, useAppState, useEditing } from '@/hooks/use-app';
+import { useMetrics } from '@/hooks/use-metrics';
+import { useRoutes } from '@/hooks/use-routes';
+import { scanId } from '@/rules/scan-targets';
+import { STYLES } from '@/types/story';
+
+import { BANNER_HEIGHT, LibraryBanner, useBanner } from './library-banner';
+import { SearchResults } from './search-results';
+import { SetTile } from './set-tile';
+
+export function LibraryScreen() {
+  const { t } = useTranslation();
+  const routes = useRoutes();
+  const editing = useEditing();
+  const searching = useAppState((state) => state.searchQuery.trim() !== '');
+  const { gutter } = useMetrics();
+  return (
+    <Screen
+      typing
+      title={t('appName')}
+      leading={null}
+      actions={
+        editing && (
+          <RoundButton
+            icon="settings"
+            label={t('settings.title')}
+            testID="open-settings"
+            onPress={() => routes.navigate('Settings')}
+          />
+        )
+      }
+    >
+      <View style={{ paddingHorizontal: gutter + SPACE.xs }}>
+        <SearchField />
+      </View>
+      {searching ? <SearchResults /> : <Tiles />}
+    </Screen>
+  );
+}
+
+function SearchField() {
+  const { t } = useTranslation();
+  const app = useApp();
+  const query = useAppState((state) => state.searchQuery);
+  const setQuery = (searchQuery: string) => app.state.setState({ searchQuery });
+  return (
+    <Field
+      labelHidden
+      label={t('search.label')}
+      placeholder={t('search.label')}
+      testID="search"
+      returnKeyType="search"
+      autoCorrect={false}
+      autoCapitalize="none"
+      maxFontSizeMultiplier={1.25}
+      value={query}
+      onChangeText={setQuery}
+      after={
+        query !== '' && (
+          <RoundButton
+            steady
+            icon="close"
+            label={t('scan.clear-search')}
+            scan={{ id: scanId.clearSearch, growsFrom: 'right top' }}
+            onPress={() => setQuery('')}
+          />
+        )
+      }
+    />
+  );
+}
+
+function Tiles() {
+  const { body, gutter, target, landscape, scale } = useMetrics();
+  const banner = useBanner();
+  const gap = gutter + SPACE.xs;
+  const width = body.width - 2 * gap;
+  const height = body.height - target - 2 * gap - (banner ? BANNER_HEIGHT * scale + gap : 0);
+  const share = (length: number) => (length - 2 * gap) / STYLES.length;
+  const tile = landscape
+    ? { width: share(width), height: Math.min(height, share(width) * 1.5) }
+    : { width, height: share(height) };
+  return (
+    <View style={[styles.body, { padding: gap, gap }]}>
+      <View style={[styles.tiles, { gap }, landscape && styles.inARow]}>
+        {STYLES.map((style) => (
+          <SetTile key={style} style={style} width={tile.width} height={tile.height} />
+        ))}
+      </View>
+      {banner && <LibraryBanner {...banner} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  tiles: { flexGrow: 1, alignItems: 'center' },
+  inARow: { flexDirection: 'row' },
+});

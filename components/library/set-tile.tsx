@@ -1,0 +1,109 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CellFace } from '@/components/cell/cell-face';
+import { AppText, Hint } from '@/components/ui/app-text';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Row } from '@/components/ui/layout';
+import { ScanRing } from '@/components/ui/ring';
+import { Touchable } from '@/components/ui/touchable';
+import { GRID_SIDE } from '@/constants/limits';
+import { COLORS, RADIUS, SPACE } from '@/constants/theme';
+import { useApp, useAppState, useScanFocus, useViewing } from '@/hooks/use-app';
+import { faceOf } from '@/rules/face';
+import { scanId } from '@/rules/scan-targets';
+import { slotsOf } from '@/rules/story';
+import { appearanceOf } from '@/rules/visibility';
+import type { Size } from '@/types/geometry';
+import type { Story, Style } from '@/types/story';
+
+const STYLE_ICONS: Record<Style, IconName> = { arrows: 'swap-horizontal', pages: 'book', swipe: 'hand-left' };
+
+export function SetTile({ style, width, height }: Size & { style: Style }) {
+  const { t } = useTranslation();
+  const { navigator } = useApp();
+  const viewing = useViewing();
+  const slots = slotsOf(
+    useAppState((state) => state.stories),
+    style,
+  );
+  const scanned = useScanFocus(scanId.set(style));
+  const count = t('library.stories', {
+    count: slots.filter((story) => story && appearanceOf(story, viewing).drawn).length,
+  });
+  const upright = height > width * 0.9;
+  const roomy = upright ? height > 300 : height > 140 && width > 280;
+  const side = upright
+    ? Math.min(width, height - (roomy ? 110 : 56)) - 2 * SPACE.m
+    : Math.min(height - 2 * SPACE.m, width - 150, width * 0.44);
+
+  return (
+    <Touchable
+      steady
+      testID={`set-${style}`}
+      aria-label={`${t(`styles.${style}`)}, ${count}`}
+      onPress={() => navigator.toGrid(style)}
+      style={[styles.tile, { width, height }, !upright && styles.lying]}
+    >
+      <View aria-hidden style={[styles.grid, { width: side, height: side }]}>
+        {slots.map((story, index) => (
+          <MiniSlot key={index} story={story} index={index} pitch={side / GRID_SIDE} />
+        ))}
+      </View>
+      <View style={upright ? styles.below : styles.beside}>
+        <Row>
+          <Icon name={STYLE_ICONS[style]} size={roomy ? 26 : 20} color="accent" />
+          <AppText bold compact size={roomy ? 'title' : 'lead'}>
+            {t(`styles.${style}`)}
+          </AppText>
+        </Row>
+        {roomy && (
+          <Hint compact centered={upright}>
+            {t(`library.about.${style}`)}
+          </Hint>
+        )}
+        <AppText compact size="small">
+          {count}
+        </AppText>
+      </View>
+      {scanned && <ScanRing radius={RADIUS.card} />}
+    </Touchable>
+  );
+}
+
+function MiniSlot({ story, index, pitch }: { story: Story | undefined; index: number; pitch: number }) {
+  const viewing = useViewing();
+  const side = pitch * 0.86;
+  const margin = (pitch - side) / 2;
+  const place = {
+    left: (index % GRID_SIDE) * pitch + margin,
+    top: Math.floor(index / GRID_SIDE) * pitch + margin,
+  };
+  const appearance = story && appearanceOf(story, viewing);
+  if (!appearance?.drawn || !story)
+    return <View style={[styles.gap, place, { width: side, height: side, borderRadius: side / 5 }]} />;
+  return (
+    <View style={[styles.slot, place]}>
+      <CellFace face={faceOf(story, viewing)} width={side} height={side} opacity={appearance.opacity} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.m,
+    padding: SPACE.m,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: COLORS.controlEdge,
+    backgroundColor: COLORS.panel,
+  },
+  lying: { flexDirection: 'row', gap: SPACE.l },
+  grid: { borderRadius: RADIUS.thumbnail },
+  slot: { position: 'absolute' },
+  gap: { position: 'absolute', backgroundColor: COLORS.panel },
+  below: { alignItems: 'center', gap: SPACE.xs },
+  beside: { flex: 1, gap: SPACE.xs },
+});

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/cell/card';
+import { nameOf } from '@/components/cell/describe';
+import { AppText } from '@/components/ui/app-text';
+import { UndoButton } from '@/components/ui/header';
+import { Fill, Form, Row } from '@/components/ui/layout';
+import { BottomSheet } from '@/components/ui/overlay-frame';
+import { RoundButton } from '@/components/ui/round-button';
+import { useApp } from '@/hooks/use-app';
+import { pageIn } from '@/rules/story';
+import type { Story } from '@/types/story';
+
+export function CellOrderSheet({ story, pageId }: { story: Story; pageId: string }) {
+  const { t } = useTranslation();
+  const { edits } = useApp();
+  const cells = pageIn(story, pageId)?.cells ?? [];
+  return (
+    <BottomSheet title={t('pages.reorderCells')} actions={<UndoButton />}>
+      <Form>
+        {cells.map((cell, index) => (
+          <Row key={cell.id}>
+            <Card marked item={cell} width={64} height={48} />
+            <Fill>
+              <AppText numberOfLines={2}>{nameOf(cell)}</AppText>
+            </Fill>
+            {([-1, 1] as const).map((direction) => (
+              <RoundButton
+                key={direction}
+                icon={direction < 0 ? 'arrow-up' : 'arrow-down'}
+                label={t(direction < 0 ? 'pages.cellEarlier' : 'pages.cellLater', { position: index + 1 })}
+                disabled={!cells[index + direction]}
+                onPress={() => void edits.moveCell(story.id, cell.id, direction)}
+              />
+            ))}
+          </Row>
+        ))}
+      </Form>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,94 @@
+import { format } from 'date-fns/format';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import { Card } from '@/components/cell/card';
+import { nameOf } from '@/components/cell/describe';
+import { AppText, Hint } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { EmptyState, Fill, Row, layoutStyles } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/screen';
+import { useApp, useAppState } from '@/hooks/use-app';
+import { binOf, isBlank, type BinItem } from '@/rules/story';
+
+import { PagePreview } from './page-preview';
+
+export function RestoreBinScreen() {
+  const { t } = useTranslation();
+  const items = binOf(useAppState((state) => state.stories));
+  return (
+    <Screen title={t('bin.title')}>
+      <FlatList
+        data={items}
+        keyExtractor={({ story, page }) => page?.id ?? story.id}
+        renderItem={({ item }) => <BinRow {...item} />}
+        initialNumToRender={6}
+        contentContainerStyle={layoutStyles.column}
+        ListEmptyComponent={
+          <EmptyState icon="trash-bin-outline" title={t('bin.empty')} detail={t('bin.emptyDetail')} />
+        }
+      />
+    </Screen>
+  );
+}
+
+function BinRow({ story, page, deletedAt }: BinItem) {
+  const { t } = useTranslation();
+  const { edits, overlays } = useApp();
+  const cell = page?.cells.find((each) => !isBlank(each));
+  const name = !page ? story.title : cell ? nameOf(cell) : t('unnamed.empty');
+
+  async function restore() {
+    if (await (page ? edits.restorePage(story.id, page.id) : edits.restoreStory(story.id)))
+      overlays.notify(t('bin.restored', { name }));
+  }
+
+  const askToDelete = () =>
+    overlays.ask({
+      title: t('bin.deleteTitle', { name }),
+      detail: t('bin.cannotBeUndone'),
+      confirmLabel: t('bin.deleteForever'),
+      onConfirm: () =>
+        void (page ? edits.deletePageForever(story.id, page.id) : edits.deleteStoryForever(story.id)),
+    });
+
+  return (
+    <View testID="bin-item" style={layoutStyles.listRow}>
+      <Row>
+        {page ? (
+          <PagePreview page={page} width={112} height={64} />
+        ) : (
+          <Card marked item={story} width={112} height={64} />
+        )}
+        <Fill>
+          <AppText bold numberOfLines={2}>
+            {name}
+          </AppText>
+          <Hint numberOfLines={2}>
+            {page
+              ? t('bin.pageOf', { title: story.title })
+              : t('bin.storyIn', { style: t(`styles.${story.style}`) })}
+          </Hint>
+          <Hint>{t('bin.deletedOn', { date: format(deletedAt, 'MMM d, yyyy, HH:mm') })}</Hint>
+        </Fill>
+      </Row>
+      <Row>
+        <Button
+          stacked
+          tone="accent"
+          icon="arrow-undo"
+          label={t('bin.restore')}
+          testID="restore"
+          onPress={restore}
+        />
+        <Button
+          stacked
+          icon="trash"
+          label={t('bin.deleteForever')}
+          testID="delete-forever"
+          onPress={askToDelete}
+        />
+      </Row>
+    </View>
+  );
+}

@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/ui/layout';
+import { BottomSheet, useSheetWidth } from '@/components/ui/overlay-frame';
+import { RoundButton } from '@/components/ui/round-button';
+import { TileGrid } from '@/components/ui/tile-grid';
+import { Touchable } from '@/components/ui/touchable';
+import { COLORS } from '@/constants/theme';
+import { useApp, useAppState } from '@/hooks/use-app';
+import { mediaInStories } from '@/rules/media';
+import type { PictureRequest } from '@/types/overlay';
+
+import { PictureTile } from './picture-tile';
+import { usePictureRequest } from './use-picture-request';
+
+export function UserImagesSheet(request: PictureRequest) {
+  const { t } = useTranslation();
+  const { overlays, edits } = useApp();
+  const { pick } = usePictureRequest(request);
+  const stories = useAppState((state) => state.stories);
+  const drafts = useAppState((state) => state.drafts);
+  const images = Object.values(useAppState((state) => state.images)).sort((a, b) =>
+    b.createdAt.localeCompare(a.createdAt),
+  );
+  const inDrafts = Object.values(drafts).flatMap((steps) =>
+    steps.flatMap((step): unknown[] => Object.values(step)),
+  );
+  const used = new Set([...mediaInStories({ stories }), ...inDrafts]);
+
+  const askToDelete = (imageId: string) =>
+    overlays.ask({
+      title: t('pictures.deleteTitle'),
+      detail: t('bin.cannotBeUndone'),
+      confirmLabel: t('bin.deleteForever'),
+      onConfirm: () => void edits.deleteImage(imageId),
+    });
+
+  return (
+    <BottomSheet tall title={t('pictures.user')}>
+      <TileGrid
+        items={images}
+        width={useSheetWidth()}
+        minTileWidth={130}
+        tileHeight={(side) => side}
+        empty={
+          <EmptyState
+            icon="images-outline"
+            title={t('pictures.noUserImages')}
+            detail={t('pictures.noUserImagesDetail')}
+          />
+        }
+        renderTile={({ id, createdAt }, side) => (
+          <View>
+            <Touchable
+              testID="picture"
+              aria-label={t('pictures.photoFrom', { date: new Date(createdAt).toLocaleString() })}
+              onPress={() => pick(id)}
+            >
+              <PictureTile imageId={id} side={side} />
+            </Touchable>
+            {!used.has(id) && (
+              <RoundButton
+                icon="trash"
+                label={t('pictures.delete')}
+                testID="delete-picture"
+                style={styles.delete}
+                onPress={() => askToDelete(id)}
+              />
+            )}
+          </View>
+        )}
+      />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  delete: { position: 'absolute', right: 0, bottom: 0, backgroundColor: COLORS.sheet },
+});

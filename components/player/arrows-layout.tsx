@@ -1,0 +1,112 @@
+import { useLayoutEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, Easing, Platform, StyleSheet, View } from 'react-native';
+
+import { CellFace } from '@/components/cell/cell-face';
+import { Icon } from '@/components/ui/icon';
+import { Touchable } from '@/components/ui/touchable';
+import { COLORS, OPACITY, RADIUS } from '@/constants/theme';
+import { TIMING } from '@/constants/timing';
+import { useApp, useAppState, useViewing } from '@/hooks/use-app';
+import { useMetrics } from '@/hooks/use-metrics';
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
+import { faceOf } from '@/rules/face';
+import { clamp } from '@/rules/numbers';
+import { turn } from '@/rules/player';
+import { neighbourStop, viewAt } from '@/rules/player-view';
+import { isScanning, stageOf } from '@/store/app-state';
+import type { Size } from '@/types/geometry';
+
+import { RING_ROOM, cardInColumn, type LayoutProps } from './layout-props';
+import { PlayerCell } from './player-cell';
+
+const SLIDE_DISTANCE = 8;
+
+export function ArrowsLayout({ view, width, height }: LayoutProps) {
+  const { gutter, target } = useMetrics();
+  const viewing = useViewing();
+  const { story, cell, place } = view;
+  const slide = useSlide(place.position);
+  const arrowWidth = Math.round(clamp(width * 0.13, target, 140));
+  const area = { width: width - 2 * (gutter + arrowWidth + gutter), height: height - 2 * RING_ROOM };
+  const rect = cardInColumn(area, 0, area.width);
+  const next = view.cells[(neighbourStop(view, 1) ?? 0) - 1];
+
+  return (
+    <View style={[styles.row, { gap: gutter }]}>
+      <Arrow direction={-1} width={arrowWidth} height={rect.height} />
+      <Animated.View style={[area, { transform: [{ translateX: slide }] }]}>
+        {/* Drawn unseen, so that it is decoded before it is reached. */}
+        {next?.imageId && (
+          <View aria-hidden style={styles.unseen}>
+            <CellFace
+              face={{ ...faceOf(next, viewing), label: '', fallback: '' }}
+              width={rect.width}
+              height={rect.height}
+              opacity={0}
+            />
+          </View>
+        )}
+        {cell && <PlayerCell story={story} cell={cell} position={place.position} rect={rect} area={area} />}
+      </Animated.View>
+      <Arrow direction={1} width={arrowWidth} height={rect.height} />
+    </View>
+  );
+}
+
+/** The new card is there at once, and only settles into place. */
+function useSlide(position: number): Animated.Value {
+  const [offset] = useState(() => new Animated.Value(0));
+  const reducedMotion = useReducedMotion();
+  const previous = useRef(position);
+  useLayoutEffect(() => {
+    const direction = Math.sign(position - previous.current);
+    previous.current = position;
+    if (direction === 0 || reducedMotion) return;
+    offset.setValue(direction * SLIDE_DISTANCE);
+    const easing = Easing.out(Easing.cubic);
+    Animated.timing(offset, {
+      toValue: 0,
+      duration: TIMING.pageTurn,
+      easing,
+      useNativeDriver: Platform.OS !== 'web',
+    }).start();
+  }, [offset, position, reducedMotion]);
+  return offset;
+}
+
+function Arrow({ direction, width, height }: Size & { direction: 1 | -1 }) {
+  const { t } = useTranslation();
+  const { player } = useApp();
+  const active = useAppState((now) => {
+    const stage = { ...stageOf(now), scanning: isScanning(now) };
+    const view = now.player && viewAt(now.player.place, stage);
+    return !!now.player && !!view && turn(now.player, view, direction, stage) !== null;
+  });
+  return (
+    <Touchable
+      steady
+      testID={direction === 1 ? 'next' : 'previous'}
+      aria-label={t(direction === 1 ? 'player.next' : 'player.previous')}
+      disabled={!active}
+      onPress={() => void player.dispatch({ type: 'turn', direction })}
+      style={[styles.arrow, { width, height }, !active && styles.inactive]}
+    >
+      <Icon name={direction === 1 ? 'arrow-forward' : 'arrow-back'} size={clamp(width * 0.55, 32, 72)} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  unseen: { position: 'absolute', pointerEvents: 'none' },
+  arrow: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: COLORS.controlEdge,
+    backgroundColor: COLORS.control,
+  },
+  inactive: { opacity: OPACITY.inactive },
+});

@@ -1,0 +1,122 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/cell/card';
+import { describe } from '@/components/cell/describe';
+import { Thumbnail } from '@/components/cell/thumbnail';
+import { AppText, Hint } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { Row } from '@/components/ui/layout';
+import { ScopeChoice, StateChoice, sharedVisibility } from '@/components/visibility/mask-choices';
+import { COLORS, RADIUS, SPACE } from '@/constants/theme';
+import { useApp } from '@/hooks/use-app';
+import { useMetrics } from '@/hooks/use-metrics';
+import { useStage } from '@/hooks/use-player-view';
+import { useRoutes } from '@/hooks/use-routes';
+import { unreachablePages } from '@/rules/links';
+import { cellsInScope, type Scope } from '@/rules/masking';
+import type { PlayerView } from '@/rules/player-view';
+import { pageIn, pageNumber } from '@/rules/story';
+import { asSaved } from '@/rules/visibility';
+import type { Visibility } from '@/types/story';
+
+import { editPanelSize } from './panel-size';
+
+/** The strip of cells and the one-tap visibility control. */
+export function EditPanel({ view }: { view: PlayerView }) {
+  const { t } = useTranslation();
+  const { player, edits, overlays } = useApp();
+  const routes = useRoutes();
+  const { stories, viewing } = useStage();
+  const metrics = useMetrics();
+  const { width, height, padding, thumbnail } = editPanelSize(metrics);
+  const [scope, setScope] = useState<Scope>('this');
+  const { story, cells, place } = view;
+  const storyId = story.id;
+  const cellId = (view.cell ?? cells[0])?.id ?? '';
+  const covered = cellsInScope(story, cellId, scope);
+  const extraPage = pageIn(story, place.extraPageId);
+
+  function make(visibility: Visibility) {
+    void edits.maskCells(
+      storyId,
+      covered.map(({ id }) => id),
+      { visibility },
+    );
+    setScope('this');
+  }
+
+  return (
+    <View style={[styles.panel, { width, height }, !metrics.landscape && styles.below]}>
+      <ScrollView contentContainerStyle={[styles.content, { padding }]}>
+        <Row style={styles.strip}>
+          {cells.map((cell, index) => (
+            <Thumbnail
+              key={cell.id}
+              {...thumbnail}
+              tag={index + 1}
+              chosen={covered.includes(cell)}
+              testID={`strip-${index + 1}`}
+              aria-label={`${t('common.cell', { position: index + 1 })}: ${describe(cell, viewing, true)}`}
+              onPress={() => void player.dispatch({ type: 'show', position: index + 1, by: 'editor' })}
+            >
+              <Card marked item={cell} {...thumbnail} />
+            </Thumbnail>
+          ))}
+        </Row>
+        {extraPage && (
+          <Row>
+            <Hint>{t('pages.linkedPage', { number: pageNumber(story, extraPage) })}</Hint>
+            {unreachablePages(stories, story, asSaved(viewing)).has(extraPage.id) && (
+              <AppText size="small" color="warningText">
+                {t('pages.unreachable')}
+              </AppText>
+            )}
+          </Row>
+        )}
+        <ScopeChoice value={scope} onChange={setScope} />
+        <StateChoice value={sharedVisibility(covered)} onChange={make} />
+        <Row>
+          <Button
+            stacked
+            icon="create"
+            label={t('player.editCell')}
+            testID="edit-cell"
+            onPress={() => routes.navigate('CellEditor', { storyId, cellId })}
+          />
+          <Button
+            stacked
+            icon="options"
+            label={t('visibility.title')}
+            testID="open-visibility"
+            onPress={() => overlays.openSheet({ kind: 'visibility', storyId, cellId })}
+          />
+          <Button
+            stacked
+            icon="albums"
+            label={t('pages.title')}
+            testID="open-pages"
+            onPress={() => routes.navigate('PageManager', { storyId })}
+          />
+          <Button
+            stacked
+            icon="share-social"
+            label={t('share.short')}
+            aria-label={t('share.title')}
+            testID="share"
+            onPress={() => overlays.openSheet({ kind: 'share', storyId })}
+          />
+        </Row>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { borderTopLeftRadius: RADIUS.sheet, backgroundColor: COLORS.sheet },
+  below: { borderTopRightRadius: RADIUS.sheet },
+
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACE.s },
+  strip: { flexWrap: 'wrap' },
+});

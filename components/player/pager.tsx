@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { carousel } from '@/components/lazy-parts';
+import { unreachableProps } from '@/components/ui/platform-props';
+import { useApp, useAppState } from '@/hooks/use-app';
+import { useLazy } from '@/hooks/use-lazy';
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
+import { isScanning } from '@/store/app-state';
+
+import { RING_ROOM, insideRing, type LayoutProps } from './layout-props';
+
+interface Props extends LayoutProps {
+  pageWidth: number;
+  renderPosition(position: number): ReactNode;
+}
+
+/** The screens of Pages and Swipe. The player decides which one shows; the carousel only follows. */
+export function Pager({ view, width, height, screens, screenIndex, pageWidth, renderPosition }: Props) {
+  const { player } = useApp();
+  const parts = useLazy(carousel);
+  const scanning = useAppState(isScanning);
+  const reducedMotion = useReducedMotion();
+  const area = insideRing({ width: pageWidth, height });
+
+  const renderScreen = (index: number) => (
+    <View {...unreachableProps(index !== screenIndex)} style={[styles.page, area]}>
+      {Math.abs(index - screenIndex) <= 2 && screens[index]?.map(renderPosition)}
+    </View>
+  );
+
+  function swipe(direction: 1 | -1) {
+    const screen = screens[screenIndex + direction];
+    const position = screen?.find((each) => view.stops.includes(each)) ?? screen?.[0];
+    if (position !== undefined) void player.dispatch({ type: 'show', position, by: 'swipe' });
+  }
+
+  // The story can be spoken before the carousel has loaded.
+  if (!parts) return <View style={styles.still}>{renderScreen(screenIndex)}</View>;
+  return (
+    <parts.SlidingPages
+      // Other screens or another size start it afresh, at the player's place.
+      key={[view.story.id, view.place.extraPageId, width, height, ...screens].join()}
+      count={screens.length}
+      index={screenIndex}
+      width={width}
+      height={height}
+      pageWidth={pageWidth}
+      swipeable={!scanning}
+      animated={!reducedMotion}
+      renderPage={renderScreen}
+      onSwipeBegan={() => void player.dispatch({ type: 'swipe-began' })}
+      onSwipe={swipe}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ page: { margin: RING_ROOM }, still: { alignItems: 'center' } });

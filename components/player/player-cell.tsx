@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CardButton } from '@/components/cell/card-button';
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { COLORS, RADIUS, SPACE } from '@/constants/theme';
+import { useApp, useAppState } from '@/hooks/use-app';
+import { useRoutes } from '@/hooks/use-routes';
+import { linkTarget } from '@/rules/links';
+import { scanId } from '@/rules/scan-targets';
+import { isBlank } from '@/rules/story';
+import { viewingOf } from '@/rules/visibility';
+import type { Rect, Size } from '@/types/geometry';
+import type { Cell, Story } from '@/types/story';
+
+interface Props {
+  story: Story;
+  cell: Cell;
+  position: number;
+  rect: Rect;
+  area: Size;
+  /** It shares its screen with others, and is the one that the keyboard or the editor would act on. */
+  isCurrentOfMany?: boolean;
+}
+
+export function PlayerCell({ story, cell, position, rect, area, isCurrentOfMany }: Props) {
+  const { t } = useTranslation();
+  const { player, state } = useApp();
+  const routes = useRoutes();
+  const status = useAppState(({ player: now }) =>
+    now?.speakingCellId === cell.id ? 'speaking' : now?.failedCellId === cell.id ? 'failed' : undefined,
+  );
+  const hasDeadLink = useAppState(
+    ({ editing, stories, settings }) =>
+      editing && !!cell.linkPageId && !linkTarget(stories, story, cell, viewingOf(settings)),
+  );
+
+  function press() {
+    void player.tap(position);
+    if (state.getState().editing && isBlank(cell))
+      routes.navigate('CellEditor', { storyId: story.id, cellId: cell.id });
+  }
+
+  return (
+    <CardButton
+      item={cell}
+      rect={rect}
+      area={area}
+      scanId={scanId.cell(position)}
+      testID={`cell-${position}`}
+      faceTestID="cell-face"
+      status={status ?? (isCurrentOfMany ? 'current' : undefined)}
+      swipeable={story.style !== 'arrows'}
+      onPress={press}
+    >
+      {status && (
+        <View testID={status} style={[styles.badge, styles.status, status === 'failed' && styles.problem]}>
+          <Icon name={status === 'failed' ? 'alert' : 'volume-high'} size={20} color="ink" />
+        </View>
+      )}
+      {hasDeadLink && (
+        <View style={[styles.badge, styles.problem, styles.deadLink]}>
+          <Icon name="unlink" size={16} color="ink" />
+          <AppText bold compact size="caption" color="ink" style={styles.shrinks}>
+            {t('player.deadLink')}
+          </AppText>
+        </View>
+      )}
+    </CardButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    position: 'absolute',
+    bottom: SPACE.s,
+    padding: 6,
+    borderRadius: RADIUS.round,
+    pointerEvents: 'none',
+  },
+  status: { right: SPACE.s, backgroundColor: COLORS.accent },
+  problem: { backgroundColor: COLORS.warning },
+  deadLink: { left: SPACE.s, maxWidth: '90%', flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  shrinks: { flexShrink: 1 },
+});

@@ -1,0 +1,96 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RoundButton } from '@/components/ui/round-button';
+import { COLORS, RADIUS, SPACE } from '@/constants/theme';
+import { useApp, useAppState } from '@/hooks/use-app';
+import { useMetrics } from '@/hooks/use-metrics';
+import { needsNextButton } from '@/rules/player';
+import type { PlayerView } from '@/rules/player-view';
+import { scanId } from '@/rules/scan-targets';
+import { isScanning, stageOf } from '@/store/app-state';
+
+interface Props {
+  view: PlayerView;
+  onScreen: number[];
+}
+
+export function PlayerFooter({ view, onScreen }: Props) {
+  const { t } = useTranslation();
+  const { player } = useApp();
+  const { target, gutter } = useMetrics();
+  const canRetrace = useAppState((now) => !!now.player?.trail.length);
+  const offersNext = useAppState(
+    (now) => !!now.player && !isScanning(now) && needsNextButton(now.player, view, stageOf(now)),
+  );
+  return (
+    <View style={[styles.footer, { height: target, marginHorizontal: gutter }]}>
+      <View style={{ width: target }}>
+        {canRetrace && (
+          <RoundButton
+            steady
+            icon="return-up-back"
+            label={t('scan.back')}
+            testID="back"
+            scan={{ id: scanId.back, growsFrom: 'left bottom' }}
+            onPress={() => void player.dispatch({ type: 'retrace' })}
+          />
+        )}
+      </View>
+      {view.stops.length > 1 && <Progress view={view} onScreen={onScreen} />}
+      <View style={{ width: target }}>
+        {offersNext && (
+          <RoundButton
+            steady
+            accent
+            icon="arrow-forward"
+            label={t('player.next')}
+            testID="next"
+            onPress={() => void player.dispatch({ type: 'turn', direction: 1 })}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** Also how a screen reader, which takes swipes for itself, turns the page. */
+function Progress({ view, onScreen }: Props) {
+  const { t } = useTranslation();
+  const { player } = useApp();
+  const { stops, place } = view;
+  const reached = stops.indexOf(place.position) + 1;
+  return (
+    <View
+      accessible
+      focusable
+      role="slider"
+      testID="progress"
+      aria-label={t('player.progress')}
+      aria-valuemin={0}
+      aria-valuemax={stops.length}
+      aria-valuenow={reached}
+      aria-valuetext={reached > 0 ? t('player.position', { reached, total: stops.length }) : t('scan.home')}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        void player.dispatch({ type: 'turn', direction: nativeEvent.actionName === 'increment' ? 1 : -1 })
+      }
+      style={styles.dots}
+    >
+      {stops.map((stop) => (
+        <View
+          key={stop}
+          style={[styles.dot, stop < place.position && styles.passed, onScreen.includes(stop) && styles.here]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', justifyContent: 'space-between' },
+  dots: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  dot: { width: 10, height: 10, borderRadius: RADIUS.round, borderWidth: 1.5, borderColor: COLORS.outline },
+  passed: { borderColor: COLORS.text, backgroundColor: COLORS.text },
+  here: { width: 24, borderColor: COLORS.accent, backgroundColor: COLORS.accent },
+});

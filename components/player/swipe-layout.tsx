@@ -1,0 +1,39 @@
+import { SPACE, WIDE_SCREEN } from '@/constants/theme';
+import { HOME_COLUMN } from '@/rules/links';
+
+import { HomeColumn } from './home-controls';
+import { cardInColumn, insideRing, type LayoutProps } from './layout-props';
+import { Pager } from './pager';
+import { PlayerCell } from './player-cell';
+
+/** The share of a narrow screen that one column takes, leaving its neighbours to peek in. */
+const NARROW_COLUMN = 0.8;
+
+export function SwipeLayout(props: LayoutProps) {
+  const { view, width, height } = props;
+  const columns = width >= WIDE_SCREEN ? 3 : 1;
+  const pageWidth = columns > 1 ? width : Math.round(width * NARROW_COLUMN);
+  const area = insideRing({ width: pageWidth, height });
+  const columnWidth = (area.width - (columns - 1) * SPACE.l) / columns;
+
+  function renderPosition(position: number) {
+    const rect = cardInColumn(area, (position % columns) * (columnWidth + SPACE.l), columnWidth);
+    const cell = view.cells[position - 1];
+    if (position === HOME_COLUMN || !cell)
+      return <HomeColumn key={position} rect={rect} area={area} onScreen={props.screenIndex === 0} />;
+    const isCurrent = columns > 1 && position === view.place.position;
+    return (
+      <PlayerCell
+        key={position}
+        story={view.story}
+        cell={cell}
+        position={position}
+        rect={rect}
+        area={area}
+        isCurrentOfMany={isCurrent}
+      />
+    );
+  }
+
+  return <Pager {...props} pageWidth={pageWidth} renderPosition={renderPosition} />;
+}

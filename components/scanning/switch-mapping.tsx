@@ -1,0 +1,42 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { useApp, useSettings } from '@/hooks/use-app';
+import { describeKey, mapSwitch } from '@/rules/switch-keys';
+
+const SWITCHES = ['A', 'B'] as const;
+
+export function SwitchMapping() {
+  const { t } = useTranslation();
+  const { keys, edits, overlays } = useApp();
+  const { switchCount, switchKeys } = useSettings();
+  const [waitingFor, setWaitingFor] = useState<'A' | 'B' | null>(null);
+
+  const learn = useEffectEvent((which: 'A' | 'B', key: string) => {
+    const mapped = mapSwitch(switchKeys, which, key);
+    setWaitingFor(null);
+    if (mapped) void edits.changeSettings({ switchKeys: mapped, scanning: true });
+    else overlays.warn(t('scanSetup.sameKey'));
+  });
+
+  useEffect(() => {
+    if (waitingFor) return keys.learnSwitch((key) => learn(waitingFor, key));
+  }, [keys, waitingFor]);
+
+  return SWITCHES.slice(0, switchCount).map((which, index) => (
+    <Button
+      key={which}
+      testID={`map-${which.toLowerCase()}`}
+      aria-live="polite"
+      icon="radio-button-on"
+      tone={waitingFor === which ? 'accent' : 'plain'}
+      label={
+        waitingFor === which
+          ? t('scanSetup.pressNow')
+          : t('scanSetup.mapped', { which, key: describeKey(switchKeys[index] ?? '') })
+      }
+      onPress={() => setWaitingFor(waitingFor === which ? null : which)}
+    />
+  ));
+}

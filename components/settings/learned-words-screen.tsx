@@ -1,0 +1,50 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+
+import { AppText, Hint } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { EmptyState, Fill, Row, layoutStyles } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/screen';
+import { useApp, useAppState } from '@/hooks/use-app';
+
+export function LearnedWordsScreen() {
+  const { t } = useTranslation();
+  const { words, overlays } = useApp();
+  const stats = Object.values(useAppState((state) => state.words)).sort((a, b) => b.count - a.count);
+  useEffect(() => void words.load(), [words]);
+
+  const askToClear = () =>
+    overlays.ask({
+      title: t('words.clearTitle'),
+      detail: t('bin.cannotBeUndone'),
+      confirmLabel: t('common.clear'),
+      onConfirm: () => void words.clear(),
+    });
+
+  return (
+    <Screen title={t('words.title')}>
+      <FlatList
+        data={stats}
+        keyExtractor={({ word }) => word}
+        contentContainerStyle={layoutStyles.column}
+        ListHeaderComponent={
+          stats.length > 0 ? (
+            <Button icon="trash" label={t('common.clear')} testID="clear-words" onPress={askToClear} />
+          ) : null
+        }
+        ListEmptyComponent={
+          <EmptyState icon="text" title={t('words.empty')} detail={t('words.emptyDetail')} />
+        }
+        renderItem={({ item }) => (
+          <Row testID="learned-word" style={layoutStyles.listRow}>
+            <Fill>
+              <AppText>{item.word}</AppText>
+            </Fill>
+            <Hint>{t('words.uses', { count: item.count })}</Hint>
+          </Row>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Choice } from '@/components/ui/choice';
+import { Hint } from '@/components/ui/app-text';
+import { Form, Section } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/screen';
+import { Toggle } from '@/components/ui/toggle';
+import { MAGNIFICATIONS } from '@/constants/limits';
+import { useApp, useSettings } from '@/hooks/use-app';
+import type { ScreenProps } from '@/hooks/use-routes';
+
+import { BackupToggle } from './backup-toggle';
+import { DimmingSection } from './dimming-section';
+import { VoiceSection } from './voice-section';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+  const { t } = useTranslation();
+  const { edits, overlays } = useApp();
+  const settings = useSettings();
+  return (
+    <Screen title={t('settings.title')}>
+      <Form>
+        <DimmingSection />
+        <VoiceSection />
+        <Section title={t('settings.access')}>
+          <Hint>{t('settings.magnification')}</Hint>
+          <Choice
+            label={t('settings.magnification')}
+            options={MAGNIFICATIONS.map((value) => ({
+              value: Number(value),
+              label: `${value}×`,
+              testID: `magnification-${value}`,
+            }))}
+            value={settings.magnification}
+            onChange={(magnification) => void edits.changeSettings({ magnification })}
+          />
+          <Button
+            icon="scan"
+            label={t('scanSetup.title')}
+            testID="open-scan-setup"
+            onPress={() => navigation.navigate('ScanSetup')}
+          />
+        </Section>
+        <Section title={t('settings.words')}>
+          <Toggle
+            testID="word-learning"
+            label={t('settings.wordLearning')}
+            hint={t('settings.wordLearningHint')}
+            value={settings.wordLearning}
+            onChange={(wordLearning) => void edits.changeSettings({ wordLearning })}
+          />
+          <Button
+            icon="text"
+            label={t('words.title')}
+            testID="open-words"
+            onPress={() => navigation.navigate('LearnedWords')}
+          />
+        </Section>
+        <Section title={t('settings.privacy')}>
+          <Toggle
+            testID="tracking"
+            label={t('settings.tracking')}
+            hint={t('settings.trackingHint')}
+            value={settings.tracking}
+            onChange={(tracking) => void edits.changeSettings({ tracking })}
+          />
+          <Button
+            icon="list"
+            label={t('log.title')}
+            testID="open-log"
+            onPress={() => navigation.navigate('ActivityLog')}
+          />
+          <BackupToggle />
+          <Button
+            icon="keypad"
+            label={t('settings.changeCode')}
+            testID="change-code"
+            onPress={() => overlays.openSheet({ kind: 'change-code' })}
+          />
+        </Section>
+        <Button
+          icon="ribbon"
+          label={t('credits.title')}
+          testID="open-credits"
+          onPress={() => navigation.navigate('Credits')}
+        />
+      </Form>
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import type { Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CellFace } from '@/components/cell/cell-face';
+import { AppText } from '@/components/ui/app-text';
+import { CELLS_PER_STORY } from '@/constants/limits';
+import { COLORS, SPACE } from '@/constants/theme';
+import { useViewing } from '@/hooks/use-app';
+import { faceOf } from '@/rules/face';
+import { appearanceOf, asSaved } from '@/rules/visibility';
+import type { Cell } from '@/types/story';
+
+interface Props {
+  title: string;
+  cells: Cell[];
+  onPictureDrawn(cellId: string): void;
+  ref: Ref<View>;
+}
+
+/** The image that is shared. */
+export function StoryPoster({ title, cells, onPictureDrawn, ref }: Props) {
+  const viewing = asSaved(useViewing());
+  const isLong = cells.length > 2 * CELLS_PER_STORY;
+  const columns = isLong ? 6 : cells.length <= 4 ? 2 : cells.length <= 6 ? 3 : 4;
+  const side = isLong ? 160 : 260;
+  return (
+    <View
+      ref={ref}
+      collapsable={false}
+      style={[styles.poster, { width: columns * (side + SPACE.l) - SPACE.l + 2 * SPACE.xl }]}
+    >
+      <AppText bold centered size="display" allowFontScaling={false}>
+        {title}
+      </AppText>
+      <View style={styles.cells}>
+        {cells.map((cell) => (
+          <CellFace
+            key={cell.id}
+            face={{ ...faceOf(cell, viewing), hasLink: false }}
+            width={side}
+            height={side}
+            opacity={appearanceOf(cell, viewing).opacity}
+            onPictureDrawn={() => onPictureDrawn(cell.id)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  poster: { padding: SPACE.xl, gap: SPACE.xl, backgroundColor: COLORS.ground },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.l },
+});

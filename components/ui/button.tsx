@@ -1,0 +1,63 @@
+import { StyleSheet } from 'react-native';
+
+import { COLORS, OPACITY, RADIUS, SPACE } from '@/constants/theme';
+import { useMetrics } from '@/hooks/use-metrics';
+
+import { AppText } from './app-text';
+import { Icon, type IconName } from './icon';
+import { Touchable, type TouchableProps } from './touchable';
+
+interface Props extends Omit<TouchableProps, 'children'> {
+  label: string;
+  icon?: IconName;
+  tone?: 'plain' | 'accent' | 'warning';
+  /** Icon over a small label, sharing a row equally with others. */
+  stacked?: boolean;
+}
+
+export function Button({ label, icon, tone = 'plain', stacked, style, ...rest }: Props) {
+  const { target } = useMetrics();
+  const color = tone === 'plain' ? 'text' : 'ink';
+  return (
+    <Touchable
+      style={[
+        styles.button,
+        { minHeight: target, minWidth: target },
+        stacked && styles.stacked,
+        tone !== 'plain' && { backgroundColor: COLORS[tone], borderColor: COLORS[tone] },
+        rest.disabled && styles.inactive,
+        style,
+      ]}
+      {...rest}
+    >
+      {icon && <Icon name={icon} size={20} color={color} />}
+      <AppText
+        bold
+        centered
+        compact={stacked}
+        size={stacked ? 'caption' : 'body'}
+        color={color}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.m,
+    borderRadius: RADIUS.thumbnail,
+    borderWidth: 1,
+    borderColor: COLORS.controlEdge,
+    backgroundColor: COLORS.control,
+  },
+  stacked: { flex: 1, flexDirection: 'column', gap: 0, paddingHorizontal: 0 },
+  inactive: { opacity: OPACITY.inactive },
+  label: { flexShrink: 1 },
+});

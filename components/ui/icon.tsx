@@ -1,0 +1,16 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ComponentProps } from 'react';
+
+import { COLORS } from '@/constants/theme';
+
+export type IconName = ComponentProps<typeof Ionicons>['name'];
+
+interface Props {
+  name: IconName;
+  size?: number;
+  color?: keyof typeof COLORS;
+}
+
+export function Icon({ name, size = 24, color = 'text' }: Props) {
+  return <Ionicons aria-hidden name={name} size={size} color={COLORS[color]} />;
+}

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import { COLORS, FORM_WIDTH, RADIUS, SPACE } from '@/constants/theme';
+
+import { AppText, Hint } from './app-text';
+import { Icon, type IconName } from './icon';
+
+export function Row({ style, ...rest }: ViewProps) {
+  return <View style={[styles.row, style]} {...rest} />;
+}
+
+export function Fill({ style, ...rest }: ViewProps) {
+  return <View style={[styles.fill, style]} {...rest} />;
+}
+
+/** A column that scrolls, and keeps to a readable width on a tablet. */
+export function Form({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layoutStyles.column}>
+      {children}
+    </ScrollView>
+  );
+}
+
+export function Section({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <View style={styles.section}>
+      <AppText role="heading" bold size="lead">
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  detail?: string;
+  children?: ReactNode;
+  testID?: string;
+}
+
+export function EmptyState({ icon, title, detail, children, testID }: EmptyStateProps) {
+  return (
+    <View testID={testID} style={styles.empty}>
+      <Icon name={icon} size={48} color="accent" />
+      <AppText bold centered size="lead">
+        {title}
+      </AppText>
+      {detail && <Hint centered>{detail}</Hint>}
+      {children}
+    </View>
+  );
+}
+
+export function Loading() {
+  const { t } = useTranslation();
+  return (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      size="large"
+      color={COLORS.accent}
+      style={styles.empty}
+    />
+  );
+}
+
+export const layoutStyles = StyleSheet.create({
+  column: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: FORM_WIDTH + 2 * SPACE.m,
+    alignSelf: 'center',
+    padding: SPACE.m,
+    gap: SPACE.m,
+  },
+  listRow: { padding: SPACE.s, gap: SPACE.s, borderRadius: RADIUS.thumbnail, backgroundColor: COLORS.panel },
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  fill: { flex: 1 },
+  section: { gap: SPACE.m, padding: SPACE.m, borderRadius: RADIUS.card, backgroundColor: COLORS.panel },
+  empty: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    maxWidth: FORM_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.m,
+    padding: SPACE.xl,
+  },
+});

@@ -1,0 +1,93 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/cell/card';
+import { describe } from '@/components/cell/describe';
+import { Thumbnail } from '@/components/cell/thumbnail';
+import { AppText, Hint } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/layout';
+import { Touchable } from '@/components/ui/touchable';
+import { COLORS, RADIUS, SPACE } from '@/constants/theme';
+import { useApp, useViewing } from '@/hooks/use-app';
+import { useMetrics } from '@/hooks/use-metrics';
+import { APP_DIMMING, hasOwnDimming } from '@/rules/masking';
+import { toPercent } from '@/rules/numbers';
+import { pageNumber, positionOf } from '@/rules/story';
+import { appearanceOf, asSaved } from '@/rules/visibility';
+import type { Size } from '@/types/geometry';
+import type { Cell, Page, Story } from '@/types/story';
+
+interface Props extends Size {
+  story: Story;
+  page: Page;
+  cell: Cell;
+  picked: boolean;
+  /** The opacity under the finger on the slider. */
+  preview: number | null;
+  onPick(cellId: string): void;
+}
+
+/** A cell in the Visibility sheet, with whose dimming it follows. */
+export function GlanceTile({ story, page, cell, picked, preview, width, height, onPick }: Props) {
+  const { t } = useTranslation();
+  const { edits } = useApp();
+  const viewing = useViewing();
+  const { target } = useMetrics();
+  const shown: Cell = preview === null ? cell : { ...cell, visibility: 'dimmed', dimOpacity: preview };
+  const { state, opacity } = appearanceOf(shown, asSaved(viewing));
+  const position = positionOf(page, cell);
+  const tag = !page.isExtra
+    ? position
+    : [`p${pageNumber(story, page)}`, page.cells.length > 1 && position].filter(Boolean).join('.');
+  const percent = toPercent(opacity);
+
+  return (
+    <View style={{ width, height: height + target }}>
+      <Thumbnail
+        tag={tag}
+        width={width}
+        height={height}
+        chosen={picked}
+        testID={`pick-${tag}`}
+        aria-label={`${tag}: ${describe(shown, viewing, true)}`}
+        onPress={() => onPick(cell.id)}
+      >
+        <Card marked item={shown} width={width} height={height} />
+      </Thumbnail>
+      {state === 'dimmed' && hasOwnDimming(shown) ? (
+        <Touchable
+          testID={`reset-${tag}`}
+          aria-label={t('visibility.resetCell', { tag, percent })}
+          onPress={() => void edits.maskCells(story.id, [cell.id], APP_DIMMING)}
+          style={styles.caption}
+        >
+          <Row style={styles.chip}>
+            <AppText compact size="caption" numberOfLines={1}>
+              {t('visibility.own')}
+            </AppText>
+            <Icon name="refresh" size={14} color="accent" />
+          </Row>
+        </Touchable>
+      ) : (
+        <View style={styles.caption}>
+          <Hint compact size="caption" numberOfLines={1} style={styles.words}>
+            {state === 'dimmed' ? t('visibility.apps') : state === 'shown' ? t('states.shown') : cell.label}
+          </Hint>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { flex: 1, alignItems: 'center', paddingTop: SPACE.s },
+  words: { maxWidth: '100%', paddingVertical: SPACE.xs },
+  chip: {
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.s,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.round,
+    backgroundColor: COLORS.control,
+  },
+});

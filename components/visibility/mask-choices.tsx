@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import { STATE_ICONS } from '@/components/cell/editor-mark';
+import { Choice } from '@/components/ui/choice';
+import type { Scope } from '@/rules/masking';
+import { VISIBILITIES, type Mask, type Visibility } from '@/types/story';
+
+const SCOPES: Scope[] = ['this', 'from', 'upto', 'all'];
+
+/** Undefined where they differ. */
+export function sharedVisibility([first, ...rest]: Mask[]): Visibility | undefined {
+  return rest.every(({ visibility }) => visibility === first?.visibility) ? first?.visibility : undefined;
+}
+
+export function StateChoice({
+  value,
+  onChange,
+}: {
+  value: Visibility | undefined;
+  onChange(value: Visibility): void;
+}) {
+  const { t } = useTranslation();
+  const options = VISIBILITIES.map((state) => ({
+    value: state,
+    label: t(`states.${state}`),
+    icon: STATE_ICONS[state],
+    testID: `make-${state}`,
+  }));
+  return <Choice label={t('visibility.title')} options={options} value={value} onChange={onChange} />;
+}
+
+export function ScopeChoice({ value, onChange }: { value: Scope; onChange(value: Scope): void }) {
+  const { t } = useTranslation();
+  const options = SCOPES.map((scope) => ({
+    value: scope,
+    label: t(`scopes.${scope}`),
+    testID: `scope-${scope}`,
+  }));
+  return (
+    <Choice
+      quiet
+      label={t('scopes.label')}
+      options={options}
+      value={value}
+      onChange={(scope) => onChange(scope === value ? 'this' : scope)}
+    />
+  );
+}

@@ -1,0 +1,14 @@
+import { t } from '@/locales';
+import { summarizeMasks } from '@/rules/masking';
+import type { Viewing } from '@/rules/visibility';
+import type { Story } from '@/types/story';
+
+/** What an editor is reminded of about a story: "2 dimmed · 1 hidden", and whether it can speak at all. */
+export function maskNotes(story: Story, viewing: Viewing): { masked: string | null; warning: string | null } {
+  const { dimmed, hidden, silent } = summarizeMasks(story, viewing);
+  const counts = [
+    dimmed > 0 && t('masks.dimmed', { count: dimmed }),
+    hidden > 0 && t('masks.hidden', { count: hidden }),
+  ];
+  return { masked: counts.filter(Boolean).join(' · ') || null, warning: silent ? t('masks.silent') : null };
+}

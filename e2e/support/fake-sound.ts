@@ -1,0 +1,86 @@
+export interface SpokenUtterance {
+  text: string;
+  volume: number;
+  rate: number;
+  voice: string | undefined;
+  /** On the page's `performance.now()`. */
+  at: number;
+}
+
+export interface FakeSound {
+  spoken: SpokenUtterance[];
+  /** The address of each recording that was played. */
+  played: string[];
+  cancels: number;
+  /** `held` starts and never ends, `mute` gives no sign at all. */
+  mode: 'quick' | 'held' | 'error' | 'mute';
+  voices: { name: string; lang: string; localService: boolean }[];
+  finish(): void;
+}
+
+declare global {
+  interface Window {
+    sound: FakeSound;
+  }
+}
+
+/** Headless Chromium has no voices, so this stands in for its speech engine. It runs in the page. */
+export function installFakeSound() {
+  class Utterance extends EventTarget {
+    volume = 1;
+    rate = 1;
+    voice?: { name: string };
+    [handler: `on${string}`]: ((event: Event) => void) | undefined;
+    constructor(public text = '') {
+      super();
+    }
+  }
+  let current: Utterance | null = null;
+  const tell = (utterance: Utterance | null, type: string, error?: string) => {
+    if (type !== 'start' && utterance === current) current = null;
+    const event = Object.assign(new Event(type), { error });
+    utterance?.[`on${type}`]?.(event);
+    utterance?.dispatchEvent(event);
+  };
+  const sound: FakeSound = {
+    spoken: [],
+    played: [],
+    cancels: 0,
+    mode: 'quick',
+    voices: [
+      { name: 'Google US English', lang: 'en-US', localService: false },
+      { name: 'Samantha', lang: 'en-US', localService: true },
+      { name: 'Alex', lang: 'en-US', localService: true },
+    ],
+    finish: () => tell(current, 'end'),
+  };
+  const engine = Object.assign(new EventTarget(), {
+    getVoices: () => sound.voices.map((voice) => ({ ...voice, voiceURI: voice.name, default: false })),
+    resume() {},
+    cancel() {
+      const cancelled = current;
+      current = null;
+      sound.cancels += 1;
+      setTimeout(() => tell(cancelled, 'error', 'interrupted'));
+    },
+    speak(utterance: Utterance) {
+      const { text, volume, rate, voice } = utterance;
+      const { mode } = sound;
+      sound.spoken.push({ text, volume, rate, voice: voice?.name, at: performance.now() });
+      current = utterance;
+      const later = (ms: number, type: string) =>
+        setTimeout(() => current === utterance && tell(utterance, type, 'synthesis-failed'), ms);
+      if (mode === 'error') later(5, 'error');
+      if (mode === 'quick' || mode === 'held') later(5, 'start');
+      if (mode === 'quick') later(60, 'end');
+    },
+  });
+  const play = HTMLAudioElement.prototype.play;
+  HTMLAudioElement.prototype.play = function (this: HTMLAudioElement) {
+    sound.played.push(this.src);
+    return play.call(this);
+  };
+  window.sound = sound;
+  Object.defineProperty(window, 'speechSynthesis', { value: engine });
+  Object.defineProperty(window, 'SpeechSynthesisUtterance', { value: Utterance });
+}

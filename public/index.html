@@ -1,0 +1,36 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+        overscroll-behavior: none;
+        background: #1e3a8a;
+      }
+      #root {
+        display: flex;
+      }
+      /* A slow or drifting press must not become a scroll, a zoom or a text selection. */
+      [data-steady] {
+        touch-action: none !important;
+        user-select: none;
+        -webkit-user-select: none;
+        -webkit-touch-callout: none;
+      }
+      img {
+        pointer-events: none;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Story Voice needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
