@@ -1,0 +1,34 @@
+import { readFileSync } from 'node:fs';
+
+import { PNG } from 'pngjs';
+
+export type Rgb = [r: number, g: number, b: number];
+
+/** Blending rounds each channel, and not every renderer rounds the same way. */
+const TOLERANCE = 2;
+
+/** From its bytes, or from the path of its file. */
+export function readPng(source: Buffer | string): PNG {
+  return PNG.sync.read(typeof source === 'string' ? readFileSync(source) : source);
+}
+
+export function pixelAt({ data, width }: PNG, x: number, y: number): Rgb {
+  const at = (Math.round(y) * width + Math.round(x)) * 4;
+  return [data.readUInt8(at), data.readUInt8(at + 1), data.readUInt8(at + 2)];
+}
+
+/** How much of the image has this colour, from 0 to 1. */
+export function shareOfColour({ data, width, height }: PNG, colour: Rgb): number {
+  let count = 0;
+  for (let at = 0; at < data.length; at += 4)
+    if (colour.every((value, channel) => Math.abs(data.readUInt8(at + channel) - value) <= TOLERANCE))
+      count += 1;
+  return count / (width * height);
+}
+
+/** From a colour such as #1E3A8A. */
+export const rgbOf = (hex: string) => [...Buffer.from(hex.slice(1), 'hex')] as Rgb;
+
+/** What a colour becomes when it is drawn over another at an opacity. */
+export const blend = (top: Rgb, under: Rgb, opacity: number) =>
+  top.map((value, channel) => value * opacity + (under[channel] ?? 0) * (1 - opacity)) as Rgb;
