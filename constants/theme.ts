@@ -16,6 +16,7 @@ export const COLORS = {
   control: 'rgba(255, 255, 255, 0.2)',
   controlEdge: 'rgba(255, 255, 255, 0.3)',
   panel: 'rgba(255, 255, 255, 0.08)',
+  well: 'rgba(10, 12, 40, 0.35)',
   outline: 'rgba(255, 255, 255, 0.6)',
   clear: 'transparent',
 } as const;

@@ -74,6 +74,7 @@ export const en = {
   grid: {
     empty: 'No stories to tell here yet',
     emptyDetail: 'Hold the lock for a second, then tap any + to add one.',
+    hint: 'Tap + to add. Hold a story for its menu.',
     addStory: 'Add a story in slot {{slot}}',
   },
   slotMenu: {

@@ -1,7 +1,7 @@
 import { GRID_SIDE } from '@/constants/limits';
 import type { Rect, Size } from '@/types/geometry';
 
-const TALLEST_SLOT = 1.55;
+const TALLEST_SLOT = 1.9;
 
 /** Each place depends on the area alone, so nothing moves when a story is hidden. */
 export function gridLayout(area: Size) {

@@ -23,6 +23,8 @@ export interface LabelFit {
   fontSize: number;
   lineHeight: number;
   lines: number;
+  /** The width to wrap at, narrowed so that the lines come out about equally long. */
+  width: number;
   /** False when even the smallest size overflows, as in a thumbnail. */
   whole: boolean;
 }
@@ -60,6 +62,15 @@ function countLines(paragraphs: Word[][], lineWidth: number): number {
   return lines;
 }
 
+/** The narrowest line, with a little slack, that needs no more lines than the full one. */
+function evenWidth(paragraphs: Word[][], fullWidth: number, widestWord: number): number {
+  const lines = countLines(paragraphs, fullWidth);
+  let width = fullWidth;
+  while (lines > 1 && width * 0.92 > widestWord && countLines(paragraphs, width * 0.92) === lines)
+    width *= 0.96;
+  return width;
+}
+
 /** The largest size, between `smallest` and `largest`, at which a label fits with its words whole. */
 export function fitLabel(label: string, box: Size, smallest: number, largest: number): LabelFit {
   const paragraphs = label.split('\n').map((line) =>
@@ -81,8 +92,15 @@ export function fitLabel(label: string, box: Size, smallest: number, largest: nu
     const lineHeight = Math.ceil(fontSize * leading);
     const lines = countLines(paragraphs, box.width / fontSize);
     const room = Math.floor(box.height / lineHeight);
-    if (lines <= room) return { fontSize, lineHeight, lines, whole: true };
-    if (fontSize <= smallest) return { fontSize, lineHeight, lines: Math.max(room, 1), whole: false };
+    if (lines <= room) {
+      const width = Math.min(
+        box.width,
+        Math.ceil(evenWidth(paragraphs, box.width / fontSize, widestWord) * fontSize),
+      );
+      return { fontSize, lineHeight, lines, width, whole: true };
+    }
+    if (fontSize <= smallest)
+      return { fontSize, lineHeight, lines: Math.max(room, 1), width: box.width, whole: false };
     fontSize = Math.max(smallest, Math.floor(fontSize * 0.94));
   }
 }

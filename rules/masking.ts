@@ -20,6 +20,11 @@ export function cellsInScope(story: Story, cellId: string, scope: Scope): Cell[]
 
 export const APP_DIMMING = { dimOpacity: null, dimmedActive: null };
 
+/** How a cell or slot would be if the slider were let go at this opacity. */
+export function previewing<Item extends Mask>(item: Item, dimOpacity: number | null): Item {
+  return dimOpacity === null ? item : { ...item, visibility: 'dimmed', dimOpacity };
+}
+
 export const hasOwnDimming = (mask: Mask) => mask.dimOpacity !== null || mask.dimmedActive !== null;
 
 export interface MaskSummary {

@@ -24,6 +24,8 @@ interface Props extends Omit<TouchableProps, 'children'> {
   status?: 'speaking' | 'failed' | 'current';
   /** It lies in a row that is magnified as a whole. */
   rowZoom?: number;
+  /** Room at its foot that the card leaves to `children`. */
+  footHeight?: number;
   faceTestID?: string;
   children?: ReactNode;
 }
@@ -38,6 +40,7 @@ export function CardButton({
   scanId,
   status,
   rowZoom = 1,
+  footHeight = 0,
   faceTestID,
   children,
   ...touch
@@ -75,7 +78,7 @@ export function CardButton({
       <Card
         item={item}
         width={place.width}
-        height={place.height}
+        height={place.height - footHeight}
         marked={editing}
         zoom={zoom * rowZoom}
         faceTestID={faceTestID}
@@ -85,7 +88,13 @@ export function CardButton({
         <ScanRing radius={radius} />
       ) : (
         (pressed || status) && (
-          <Ring color={status && !pressed ? STATUS_COLORS[status] : 'accent'} radius={radius} gap={2} />
+          <Ring
+            color={
+              status && !pressed && !(editing && status === 'current') ? STATUS_COLORS[status] : 'accent'
+            }
+            radius={radius}
+            gap={2}
+          />
         )
       )}
     </Touchable>

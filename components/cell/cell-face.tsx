@@ -49,7 +49,8 @@ export function CellFace({ face, width, height, opacity = 1, zoom = 1, testID, o
           opacity,
           borderRadius: radius,
           backgroundColor: face.bgColor,
-          gap: layout.padding / 2,
+          flexDirection: layout.sideBySide ? 'row' : 'column',
+          gap: layout.padding / (layout.sideBySide ? 1 : 2),
         },
       ]}
     >
@@ -77,7 +78,7 @@ export function CellFace({ face, width, height, opacity = 1, zoom = 1, testID, o
           textBreakStrategy="simple"
           style={[
             styles.label,
-            { width: width - 2 * layout.padding, fontSize: label.fontSize, lineHeight: label.lineHeight },
+            { width: label.width, fontSize: label.fontSize, lineHeight: label.lineHeight },
           ]}
         >
           {markCoreWords(label.text).map((run, index) =>

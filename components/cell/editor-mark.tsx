@@ -46,7 +46,7 @@ export function EditorMark({ saved, drawn, label, width, height }: Props) {
             {t(`states.${state}`)}
           </AppText>
         )}
-        {height >= 80 && label !== '' && (
+        {height >= 60 && label !== '' && (
           <Hint
             compact
             centered
@@ -80,7 +80,7 @@ export function EditorMark({ saved, drawn, label, width, height }: Props) {
           compact
           size={large ? 'small' : 'caption'}
           color={silent ? 'ink' : 'text'}
-          numberOfLines={1}
+          numberOfLines={large ? 2 : 1}
           style={styles.words}
         >
           {words}
@@ -108,12 +108,13 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     gap: 2,
     paddingHorizontal: 3,
-    borderRadius: RADIUS.round,
+    borderRadius: RADIUS.card,
     backgroundColor: COLORS.sheet,
   },
   largeBadge: {
     alignSelf: 'center',
-    margin: SPACE.s,
+    maxWidth: '94%',
+    marginTop: SPACE.s,
     gap: SPACE.xs,
     paddingHorizontal: SPACE.s,
     paddingVertical: SPACE.xs,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
+import { AppText, Hint } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { EmptyState, Row } from '@/components/ui/layout';
 import { ScanRing } from '@/components/ui/ring';
@@ -24,6 +24,8 @@ import type { Story, Style } from '@/types/story';
 
 import { EmptySlot, StorySlot } from './slot';
 
+const HINT_HEIGHT = 24;
+
 export function HomeGridScreen({ route }: ScreenProps<'HomeGrid'>) {
   const { t } = useTranslation();
   const routes = useRoutes();
@@ -31,7 +33,9 @@ export function HomeGridScreen({ route }: ScreenProps<'HomeGrid'>) {
   const { stories, viewing, editing } = useStage();
   const { body, gutter } = useMetrics();
   const slots = slotsOf(stories, style);
-  const area = { width: body.width - 2 * gutter, height: body.height - gutter };
+  // Kept in use mode too, so that locking moves nothing.
+  const hintHeight = body.height > 450 ? HINT_HEIGHT : 0;
+  const area = { width: body.width - 2 * gutter, height: body.height - gutter - hintHeight };
   const anyDrawn = slots.some((story) => story && appearanceOf(story, viewing).drawn);
 
   return (
@@ -56,6 +60,11 @@ export function HomeGridScreen({ route }: ScreenProps<'HomeGrid'>) {
         </View>
       ) : (
         <EmptyState icon="albums-outline" title={t('grid.empty')} detail={t('grid.emptyDetail')} />
+      )}
+      {editing && hintHeight > 0 && (
+        <Hint compact centered numberOfLines={1} style={styles.hint}>
+          {t('grid.hint')}
+        </Hint>
       )}
     </Screen>
   );
@@ -109,6 +118,7 @@ function GridRow({ style, row, slots, area, editing }: RowProps) {
 
 const styles = StyleSheet.create({
   area: { alignSelf: 'center' },
+  hint: { paddingTop: SPACE.xs },
   rowGround: { position: 'absolute', zIndex: 1, backgroundColor: COLORS.ground },
   rowHighlight: {
     position: 'absolute',

@@ -11,6 +11,7 @@ import { maskNotes } from '@/components/visibility/mask-notes';
 import { StateChoice } from '@/components/visibility/mask-choices';
 import { useApp, useViewing } from '@/hooks/use-app';
 import { useRoutes } from '@/hooks/use-routes';
+import { previewing } from '@/rules/masking';
 import type { Story } from '@/types/story';
 
 export function SlotMenu({ story }: { story: Story }) {
@@ -66,7 +67,7 @@ export function SlotMenu({ story }: { story: Story }) {
           onPress={() => overlays.openSheet({ kind: 'visibility', storyId })}
         />
         <Row>
-          <Card marked item={{ ...story, dimOpacity: preview ?? story.dimOpacity }} width={80} height={64} />
+          <Card marked item={previewing(story, preview)} width={80} height={64} />
           <Fill>
             <Hint>{t('slotMenu.onTheGrid')}</Hint>
             {(masked ?? warning) && <Hint>{[masked, warning].filter(Boolean).join(' · ')}</Hint>}
@@ -76,13 +77,11 @@ export function SlotMenu({ story }: { story: Story }) {
           value={story.visibility}
           onChange={(visibility) => void edits.maskSlot(storyId, { visibility })}
         />
-        {story.visibility === 'dimmed' && (
-          <OwnDimControl
-            masks={[story]}
-            onPreview={setPreview}
-            onChange={(mask) => edits.maskSlot(storyId, mask)}
-          />
-        )}
+        <OwnDimControl
+          masks={[story]}
+          onPreview={setPreview}
+          onChange={(mask) => edits.maskSlot(storyId, mask)}
+        />
       </Form>
     </BottomSheet>
   );

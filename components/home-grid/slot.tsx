@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import { CardButton } from '@/components/cell/card-button';
 import { describe } from '@/components/cell/describe';
@@ -32,7 +32,11 @@ export function StorySlot({
   const viewing = useViewing();
   const notes = editing ? maskNotes(story, viewing) : null;
   const openMenu = () => overlays.openSheet({ kind: 'slot-menu', storyId: story.id });
-  const fontSize = clamp(Math.min(width, height) / 8, 10, 14);
+  const fontSize = clamp(Math.min(width, height) / 8, 10, 13);
+  const lineHeight = Math.ceil(fontSize * 1.35);
+  // A narrow slot breaks the counts between them, never between a number and its word.
+  const counts = width < fontSize * 11 ? notes?.masked?.split(/(?<=· )/) : [notes?.masked];
+  const lines = [...(counts ?? []), notes?.warning].filter((line) => typeof line === 'string');
 
   return (
     <CardButton
@@ -40,6 +44,7 @@ export function StorySlot({
       rect={{ left, top, width, height }}
       area={area}
       rowZoom={rowZoom}
+      footHeight={lines.length * lineHeight}
       scanId={scanId.slot(story.slotIndex)}
       testID={slotHandle(story.slotIndex)}
       aria-label={[describe(story, viewing, editing), notes?.masked, notes?.warning]
@@ -48,20 +53,16 @@ export function StorySlot({
       hold={editing ? { ms: TIMING.slotHold, label: t('slotMenu.open'), onHold: openMenu } : undefined}
       onPress={() => void player.open(story)}
     >
-      {notes && (
-        <View style={styles.notes}>
-          {notes.masked && (
-            <Text allowFontScaling={false} style={[styles.note, { fontSize }]}>
-              {notes.masked}
-            </Text>
-          )}
-          {notes.warning && (
-            <Text allowFontScaling={false} style={[styles.note, styles.warning, { fontSize }]}>
-              {notes.warning}
-            </Text>
-          )}
-        </View>
-      )}
+      {lines.map((line) => (
+        <Text
+          key={line}
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={[styles.note, line === notes?.warning && styles.warning, { fontSize, lineHeight }]}
+        >
+          {line}
+        </Text>
+      ))}
     </CardButton>
   );
 }
@@ -84,24 +85,13 @@ export function EmptySlot({ style, slotIndex, left, top, width, height }: Rect &
 }
 
 const styles = StyleSheet.create({
-  notes: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    overflow: 'hidden',
-    borderBottomLeftRadius: RADIUS.thumbnail,
-    borderBottomRightRadius: RADIUS.thumbnail,
-  },
   note: {
     fontFamily,
     fontWeight: WEIGHT.bold,
     textAlign: 'center',
     color: COLORS.text,
-    backgroundColor: COLORS.sheet,
-    paddingVertical: 1,
   },
-  warning: { color: COLORS.ink, backgroundColor: COLORS.warning },
+  warning: { borderRadius: RADIUS.thumbnail, color: COLORS.ink, backgroundColor: COLORS.warning },
   empty: {
     position: 'absolute',
     alignItems: 'center',

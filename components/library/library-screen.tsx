@@ -85,7 +85,7 @@ function Tiles() {
   const height = body.height - target - 2 * gap - (banner ? BANNER_HEIGHT * scale + gap : 0);
   const share = (length: number) => (length - 2 * gap) / STYLES.length;
   const tile = landscape
-    ? { width: share(width), height: Math.min(height, share(width) * 1.5) }
+    ? { width: share(width), height: Math.min(height, share(width) * 1.8) }
     : { width, height: share(height) };
   return (
     <View style={[styles.body, { padding: gap, gap }]}>

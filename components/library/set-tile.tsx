@@ -58,7 +58,7 @@ export function SetTile({ style, width, height }: Size & { style: Style }) {
           </AppText>
         </Row>
         {roomy && (
-          <Hint compact centered={upright}>
+          <Hint compact centered={upright} style={upright && styles.twoLines}>
             {t(`library.about.${style}`)}
           </Hint>
         )}
@@ -84,7 +84,12 @@ function MiniSlot({ story, index, pitch }: { story: Story | undefined; index: nu
     return <View style={[styles.gap, place, { width: side, height: side, borderRadius: side / 5 }]} />;
   return (
     <View style={[styles.slot, place]}>
-      <CellFace face={faceOf(story, viewing)} width={side} height={side} opacity={appearance.opacity} />
+      <CellFace
+        face={{ ...faceOf(story, viewing), label: '', fallback: story.title }}
+        width={side}
+        height={side}
+        opacity={appearance.opacity}
+      />
     </View>
   );
 }
@@ -105,5 +110,6 @@ const styles = StyleSheet.create({
   slot: { position: 'absolute' },
   gap: { position: 'absolute', backgroundColor: COLORS.panel },
   below: { alignItems: 'center', gap: SPACE.xs },
+  twoLines: { minHeight: 44 },
   beside: { flex: 1, gap: SPACE.xs },
 });

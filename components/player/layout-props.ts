@@ -11,7 +11,7 @@ export interface LayoutProps extends Size {
 /** Room around a card for its ring. */
 export const RING_ROOM = 8;
 
-const TALLEST_CARD = 1.6;
+const TALLEST_CARD = 1.9;
 
 /** A card in a column of `area`, centred and never a sliver. */
 export function cardInColumn(area: Size, left: number, width: number): Rect {

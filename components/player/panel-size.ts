@@ -12,10 +12,10 @@ export function editPanelSize({ body, landscape, target, gutter }: Metrics) {
   const inner = width - 2 * padding;
   const columns = inner >= 560 ? CELLS_PER_STORY : CELLS_PER_STORY / 2;
   const thumbnailWidth = Math.floor((inner - (columns - 1) * SPACE.s) / columns);
-  const roomy = body.height > 660;
+  const roomy = body.height > (landscape ? 600 : 660);
   const thumbnail = {
     width: thumbnailWidth,
-    height: roomy ? Math.max(target, thumbnailWidth * 0.8) : target,
+    height: roomy ? Math.max(target, thumbnailWidth * (landscape ? 1.3 : 0.8)) : target,
   };
   const rows = (CELLS_PER_STORY / columns) * (thumbnail.height + SPACE.s) + CONTROL_ROWS * (target + SPACE.s);
   return { width, height: landscape ? body.height : rows - SPACE.s + 2 * padding, padding, thumbnail };

@@ -77,13 +77,13 @@ export const layoutStyles = StyleSheet.create({
     padding: SPACE.m,
     gap: SPACE.m,
   },
-  listRow: { padding: SPACE.s, gap: SPACE.s, borderRadius: RADIUS.thumbnail, backgroundColor: COLORS.panel },
+  listRow: { padding: SPACE.s, gap: SPACE.s, borderRadius: RADIUS.thumbnail, backgroundColor: COLORS.well },
 });
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
   fill: { flex: 1 },
-  section: { gap: SPACE.m, padding: SPACE.m, borderRadius: RADIUS.card, backgroundColor: COLORS.panel },
+  section: { gap: SPACE.m, padding: SPACE.m, borderRadius: RADIUS.card, backgroundColor: COLORS.well },
   empty: {
     flexGrow: 1,
     alignSelf: 'center',

@@ -57,14 +57,14 @@ export function OwnDimControl({ masks, onPreview, onChange }: OwnProps) {
         onPreview={onPreview}
         onChange={(change) => onChange({ ...change, visibility: 'dimmed' })}
       />
-      {masks.some(hasOwnDimming) && (
-        <Button
-          icon="refresh"
-          label={t('visibility.useAppValues')}
-          testID="use-app-values"
-          onPress={() => void onChange(APP_DIMMING)}
-        />
-      )}
+      {/* Always there, so that the slider does not move from under a finger. */}
+      <Button
+        disabled={!masks.some(hasOwnDimming)}
+        icon="refresh"
+        label={t('visibility.useAppValues')}
+        testID="use-app-values"
+        onPress={() => void onChange(APP_DIMMING)}
+      />
     </>
   );
 }

@@ -11,7 +11,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { useApp, useViewing } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
-import { APP_DIMMING, hasOwnDimming } from '@/rules/masking';
+import { APP_DIMMING, hasOwnDimming, previewing } from '@/rules/masking';
 import { toPercent } from '@/rules/numbers';
 import { pageNumber, positionOf } from '@/rules/story';
 import { appearanceOf, asSaved } from '@/rules/visibility';
@@ -34,7 +34,7 @@ export function GlanceTile({ story, page, cell, picked, preview, width, height, 
   const { edits } = useApp();
   const viewing = useViewing();
   const { target } = useMetrics();
-  const shown: Cell = preview === null ? cell : { ...cell, visibility: 'dimmed', dimOpacity: preview };
+  const shown = previewing(cell, preview);
   const { state, opacity } = appearanceOf(shown, asSaved(viewing));
   const position = positionOf(page, cell);
   const tag = !page.isExtra
@@ -72,7 +72,7 @@ export function GlanceTile({ story, page, cell, picked, preview, width, height, 
       ) : (
         <View style={styles.caption}>
           <Hint compact size="caption" numberOfLines={1} style={styles.words}>
-            {state === 'dimmed' ? t('visibility.apps') : state === 'shown' ? t('states.shown') : cell.label}
+            {state === 'dimmed' && t('visibility.apps')}
           </Hint>
         </View>
       )}

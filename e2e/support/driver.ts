@@ -33,7 +33,7 @@ export class Driver {
     // The test runner's compiler names functions through a helper that the page lacks.
     await this.page.addInitScript(`window.__name = (target) => target; (${installFakeSound})()`);
     await this.page.addInitScript((stored) => {
-      if (localStorage.length === 0)
+      if (location.protocol === 'http:' && localStorage.length === 0)
         for (const [key, value] of Object.entries(stored)) localStorage.setItem(key, value);
     }, data);
     await this.page.goto('/');
