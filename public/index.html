@@ -24,6 +24,9 @@
         -webkit-user-select: none;
         -webkit-touch-callout: none;
       }
+      [role='slider'] {
+        touch-action: none;
+      }
       img {
         pointer-events: none;
       }

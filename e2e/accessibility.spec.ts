@@ -1,0 +1,59 @@
+import type { Page } from '@playwright/test';
+import axe from 'axe-core';
+
+import { SMALL_PHONE } from './support/browser';
+import { expect, test } from './support/test';
+import { TOURS, tourStories } from './support/tour';
+
+declare global {
+  interface Window {
+    axe: typeof axe;
+  }
+}
+
+const LEAST_TARGET = 48;
+
+function seriousFaults(page: Page): Promise<string[]> {
+  return page.evaluate(async () => {
+    const { violations } = await window.axe.run({ elementRef: true, resultTypes: ['violations'] });
+    const isDimmed = (node: Element | null | undefined): boolean =>
+      !!node && (getComputedStyle(node).opacity !== '1' || isDimmed(node.parentElement));
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) =>
+        nodes
+          .filter(({ element }) => id !== 'color-contrast' || !isDimmed(element))
+          .map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
+      );
+  });
+}
+
+function smallTargets(page: Page): Promise<string[]> {
+  return page
+    .locator(
+      'button, input, textarea, [role=button], [role=radio], [role=switch], [role=checkbox], [role=slider]',
+    )
+    .and(page.locator(':visible:not([aria-hidden="true"], [aria-hidden="true"] *)'))
+    .evaluateAll(
+      (targets, least) =>
+        targets.flatMap((target) => {
+          const { width, height } = target.getBoundingClientRect();
+          const name = target.ariaLabel ?? target.textContent;
+          return Math.round(Math.min(width, height)) < least ? [`${name} is ${width} by ${height}`] : [];
+        }),
+      LEAST_TARGET,
+    );
+}
+
+test.use({ viewport: SMALL_PHONE });
+test.beforeEach(({ page }) => page.addInitScript(axe.source));
+
+for (const [name, tour] of Object.entries(TOURS)) {
+  test(`${name}: no serious fault and no small target`, async ({ app, page }) => {
+    await app.launch(tourStories(), { tracking: true });
+    await tour(app, async (place) => {
+      expect.soft(await seriousFaults(page), place).toEqual([]);
+      expect.soft(await smallTargets(page), place).toEqual([]);
+    });
+  });
+}
