@@ -1,6 +1,6 @@
 import { TIMING } from '@/constants/timing';
 import { t } from '@/locales';
-import { seal, unsealOr } from '@/rules/envelope';
+import { seal, unseal } from '@/rules/envelope';
 import { NO_CODE, afterWrongCode, lockAt, lockOutLeft, lockSchema, type LockRecord } from '@/rules/lock';
 
 import type { Activity } from './activity';
@@ -13,7 +13,11 @@ const KEY = 'edit-lock';
 export function createLock({ state, services }: Core, overlays: Overlays, activity: Activity) {
   const { vault, device, clock } = services;
   const lockOutTimer = createTimer(clock);
-  const write = (lock: LockRecord) => vault.write(KEY, seal(lock));
+  let isNewer = false;
+
+  async function write(lock: LockRecord) {
+    if (!isNewer) await vault.write(KEY, seal(lock));
+  }
 
   /** Counts even when the keychain cannot be written, so that a full device cannot lock an editor out. */
   async function update(lock: LockRecord) {
@@ -46,8 +50,9 @@ export function createLock({ state, services }: Core, overlays: Overlays, activi
     /** The keychain outlives a reinstall on iOS, so a new install starts without a code. */
     async load(isNewInstall: boolean) {
       if (isNewInstall) return update(NO_CODE);
-      const lock = unsealOr(await vault.read(KEY).catch(() => null), lockSchema, NO_CODE);
-      state.setState({ lock });
+      const stored = unseal(await vault.read(KEY).catch(() => null), lockSchema);
+      isNewer = stored.status === 'newer';
+      state.setState({ lock: stored.status === 'read' ? stored.data : NO_CODE });
       watchLockOut(refresh());
     },
 

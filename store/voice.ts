@@ -31,10 +31,8 @@ export function createVoice({ state, services }: Core, overlays: Overlays, media
     options: SoundOptions,
     isCurrent: () => boolean,
   ): Promise<SoundOutcome> {
-    if (!audio) {
-      recordingPlayer.stop();
-      return speak(text, options);
-    }
+    recordingPlayer.stop();
+    if (!audio) return speak(text, options);
     speaker.stop();
     const uri = await media.locate(audio.localUri);
     const outcome =
