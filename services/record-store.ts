@@ -12,6 +12,9 @@ const POINTER = 'revision';
 const PREFIX = 'record/';
 const recordOrRemoval = v.nullable(recordSchema);
 
+/** A change failed and could not be taken back, so the next launch may find it made. Its files must stay. */
+export class UnsettledCommit extends Error {}
+
 export interface RecordStore {
   records: StoredRecord[];
   /** Nothing has ever been stored. */
@@ -96,7 +99,7 @@ export async function openRecordStore(store: Store): Promise<RecordStore> {
       await store.set(POINTER, seal(next));
     } catch (error) {
       await settle().catch(() => undefined);
-      throw error;
+      throw pointerIsSure ? error : new UnsettledCommit();
     }
     revision = next;
     pointerIsSure = true;

@@ -35,8 +35,11 @@ export function createSaving({ state, services }: Core, overlays: Overlays, medi
       state.setState({ undoSteps: next.undoSteps });
       return true;
     }
-    const saved = await media
-      .commitWithFiles(next.content, (content) => store.commit(changedRecords(before, content)))
+    const commit = (content: Content) => store.commit(changedRecords(before, content));
+    // An earlier failure is taken back before any file is touched, since it may refer to the same files.
+    const saved = await store
+      .settle()
+      .then(() => media.commitWithFiles(next.content, commit))
       .catch(() => null);
     if (!saved) {
       overlays.warn(t('storage.full'));
