@@ -1,6 +1,19 @@
+const { transform } = require('jest-expo/jest-preset');
+
+const SCRIPTS = '\\.[jt]sx?$';
+const [transformer, babelOptions] = transform[SCRIPTS];
+
 module.exports = {
   preset: 'jest-expo',
   testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/scripts/data/node_modules'],
+  // Globals are slow to reach from Jest's sandbox, which tells in the exhaustive tests.
+  sandboxInjectedGlobals: ['Array', 'JSON', 'Map', 'Math', 'Object', 'Promise', 'Set', 'Symbol'],
+  transform: {
+    [SCRIPTS]: [
+      transformer,
+      { ...babelOptions, plugins: [require.resolve('./__tests__/support/import-as-require')] },
+    ],
+  },
 };

@@ -1,0 +1,75 @@
+import type { MediaFiles, Store, Vault } from '@/services/interfaces';
+
+/** What outlives a relaunch. */
+export type Disk = Record<'store' | 'log' | 'vault' | 'media', Map<string, string>>;
+
+export const copyOf = (disk: Partial<Disk> = {}): Disk => ({
+  store: new Map(disk.store),
+  log: new Map(disk.log),
+  vault: new Map(disk.vault),
+  media: new Map(disk.media),
+});
+
+export interface Fault {
+  /** How many writes succeed first. */
+  after: number;
+  /** The write that fails has reached the disk all the same. */
+  lands: boolean;
+  /** Which later writes fail too. With `all`, storage is cut off. */
+  then: 'none' | 'store' | 'all';
+}
+
+export const FULL_DEVICE: Fault = { after: 0, lands: false, then: 'all' };
+
+export function createFakeStorage(disk: Disk) {
+  let fault: Fault | null = null;
+  let writes = 0;
+  let onLanded: (() => void) | undefined;
+
+  async function write(area: keyof Disk, key: string, value: string | null) {
+    const sinceFault = fault ? writes - fault.after : -1;
+    const isFirstFailure = sinceFault === 0;
+    const fails = isFirstFailure || (sinceFault > 0 && (fault?.then === 'all' || fault?.then === area));
+    writes += 1;
+    if (!fails || (isFirstFailure && fault?.lands)) {
+      if (value === null) disk[area].delete(key);
+      else disk[area].set(key, value);
+      onLanded?.();
+    }
+    if (fails) throw new Error('No space left on device');
+  }
+
+  // Key by key, since only Android removes several in one step.
+  const removeFrom = (area: keyof Disk) => async (keys: string[]) => {
+    for (const key of keys) await write(area, key, null);
+  };
+  const storeOn = (area: keyof Disk): Store => ({
+    get: async (keys) => keys.map((key) => disk[area].get(key) ?? null),
+    set: (key, value) => write(area, key, value),
+    remove: removeFrom(area),
+    list: async (prefix) => [...disk[area].keys()].filter((key) => key.startsWith(prefix)),
+  });
+  const vault: Vault = {
+    read: async (key) => disk.vault.get(key) ?? null,
+    write: (key, value) => write('vault', key, value),
+  };
+  const media: MediaFiles = {
+    keep: (temporaryUri, name) => write('media', name, temporaryUri),
+    locate: async (name) => (disk.media.has(name) ? `file:///media/${name}` : null),
+    remove: removeFrom('media'),
+    list: async () => [...disk.media.keys()],
+    discard: () => undefined,
+    clearTemporary: async () => undefined,
+  };
+
+  return {
+    services: { store: storeOn('store'), logStore: storeOn('log'), vault, media },
+    /** Writes tried since launch, or since the last `setFault`. */
+    writes: () => writes,
+    setFault(next: Fault | null) {
+      fault = next;
+      writes = 0;
+    },
+    watchWrites: (listener: () => void) => void (onLanded = listener),
+  };
+}
