@@ -1,0 +1,113 @@
+import { countTo } from '@/rules/numbers';
+
+import { makeStory } from '../support/stories';
+import { launchWith, present, relaunch, type TestApp } from '../support/test-app';
+
+const HOUR = 3_600_000;
+const DAY = 24 * HOUR;
+
+const tracking = () => launchWith([makeStory('swipe', { id: 'park' })], { tracking: true });
+
+/** The exported lines that follow the caution. */
+async function exported(test: TestApp, day: string | null = null) {
+  await test.app.activity.exportLam(day);
+  const [caution, events] = present(test.shared.at(-1)).contents.split('\n\n');
+  expect(caution).toMatch(/^### CAUTION ###\n.*personal communication/);
+  return present(events).trimEnd().split('\n');
+}
+
+it('three spoken cells give three CAA lines, and nothing is logged once tracking is off', async () => {
+  const test = await tracking();
+  const { player, edits, lock, activity } = test.app;
+  void player.open(test.story('park'));
+  for (const position of [1, 2, 3, 4]) {
+    if (position === 4) {
+      await lock.chooseCode('1234');
+      activity.record('word', 'friend');
+      lock.leaveEditMode();
+      await edits.changeSettings({ tracking: false });
+    }
+    await test.clock.advance(2000);
+    void player.tap(position);
+    await test.sound.finish();
+  }
+  expect(await exported(test)).toEqual([
+    '*[YY-MM-DD=27-01-06]*',
+    '12:00:00 CTL "Open The park"',
+    '12:00:02 CAA "We went out"',
+    '12:00:04 CAA "It was sunny"',
+    '12:00:06 CAA "I saw a dog"',
+    '12:00:06 CTL "Edit mode on"',
+    '12:00:06 WPR "friend"',
+    '12:00:06 CTL "Edit mode off"',
+  ]);
+});
+
+it('keeps events in order, in their own local time, across midnight and changes of the clock', async () => {
+  const test = await tracking();
+  const say = (text: string) => test.app.activity.record('speak', text);
+  test.clock.setUtcOffset(-300);
+  test.clock.shiftDate(17 * HOUR - 1000);
+  say('Before midnight');
+  await test.clock.advance(2000);
+  say('After midnight');
+  test.clock.shiftDate(-HOUR);
+  say('Clock set back');
+  test.clock.setUtcOffset(60);
+  say('Abroad');
+  await test.clock.advance(0);
+
+  const later = await relaunch(test);
+  expect(await exported(later)).toEqual([
+    '*[YY-MM-DD=27-01-06]*',
+    '23:59:59 CAA "Before midnight"',
+    '*[YY-MM-DD=27-01-07]*',
+    '00:00:01 CAA "After midnight"',
+    '*[YY-MM-DD=27-01-06]*',
+    '23:00:01 CAA "Clock set back"',
+    '*[YY-MM-DD=27-01-07]*',
+    '05:00:01 CAA "Abroad"',
+  ]);
+  expect(await later.app.activity.days()).toEqual(['2027-01-07', '2027-01-06']);
+  expect(await exported(later, '2027-01-07')).toEqual([
+    '*[YY-MM-DD=27-01-07]*',
+    '00:00:01 CAA "After midnight"',
+    '05:00:01 CAA "Abroad"',
+  ]);
+});
+
+it.each([
+  ['He said "stop"', `"He said 'stop'"`],
+  ['One\ntwo\r\nthree\u2028four', '"One two three four"'],
+  ['<b>שלום</b> 🐕 \\n', '"<b>שלום</b> 🐕 \\n"'],
+])('exports %j on one line, and keeps it whole in the log', async (text, quoted) => {
+  const test = await tracking();
+  test.app.activity.record('speak', text);
+  expect((await exported(test)).slice(1)).toEqual([`12:00:00 CAA ${quoted}`]);
+  expect(await test.app.activity.read(null)).toMatchObject([{ text }]);
+});
+
+it('purges events over 30 days old at launch', async () => {
+  const test = await tracking();
+  for (const [text, wait] of [
+    ['31 days', DAY - 2 * HOUR],
+    ['Two hours over', 4 * HOUR],
+    ['Two hours under', 30 * DAY - 2 * HOUR],
+  ] as const) {
+    test.app.activity.record('speak', text);
+    await test.clock.advance(wait);
+  }
+  const later = await relaunch(test);
+  await later.clock.advance(1000);
+  expect(await later.app.activity.read(null)).toMatchObject([{ text: 'Two hours under' }]);
+});
+
+it('keeps a busy day whole, apart from the stories, until it is cleared', async () => {
+  const test = await tracking();
+  const stories = new Map(test.disk.store);
+  const texts = countTo(300).map((index) => `${index} ${'word '.repeat(50)}`);
+  for (const text of texts) test.app.activity.record('speak', text);
+  expect((await test.app.activity.read(null)).map(({ text }) => text)).toEqual(texts);
+  await test.app.activity.clear();
+  expect([test.disk.log.size, test.disk.store]).toEqual([0, stories]);
+});
