@@ -54,7 +54,7 @@ test('a story needs a title, and its slot menu renames and edits it', async ({ a
   await app.get('strip-1').waitFor();
 
   await app.relaunch();
-  await expect(app.get('set-pages')).toHaveAccessibleName('Pages, 1 story');
+  await expect(app.get('set-pages')).toContainText('1 story');
   await app.openStory('pages', 7);
   await app.tap('cell-2');
   await expect(app.get('cell-5')).toBeVisible();

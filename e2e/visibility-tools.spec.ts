@@ -142,7 +142,7 @@ test('“Show everything for now” holds in use mode, stores nothing, and ends 
   await expect(app.get('showing-everything')).toHaveCount(0);
   await app.tap('open-visibility', 'show-everything');
   await app.relaunch();
-  await expect(app.get('set-arrows')).toHaveAccessibleName('Arrows, No stories');
+  await expect(app.get('set-arrows')).toContainText('No stories');
 });
 
 test('a disabled cell shows no press, and the editor’s marks tell the states apart at 5%', async ({

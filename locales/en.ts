@@ -367,6 +367,7 @@ export const en = {
   log: {
     title: 'Activity Log',
     export: 'Export LAM',
+    exportDay: 'Export LAM for this day',
     allDays: 'All days',
     empty: 'Nothing logged',
     emptyDetail: 'With data tracking on, what is said is listed here for 30 days.',

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { Ring, ScanRing } from '@/components/ui/ring';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
-import { COLORS } from '@/constants/theme';
 import { useAppState, useEditing, useScanFocus, useViewing } from '@/hooks/use-app';
 import { magnify } from '@/rules/magnify';
 import { appearanceOf } from '@/rules/visibility';
@@ -103,7 +102,6 @@ export function CardButton({
 
 const styles = StyleSheet.create({
   card: { position: 'absolute' },
-  // Its own ground, so that a dimmed card does not show its neighbours through.
-  magnified: { zIndex: 1, backgroundColor: COLORS.ground },
+  magnified: { zIndex: 1 },
   above: { zIndex: 2 },
 });

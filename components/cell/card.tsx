@@ -1,12 +1,13 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { COLORS } from '@/constants/theme';
 import { useViewing } from '@/hooks/use-app';
 import { faceOf } from '@/rules/face';
 import { appearanceOf, asSaved } from '@/rules/visibility';
 import type { Size } from '@/types/geometry';
 import type { Cell, Story } from '@/types/story';
 
-import { CellFace } from './cell-face';
+import { CellFace, cardRadius } from './cell-face';
 import { EditorMark } from './editor-mark';
 
 interface Props extends Size {
@@ -23,7 +24,7 @@ export function Card({ item, width, height, marked, zoom, faceTestID }: Props) {
   const { drawn, opacity } = appearanceOf(item, viewing);
   const face = faceOf(item, viewing);
   return (
-    <View style={{ width, height }}>
+    <View style={[{ width, height, borderRadius: cardRadius({ width, height }) }, drawn && styles.ground]}>
       {drawn && (
         <CellFace
           face={face}
@@ -46,3 +47,6 @@ export function Card({ item, width, height, marked, zoom, faceTestID }: Props) {
     </View>
   );
 }
+
+// Its own ground, so that a dimmed card looks the same in a sheet, or magnified over its neighbours.
+const styles = StyleSheet.create({ ground: { backgroundColor: COLORS.ground } });

@@ -40,12 +40,6 @@ export function EditorMark({ saved, drawn, label, width, height }: Props) {
   if (!drawn) {
     return (
       <View style={[outline, styles.placeholder]}>
-        <Icon name={STATE_ICONS[state]} size={large ? 40 : 16} color="softText" />
-        {!tiny && (
-          <AppText compact size={large ? 'lead' : 'caption'} color="softText" numberOfLines={1}>
-            {t(`states.${state}`)}
-          </AppText>
-        )}
         {height >= 60 && label !== '' && (
           <Hint
             compact
@@ -56,6 +50,12 @@ export function EditorMark({ saved, drawn, label, width, height }: Props) {
           >
             {label}
           </Hint>
+        )}
+        <Icon name={STATE_ICONS[state]} size={large ? 40 : 16} color="softText" />
+        {!tiny && (
+          <AppText compact size={large ? 'lead' : 'caption'} color="softText" numberOfLines={1}>
+            {t(`states.${state}`)}
+          </AppText>
         )}
       </View>
     );

@@ -18,16 +18,10 @@ interface Props extends Size, Omit<TouchableProps, 'children'> {
 
 /** A numbered preview, ringed when it is chosen. */
 export function Thumbnail({ width, height, tag, chosen, children, ...touch }: Props) {
-  const radius = cardRadius({ width, height });
   return (
-    <Touchable
-      role="radio"
-      aria-checked={chosen}
-      style={[styles.ground, { width, height, borderRadius: radius }]}
-      {...touch}
-    >
+    <Touchable role="radio" aria-checked={chosen} style={{ width, height }} {...touch}>
       {children}
-      {chosen && <Ring color="accent" radius={radius} width={3} gap={1} />}
+      {chosen && <Ring color="accent" radius={cardRadius({ width, height })} width={3} gap={1} />}
       <View style={[styles.tag, chosen && styles.chosenTag]}>
         <AppText bold compact centered size="caption" color={chosen ? 'ink' : 'text'}>
           {tag}
@@ -38,8 +32,6 @@ export function Thumbnail({ width, height, tag, chosen, children, ...touch }: Pr
 }
 
 const styles = StyleSheet.create({
-  // The player's ground, so that a dimmed card looks as it will there.
-  ground: { backgroundColor: COLORS.ground },
   tag: {
     position: 'absolute',
     top: -3,

@@ -47,9 +47,8 @@ export function StorySlot({
       footHeight={lines.length * lineHeight}
       scanId={scanId.slot(story.slotIndex)}
       testID={slotHandle(story.slotIndex)}
-      aria-label={[describe(story, viewing, editing), notes?.masked, notes?.warning]
-        .filter(Boolean)
-        .join(', ')}
+      // An editor hears its marks and notes as they are written.
+      {...(editing && { 'aria-label': undefined, accessibilityHint: describe(story, viewing, editing) })}
       hold={editing ? { ms: TIMING.slotHold, label: t('slotMenu.open'), onHold: openMenu } : undefined}
       onPress={() => void player.open(story)}
     >

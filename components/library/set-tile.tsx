@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { CellFace } from '@/components/cell/cell-face';
 import { AppText, Hint } from '@/components/ui/app-text';
@@ -41,7 +41,8 @@ export function SetTile({ style, width, height }: Size & { style: Style }) {
     <Touchable
       steady
       testID={`set-${style}`}
-      aria-label={`${t(`styles.${style}`)}, ${count}`}
+      // A browser names it by its own words, but iOS would read out the thumbnail's letters too.
+      aria-label={Platform.OS === 'web' ? undefined : `${t(`styles.${style}`)}, ${count}`}
       onPress={() => navigator.toGrid(style)}
       style={[styles.tile, { width, height }, !upright && styles.lying]}
     >

@@ -103,6 +103,7 @@ export function UndoButton({ onUndo }: Pick<HeaderProps, 'onUndo'>) {
   const hasSteps = useAppState((state) => state.undoSteps.length > 0);
   return (
     <RoundButton
+      steady
       icon="arrow-undo"
       label={t('common.undo')}
       testID="undo"

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
 import { useMetrics } from '@/hooks/use-metrics';
+import { clamp } from '@/rules/numbers';
 
 interface Props<Item> {
   items: Item[];
@@ -12,6 +13,8 @@ interface Props<Item> {
   tileHeight(tileWidth: number): number;
   renderTile(item: Item, tileWidth: number): ReactElement;
   empty?: ReactElement;
+  /** The item to bring into sight. */
+  revealId?: string | null;
 }
 
 /** Draws only the rows in sight, so that thousands of tiles open as quickly as ten. */
@@ -22,13 +25,31 @@ export function TileGrid<Item extends { id: string }>({
   tileHeight,
   renderTile,
   empty,
+  revealId,
 }: Props<Item>) {
   const { body } = useMetrics();
   const columns = Math.max(1, Math.floor((width + SPACE.m) / (minTileWidth + SPACE.m)));
   const tileWidth = Math.floor((width - (columns - 1) * SPACE.m) / columns);
   const length = tileHeight(tileWidth) + SPACE.m;
+  const list = useRef<FlatList<Item>>(null);
+  const scrolled = useRef(0);
+  const [height, setHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const row = Math.floor(items.findIndex(({ id }) => id === revealId) / columns);
+  // A list cannot scroll to a row that it has not yet made room for.
+  const canReveal = row >= 0 && height > 0 && contentHeight >= (row + 1) * length;
+  useEffect(() => {
+    if (!canReveal) return;
+    const offset = clamp(scrolled.current, (row + 1) * length + SPACE.m - height, row * length);
+    list.current?.scrollToOffset({ offset, animated: false });
+  }, [canReveal, row, length, height]);
+
   return (
     <FlatList
+      ref={list}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      onContentSizeChange={(_, value) => setContentHeight(value)}
+      onScroll={({ nativeEvent }) => void (scrolled.current = nativeEvent.contentOffset.y)}
       key={columns}
       data={items}
       numColumns={columns}
