@@ -11,7 +11,6 @@ import {
   type ScanState,
   type ScanWorld,
 } from '@/rules/scanning';
-import { spokenTextOf } from '@/rules/story';
 import type { Navigator } from '@/types/navigation';
 
 import { isCovered, isScanning, stageOf, type AppState, type Core } from './app-state';
@@ -54,7 +53,8 @@ function boardOf(now: AppState): Board | null {
 function nameOf(target: ScanTarget): string {
   if (target.kind === 'set') return t(`styles.${target.style}`);
   if (target.kind === 'slot') return target.story.title;
-  if (target.kind === 'cell') return target.cell.label || spokenTextOf(target.cell);
+  if (target.kind === 'cell')
+    return target.cell.label || target.cell.spokenText || t('common.cell', { position: target.position });
   return target.kind === 'row' ? t('scan.row', { row: target.row + 1 }) : t(`scan.${target.kind}`);
 }
 
@@ -63,6 +63,8 @@ export function createScanner({ state, services }: Core, voice: Voice, player: P
   const { clock } = services;
   const timer = createTimer(clock);
   let session: { board: Board; scan: ScanState } | null = null;
+  /** The highlight moved during a message, so its preview waits for that to end. */
+  let owesPreview = false;
 
   function worldOf({ targets }: Board): ScanWorld {
     const { settings, messageSince } = state.getState();
@@ -94,10 +96,17 @@ export function createScanner({ state, services }: Core, voice: Voice, player: P
     return false;
   }
 
+  function preview() {
+    const target = focused();
+    const { settings, messageSince } = state.getState();
+    owesPreview = messageSince !== null;
+    if (target && settings.auditoryPreview && !owesPreview) voice.preview(nameOf(target));
+  }
+
   function highlight() {
     const target = focused();
     timer.stop();
-    if (target && state.getState().settings.auditoryPreview) voice.preview(nameOf(target));
+    preview();
     if (state.getState().scanFocus !== (target?.id ?? null))
       state.setState({ scanFocus: target?.id ?? null });
     if (target?.kind === 'cell')
@@ -119,6 +128,7 @@ export function createScanner({ state, services }: Core, voice: Voice, player: P
     if (effect === 'stop-message') voice.skip();
     else if (effect === 'highlight' || !target) highlight();
     else if (effect === 'choose') {
+      owesPreview = false;
       void choose(target).then((moveOn) => session === current && send({ type: 'chosen', moveOn }));
     }
     keepTime();
@@ -129,6 +139,10 @@ export function createScanner({ state, services }: Core, voice: Voice, player: P
     if (board?.key !== session?.board.key) {
       session = board && { board, scan: startScan(board.start) };
       highlight();
+    } else if (owesPreview && now.messageSince === null) {
+      owesPreview = false;
+      // Whoever ended the message may go on to silence the engine.
+      queueMicrotask(preview);
     }
     keepTime();
   });

@@ -51,7 +51,7 @@ export function ScanSetupScreen() {
             onChange={(value) => void changeSettings({ scanInput: value })}
           />
           {scanInput === 'bluetooth' ? (
-            <SwitchMapping />
+            <SwitchMapping key={switchCount} />
           ) : (
             <Hint>{t(`scanSetup.touchHint.${COUNT_NAMES[switchCount]}`)}</Hint>
           )}

@@ -15,28 +15,36 @@ export function SwitchMapping() {
 
   const learn = useEffectEvent((which: 'A' | 'B', key: string) => {
     const mapped = mapSwitch(switchKeys, which, key);
+    if (!mapped) return overlays.warn(t('scanSetup.sameKey'));
     setWaitingFor(null);
-    if (mapped) void edits.changeSettings({ switchKeys: mapped, scanning: true });
-    else overlays.warn(t('scanSetup.sameKey'));
+    overlays.clearNotice();
+    void edits.changeSettings({ switchKeys: mapped, scanning: true });
   });
 
   useEffect(() => {
     if (waitingFor) return keys.learnSwitch((key) => learn(waitingFor, key));
   }, [keys, waitingFor]);
 
-  return SWITCHES.slice(0, switchCount).map((which, index) => (
-    <Button
-      key={which}
-      testID={`map-${which.toLowerCase()}`}
-      aria-live="polite"
-      icon="radio-button-on"
-      tone={waitingFor === which ? 'accent' : 'plain'}
-      label={
-        waitingFor === which
-          ? t('scanSetup.pressNow')
-          : t('scanSetup.mapped', { which, key: describeKey(switchKeys[index] ?? '') })
-      }
-      onPress={() => setWaitingFor(waitingFor === which ? null : which)}
-    />
-  ));
+  return (
+    <>
+      {SWITCHES.slice(0, switchCount).map((which, index) => (
+        <Button
+          key={which}
+          testID={`map-${which.toLowerCase()}`}
+          aria-live="polite"
+          icon="radio-button-on"
+          tone={waitingFor === which ? 'accent' : 'plain'}
+          label={
+            waitingFor === which
+              ? t('scanSetup.pressNow')
+              : t('scanSetup.mapped', { which, key: describeKey(switchKeys[index] ?? '') })
+          }
+          onPress={() => setWaitingFor(which)}
+        />
+      ))}
+      {waitingFor && (
+        <Button label={t('common.cancel')} testID="map-cancel" onPress={() => setWaitingFor(null)} />
+      )}
+    </>
+  );
 }
