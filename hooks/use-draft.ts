@@ -23,6 +23,7 @@ export function useDraft<Values extends object>(key: string, saved: Values) {
 
   function discard() {
     app.media.discardAttachments(key);
+    app.words.forgetPicks(key);
     app.state.setState(({ drafts }) => ({ drafts: without(drafts, key) }));
   }
 

@@ -11,7 +11,7 @@ type RecorderState = { phase: 'idle' | 'busy' | 'denied' } | { phase: 'recording
 /** The microphone, for one draft. It is released on stop, cancel, leaving and backgrounding. */
 export function useRecorder(draftKey: string, onRecorded: (audio: AudioAsset) => void) {
   const { t } = useTranslation();
-  const { services, media, voice, overlays } = useApp();
+  const { services, media, voice, overlays, state: store } = useApp();
   const { recorder, clock } = services;
   const inBackground = useAppState((state) => state.inBackground);
   const [state, setState] = useState<RecorderState>({ phase: 'idle' });
@@ -38,11 +38,14 @@ export function useRecorder(draftKey: string, onRecorded: (audio: AudioAsset) =>
     return audio;
   }
 
-  // What was said so far is kept when the limit is reached or the app is left.
+  // What was said so far is kept when the limit is reached, or the app is left or locked.
   const stopAndKeep = useEffectEvent(stop);
   const isRecording = state.phase === 'recording';
   useEffect(() => {
-    if (isRecording) return clock.after(inBackground ? 0 : MAX_RECORDING_MS, () => void stopAndKeep());
+    if (!isRecording) return;
+    // Not a timer, since Android runs none in the background.
+    if (inBackground) queueMicrotask(() => void stopAndKeep());
+    else return clock.after(MAX_RECORDING_MS, () => void stopAndKeep());
   }, [clock, isRecording, inBackground]);
 
   // Asked again on return, since the permission is changed in the system's settings.
@@ -57,7 +60,8 @@ export function useRecorder(draftKey: string, onRecorded: (audio: AudioAsset) =>
       );
   }, [recorder, inBackground]);
 
-  useEffect(() => () => void recorder.cancel(), [recorder]);
+  const leave = useEffectEvent(() => (isRecording && !store.getState().editing ? stop() : recorder.cancel()));
+  useEffect(() => () => void leave(), []);
 
   return {
     state,

@@ -1,6 +1,5 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 
-import { newlyUsedWords } from '@/rules/typed-words';
 import type { WordStats } from '@/types/words';
 
 import { useApp, useAppState } from './use-app';
@@ -17,17 +16,15 @@ export function useSuggestions(prefix: string): string[] {
 }
 
 /** Counts each use of a word in a form once: when it is picked, or else when it is saved. */
-export function useWordCounting() {
+export function useWordCounting(draftKey: string) {
   const { words, activity } = useApp();
-  const picked = useRef<string[]>([]);
   return {
     countPick(word: string) {
-      picked.current.push(word);
       activity.record('word', word);
-      void words.count([word]);
+      void words.countPick(draftKey, word);
     },
     countSaved(before: string[], after: string[]) {
-      void words.count(newlyUsedWords(before.join('\n'), after.join('\n'), picked.current.splice(0)));
+      void words.countSaved(draftKey, before.join('\n'), after.join('\n'));
     },
   };
 }

@@ -81,6 +81,12 @@ export function createMedia({ state, services }: Core) {
       return { localUri, durationMs: recording.durationMs };
     },
 
+    /** The photos of a draft that are not saved yet. */
+    attachedPhotos: (draftKey: string): ImageAsset[] =>
+      [...attachments.values()].flatMap((each) => (each.draftKey === draftKey && each.image) || []),
+
+    discardAttachment: release,
+
     discardAttachments(draftKey: string) {
       for (const [name, attachment] of attachments) if (attachment.draftKey === draftKey) release(name);
     },

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { t } from '@/locales';
 import { seal, unseal } from '@/rules/envelope';
 import { foldText } from '@/rules/text';
-import { countWords } from '@/rules/typed-words';
+import { countWords, newlyUsedWords } from '@/rules/typed-words';
 import { createQueue } from '@/services/queue';
 import type { WordStats } from '@/types/words';
 
@@ -22,6 +22,8 @@ export function createWords({ state, services }: Core, overlays: Overlays) {
   const inTurn = createQueue();
   /** Parts that could not be read, which are left as they are. Null until the first read. */
   let untouchable: Set<string> | null = null;
+  /** The words picked in each draft, which its save must not count again. */
+  const picks = new Map<string, string[]>();
 
   async function read(): Promise<Set<string>> {
     if (untouchable) return untouchable;
@@ -53,12 +55,21 @@ export function createWords({ state, services }: Core, overlays: Overlays) {
   const attempt = (task: () => Promise<unknown>) =>
     inTurn(task).catch(() => overlays.warn(t('words.failed')));
 
+  async function learn(used: string[]) {
+    const { settings, isNewerFormat } = state.getState();
+    if (settings.wordLearning && !isNewerFormat && used.length > 0) await attempt(() => count(used));
+  }
+
   return {
     load: () => attempt(read),
     clear: () => attempt(clear),
-    async count(used: string[]) {
-      const { settings, isNewerFormat } = state.getState();
-      if (settings.wordLearning && !isNewerFormat && used.length > 0) await attempt(() => count(used));
+    count: learn,
+    countPick(draftKey: string, word: string) {
+      picks.set(draftKey, [...(picks.get(draftKey) ?? []), word]);
+      return learn([word]);
     },
+    countSaved: (draftKey: string, before: string, after: string) =>
+      learn(newlyUsedWords(before, after, picks.get(draftKey) ?? [])),
+    forgetPicks: (draftKey: string) => void picks.delete(draftKey),
   };
 }

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CellFace } from '@/components/cell/cell-face';
@@ -51,7 +51,8 @@ function CellEditor({ storyId, saved, position }: { storyId: string; saved: Cell
   const cell = draft.values;
   const fields = useSuggestingFields<'label' | 'spokenText'>('label', (field) => cell[field], draft.type);
   const recorder = useRecorder(saved.id, (audio) => draft.change('audio', audio));
-  const { countPick, countSaved } = useWordCounting();
+  const { countPick, countSaved } = useWordCounting(saved.id);
+  const [importing, setImporting] = useState(false);
   const labelError = lengthError(cell.label);
   const spokenError = lengthError(cell.spokenText, MAX_SPOKEN_LENGTH);
   const languageHint = !cell.audio && looksNonEnglish(spokenTextOf(cell)) ? t('form.nonEnglish') : undefined;
@@ -72,11 +73,11 @@ function CellEditor({ storyId, saved, position }: { storyId: string; saved: Cell
       typing
       title={t('common.cell', { position })}
       onUndo={draft.undo}
-      actions={<SaveButton onSave={save} />}
+      actions={<SaveButton onSave={save} disabled={importing} />}
     >
       <Form>
         <Row>
-          <CellFace face={faceOf(cell, viewing)} width={88} height={88} />
+          <CellFace testID="cell-preview" face={faceOf(cell, viewing)} width={88} height={88} />
           <Fill>
             <Field
               {...fields.propsFor('label')}
@@ -107,6 +108,7 @@ function CellEditor({ storyId, saved, position }: { storyId: string; saved: Cell
             label={cell.label}
             imageId={cell.imageId}
             onPick={(imageId) => draft.change('imageId', imageId)}
+            onImportingChange={setImporting}
           />
         </Section>
         <Section title={t('audio.title')}>

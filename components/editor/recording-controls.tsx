@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Hint } from '@/components/ui/app-text';
@@ -21,7 +22,6 @@ interface Props {
 
 export function RecordingControls({ recorder, audio, onDelete }: Props) {
   const { t } = useTranslation();
-  const { voice } = useApp();
   const { state } = recorder;
 
   if (state.phase === 'recording') {
@@ -49,11 +49,6 @@ export function RecordingControls({ recorder, audio, onDelete }: Props) {
     );
   }
 
-  function remove() {
-    voice.stop();
-    onDelete();
-  }
-
   return (
     <>
       {state.phase === 'denied' ? (
@@ -76,21 +71,40 @@ export function RecordingControls({ recorder, audio, onDelete }: Props) {
           disabled={state.phase !== 'idle'}
           onPress={() => void recorder.start()}
         />
+        {audio && <PlayButton key={audio.localUri} audio={audio} />}
         {audio && (
-          <Button
-            stacked
-            icon="play"
-            label={t('audio.play')}
-            testID="record-play"
-            onPress={() => void voice.say({ text: '', audio })}
-          />
-        )}
-        {audio && (
-          <Button stacked icon="trash" label={t('common.delete')} testID="record-delete" onPress={remove} />
+          <Button stacked icon="trash" label={t('common.delete')} testID="record-delete" onPress={onDelete} />
         )}
       </Row>
       {state.phase === 'denied' && <SystemSettingsButton />}
     </>
+  );
+}
+
+/** The sound ends with the button, so it never outlasts its recording or the editor. */
+function PlayButton({ audio }: { audio: AudioAsset }) {
+  const { t } = useTranslation();
+  const { voice } = useApp();
+  const [playing, setPlaying] = useState(false);
+  useEffect(() => {
+    if (!playing) return;
+    let ended = false;
+    void voice.say({ text: '', audio }).then(() => {
+      ended = true;
+      setPlaying(false);
+    });
+    return () => {
+      if (!ended) voice.stop();
+    };
+  }, [voice, audio, playing]);
+  return (
+    <Button
+      stacked
+      icon={playing ? 'stop' : 'play'}
+      label={t(playing ? 'audio.stop' : 'audio.play')}
+      testID="record-play"
+      onPress={() => setPlaying(!playing)}
+    />
   );
 }
 

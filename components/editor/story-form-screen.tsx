@@ -52,7 +52,7 @@ export function StoryFormScreen({ route, navigation }: ScreenProps<'StoryForm'>)
     (field) => draft.values[field] ?? '',
     draft.type,
   );
-  const { countPick, countSaved } = useWordCounting();
+  const { countPick, countSaved } = useWordCounting(draftKey);
   const [triedSaving, setTriedSaving] = useState(false);
   const errorIn = (row: number) => (row === 0 ? titleError(textIn(0)) : lengthError(textIn(row)));
 

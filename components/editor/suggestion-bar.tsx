@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -10,8 +11,11 @@ import { useSuggestions } from '@/hooks/use-word-help';
 /** Lies at the foot of a form, which is just above the keyboard. */
 export function SuggestionBar({ prefix, onPick }: { prefix: string; onPick(word: string): void }) {
   const { t } = useTranslation();
-  const { target } = useMetrics();
+  const { target, body } = useMetrics();
   const suggestions = useSuggestions(prefix);
+  const scroller = useRef<ScrollView>(null);
+  // Long words overflow a phone, and the best of the next ones come first.
+  useEffect(() => scroller.current?.scrollTo({ x: 0, animated: false }), [prefix]);
   return (
     <View
       role="toolbar"
@@ -19,12 +23,13 @@ export function SuggestionBar({ prefix, onPick }: { prefix: string; onPick(word:
       style={[styles.bar, { height: target + 2 * SPACE.xs }]}
     >
       <ScrollView
+        ref={scroller}
         horizontal
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
-        style={styles.column}
-        contentContainerStyle={styles.words}
+        contentContainerStyle={styles.centred}
       >
+<View style={[styles.words, { minWidth: Math.min(body.width, FORM_WIDTH) }]}>
         {suggestions.map((word, index) => (
           <Touchable
             key={index}
@@ -37,15 +42,15 @@ export function SuggestionBar({ prefix, onPick }: { prefix: string; onPick(word:
             </AppText>
           </Touchable>
         ))}
-      </ScrollView>
+</View></ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { alignItems: 'center', backgroundColor: COLORS.sheet },
-  column: { width: '100%', maxWidth: FORM_WIDTH },
-  words: { flexGrow: 1, gap: SPACE.xs, padding: SPACE.xs },
+  bar: { backgroundColor: COLORS.sheet },
+  centred: { flexGrow: 1, justifyContent: 'center' },
+  words: { flexDirection: 'row', gap: SPACE.xs, padding: SPACE.xs },
   word: {
     flexGrow: 1,
     alignItems: 'center',

@@ -64,7 +64,8 @@ export function CameraScreen(request: PictureRequest) {
         </EmptyState>
       )}
       {access === 'granted' && library && (
-        <>
+        // The preview fills its view, so a square one shows just what the crop will keep.
+        <View style={[styles.viewfinder, { width: side, height: side }]}>
           <library.CameraView
             ref={camera}
             facing={facing}
@@ -72,8 +73,7 @@ export function CameraScreen(request: PictureRequest) {
             onCameraReady={() => setReady(true)}
             onMountError={() => setAccess('broken')}
           />
-          <View style={[styles.frame, { width: side, height: side }]} />
-        </>
+        </View>
       )}
       <View style={[styles.controls, safeArea, landscape && styles.controlsBeside]}>
         <RoundButton
@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: COLORS.sheet,
   },
-  frame: { borderWidth: 2, borderColor: COLORS.text, borderRadius: RADIUS.card },
+  viewfinder: { overflow: 'hidden', borderRadius: RADIUS.card },
   controls: {
     position: 'absolute',
     flexDirection: 'row',

@@ -9,17 +9,26 @@ import type { PictureRequest } from '@/types/overlay';
 
 import { usePictureRequest } from './use-picture-request';
 
-export function PictureSources(request: PictureRequest) {
+interface Props extends PictureRequest {
+  onImportingChange?(importing: boolean): void;
+}
+
+export function PictureSources({ onImportingChange, ...request }: Props) {
   const { t } = useTranslation();
   const { overlays, services } = useApp();
   const { pick, pickPhoto } = usePictureRequest(request);
   const [importing, setImporting] = useState(false);
   const open = (kind: 'camera' | 'image-library' | 'user-images') => overlays.openSheet({ ...request, kind });
 
+  function showImporting(now: boolean) {
+    setImporting(now);
+    onImportingChange?.(now);
+  }
+
   async function importPhoto() {
-    const picking = services.photos.pick().finally(() => setImporting(true));
+    const picking = services.photos.pick().finally(() => showImporting(true));
     await pickPhoto(picking, 'user');
-    setImporting(false);
+    showImporting(false);
   }
 
   return (

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApp } from '@/hooks/use-app';
@@ -8,6 +9,13 @@ import type { ImageAsset } from '@/types/story';
 export function usePictureRequest({ draftKey, onPick }: PictureRequest) {
   const { t } = useTranslation();
   const { media, overlays } = useApp();
+  const isOpen = useRef(false);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+    };
+  }, []);
 
   function pick(imageId: string | null) {
     onPick(imageId);
@@ -17,7 +25,11 @@ export function usePictureRequest({ draftKey, onPick }: PictureRequest) {
   async function pickPhoto(taking: Promise<string | null>, source: ImageAsset['source']) {
     try {
       const uri = await taking;
-      if (uri) pick(await media.attachPhoto(draftKey, uri, source));
+      if (!uri) return;
+      const imageId = await media.attachPhoto(draftKey, uri, source);
+      // A large photo takes seconds, in which its sheet or screen may have been left.
+      if (isOpen.current) pick(imageId);
+      else media.discardAttachment(imageId);
     } catch {
       overlays.warn(t(source === 'camera' ? 'camera.failed' : 'pictures.notAPicture'));
     }

@@ -16,11 +16,12 @@ import { usePictureRequest } from './use-picture-request';
 
 export function UserImagesSheet(request: PictureRequest) {
   const { t } = useTranslation();
-  const { overlays, edits } = useApp();
+  const { overlays, edits, media } = useApp();
   const { pick } = usePictureRequest(request);
   const stories = useAppState((state) => state.stories);
   const drafts = useAppState((state) => state.drafts);
-  const images = Object.values(useAppState((state) => state.images)).sort((a, b) =>
+  const saved = useAppState((state) => state.images);
+  const images = [...Object.values(saved), ...media.attachedPhotos(request.draftKey)].sort((a, b) =>
     b.createdAt.localeCompare(a.createdAt),
   );
   const inDrafts = Object.values(drafts).flatMap((steps) =>
@@ -59,7 +60,7 @@ export function UserImagesSheet(request: PictureRequest) {
             >
               <PictureTile imageId={id} side={side} />
             </Touchable>
-            {!used.has(id) && (
+            {id in saved && !used.has(id) && (
               <RoundButton
                 icon="trash"
                 label={t('pictures.delete')}
