@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Card } from '@/components/cell/card';
 import { nameOf } from '@/components/cell/describe';
@@ -20,13 +21,16 @@ export function CellOrderSheet({ story, pageId }: { story: Story; pageId: string
       <Form>
         {cells.map((cell, index) => (
           <Row key={cell.id}>
-            <Card marked item={cell} width={64} height={48} />
+            <View aria-hidden>
+              <Card marked item={cell} width={64} height={48} />
+            </View>
             <Fill>
               <AppText numberOfLines={2}>{nameOf(cell)}</AppText>
             </Fill>
             {([-1, 1] as const).map((direction) => (
               <RoundButton
                 key={direction}
+                testID={`${direction < 0 ? 'earlier' : 'later'}-${index + 1}`}
                 icon={direction < 0 ? 'arrow-up' : 'arrow-down'}
                 label={t(direction < 0 ? 'pages.cellEarlier' : 'pages.cellLater', { position: index + 1 })}
                 disabled={!cells[index + direction]}

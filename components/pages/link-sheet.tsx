@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { BottomSheet, useSheetWidth } from '@/components/ui/overlay-frame';
 import { SPACE } from '@/constants/theme';
 import { useApp, useAppState } from '@/hooks/use-app';
-import { liveStories } from '@/rules/story';
+import { findPage, liveStories } from '@/rules/story';
 import type { Story } from '@/types/story';
 
 import { PageGrid } from './page-grid';
@@ -22,8 +22,9 @@ export function LinkSheet({ story, pageId, onPick }: Props) {
   const { t } = useTranslation();
   const { overlays } = useApp();
   const width = useSheetWidth();
-  const others = liveStories(useAppState((state) => state.stories)).filter(({ id }) => id !== story.id);
-  const [shown, setShown] = useState(story);
+  const stories = useAppState((state) => state.stories);
+  const others = liveStories(stories).filter(({ id }) => id !== story.id);
+  const [shown, setShown] = useState(() => (pageId && findPage(stories, pageId)?.story) || story);
 
   function pick(id: string) {
     onPick(id);
@@ -44,7 +45,8 @@ export function LinkSheet({ story, pageId, onPick }: Props) {
               role="radio"
               aria-checked={item.id === shown.id}
               tone={item.id === shown.id ? 'accent' : 'plain'}
-              label={item.title}
+              label={`${item.title} · ${t(`styles.${item.style}`)}`}
+              testID="link-story"
               onPress={() => setShown(item)}
             />
           )}

@@ -26,12 +26,13 @@ interface Props {
 export function PageGrid({ story, width, chosenId, unreachable, onChoose }: Props) {
   const { scale } = useMetrics();
   const isSwipe = story.style === 'swipe';
-  const heightFor = (tileWidth: number) => Math.round(tileWidth * (isSwipe ? 0.45 : 1));
+  const heightFor = (tileWidth: number) => Math.round(tileWidth * (isSwipe ? 0.5 : 1));
   return (
     <TileGrid
       items={livePages(story)}
+      revealId={chosenId}
       width={width}
-      minTileWidth={(isSwipe ? 280 : 88) * scale}
+      minTileWidth={(isSwipe ? 260 : 88) * scale}
       tileHeight={heightFor}
       renderTile={(page, tileWidth) => (
         <PageTile
@@ -60,6 +61,8 @@ function PageTile({ page, number, width, height, chosen, unreachable, onChoose }
   const viewing = useViewing();
   const name = t(page.isExtra ? 'pages.linkedPage' : 'pages.page', { number });
   const cells = page.cells.map((cell) => describe(cell, viewing, true)).join('; ');
+  // A frame shows where one page of eight cells ends and the next begins.
+  const inset = page.cells.length > 1 ? SPACE.s : 0;
   return (
     <Thumbnail
       tag={number}
@@ -70,7 +73,9 @@ function PageTile({ page, number, width, height, chosen, unreachable, onChoose }
       aria-label={[name, unreachable && t('pages.unreachable'), cells].filter(Boolean).join(', ')}
       onPress={() => onChoose(page.id)}
     >
-      <PagePreview page={page} width={width} height={height} />
+      <View style={inset > 0 && styles.frame}>
+        <PagePreview page={page} width={width - 2 * inset} height={height - 2 * inset} />
+      </View>
       {page.isExtra && (
         <View style={[styles.flag, unreachable && styles.warning]}>
           <AppText bold compact size="caption" color="ink" numberOfLines={1}>
@@ -83,6 +88,7 @@ function PageTile({ page, number, width, height, chosen, unreachable, onChoose }
 }
 
 const styles = StyleSheet.create({
+  frame: { padding: SPACE.s, borderRadius: RADIUS.card, backgroundColor: COLORS.well },
   flag: {
     position: 'absolute',
     bottom: -SPACE.xs,

@@ -51,11 +51,11 @@ function PageManager({ story }: { story: Story }) {
   const { stories, viewing } = useStage();
   const storyId = story.id;
   const [chosenId, setChosenId] = useState(
-    () => findCell(story, player.currentView()?.cell?.id ?? '')?.page.id ?? null,
+    () => findCell(story, player.currentView()?.cell?.id ?? '')?.page.id ?? story.basePages[0]?.id ?? null,
   );
-  const page = pageIn(story, chosenId) ?? story.basePages[0];
-  if (!page) return null;
-  const siblings = page.isExtra ? story.extraPages : story.basePages;
+  // Deleting leaves no page chosen, so that a second tap on Delete cannot take another.
+  const page = pageIn(story, chosenId);
+  const siblings = page?.isExtra ? story.extraPages : story.basePages;
 
   async function add() {
     if (!(await edits.addPage(storyId))) return;
@@ -65,16 +65,18 @@ function PageManager({ story }: { story: Story }) {
     routes.navigate('CellEditor', { storyId, cellId: added.cells[0].id });
   }
 
-  async function remove(pageId: string) {
-    if (await edits.deletePage(storyId, pageId)) overlays.notify(t('bin.moved'));
+  async function remove() {
+    if (page && (await edits.deletePage(storyId, page.id))) overlays.notify(t('bin.moved'));
   }
+
+  const move = (direction: 1 | -1) => page && void edits.movePage(storyId, page.id, direction);
 
   return (
     <>
       <PageGrid
         story={story}
         width={body.width - 2 * SPACE.m}
-        chosenId={page.id}
+        chosenId={chosenId}
         unreachable={unreachablePages(stories, story, asSaved(viewing))}
         onChoose={setChosenId}
       />
@@ -85,41 +87,43 @@ function PageManager({ story }: { story: Story }) {
             icon="open"
             label={t('pages.open')}
             testID="open-page"
-            onPress={() => player.show(storyId, page.cells[0]?.id)}
+            disabled={!page}
+            onPress={() => player.show(storyId, page?.cells[0]?.id)}
           />
           <Button
             stacked
             icon="arrow-back"
             label={t('pages.earlier')}
             testID="page-earlier"
-            disabled={siblings[0] === page}
-            onPress={() => void edits.movePage(storyId, page.id, -1)}
+            disabled={!page || siblings[0] === page}
+            onPress={() => move(-1)}
           />
           <Button
             stacked
             icon="arrow-forward"
             label={t('pages.later')}
             testID="page-later"
-            disabled={siblings.at(-1) === page}
-            onPress={() => void edits.movePage(storyId, page.id, 1)}
+            disabled={!page || siblings.at(-1) === page}
+            onPress={() => move(1)}
           />
           <Button
             stacked
             icon="trash"
             label={t('common.delete')}
             testID="delete-page"
-            disabled={!page.isExtra && isBlankPage(page)}
-            onPress={() => void remove(page.id)}
+            disabled={!page || (!page.isExtra && isBlankPage(page))}
+            onPress={remove}
           />
         </Row>
         <Row style={styles.group}>
-          {page.cells.length > 1 && (
+          {story.style === 'swipe' && (
             <Button
               stacked
               icon="swap-vertical"
               label={t('pages.reorderCells')}
               testID="reorder-cells"
-              onPress={() => overlays.openSheet({ kind: 'cell-order', storyId, pageId: page.id })}
+              disabled={!page}
+              onPress={() => page && overlays.openSheet({ kind: 'cell-order', storyId, pageId: page.id })}
             />
           )}
           <Button stacked tone="accent" icon="add" label={t('pages.add')} testID="add-page" onPress={add} />
