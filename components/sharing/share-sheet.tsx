@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Hint } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
 import { Loading } from '@/components/ui/layout';
 import { Dialog } from '@/components/ui/overlay-frame';
 import { MAX_SHARED_CELLS } from '@/constants/limits';
@@ -56,6 +57,7 @@ export function ShareSheet({ story }: { story: Story }) {
       <Dialog label={t('share.title')}>
         <Loading />
         <Hint centered>{t('share.making')}</Hint>
+        <Button label={t('common.cancel')} testID="cancel" onPress={overlays.closeSheet} />
       </Dialog>
     </>
   );

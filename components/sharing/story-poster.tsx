@@ -34,14 +34,15 @@ export function StoryPoster({ title, cells, onPictureDrawn, ref }: Props) {
       </AppText>
       <View style={styles.cells}>
         {cells.map((cell) => (
-          <CellFace
-            key={cell.id}
-            face={{ ...faceOf(cell, viewing), hasLink: false }}
-            width={side}
-            height={side}
-            opacity={appearanceOf(cell, viewing).opacity}
-            onPictureDrawn={() => onPictureDrawn(cell.id)}
-          />
+          <View key={cell.id}>
+            <CellFace
+              face={{ ...faceOf(cell, viewing), hasLink: false }}
+              width={side}
+              height={side}
+              onPictureDrawn={() => onPictureDrawn(cell.id)}
+            />
+            <View style={[styles.veil, { opacity: 1 - appearanceOf(cell, viewing).opacity }]} />
+          </View>
         ))}
       </View>
     </View>
@@ -50,5 +51,7 @@ export function StoryPoster({ title, cells, onPictureDrawn, ref }: Props) {
 
 const styles = StyleSheet.create({
   poster: { padding: SPACE.xl, gap: SPACE.xl, backgroundColor: COLORS.ground },
+  // A capture may fade each part of a card separately. A veil of the ground dims it as one layer.
+  veil: { position: 'absolute', inset: 0, backgroundColor: COLORS.ground },
   cells: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.l },
 });

@@ -25,10 +25,3 @@ export function shareOfColour({ data, width, height }: PNG, colour: Rgb): number
       count += 1;
   return count / (width * height);
 }
-
-/** From a colour such as #1E3A8A. */
-export const rgbOf = (hex: string) => [...Buffer.from(hex.slice(1), 'hex')] as Rgb;
-
-/** What a colour becomes when it is drawn over another at an opacity. */
-export const blend = (top: Rgb, under: Rgb, opacity: number) =>
-  top.map((value, channel) => value * opacity + (under[channel] ?? 0) * (1 - opacity)) as Rgb;
