@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -11,7 +10,7 @@ import { SPACE } from '@/constants/theme';
 import { useApp } from '@/hooks/use-app';
 import { useAsync } from '@/hooks/use-async';
 
-import { EventList } from './event-list';
+import { EventList, dayLabel } from './event-list';
 
 export function ActivityLogScreen() {
   const { t } = useTranslation();
@@ -43,7 +42,7 @@ export function ActivityLogScreen() {
             stacked
             tone="accent"
             icon="share-social"
-            label={t('log.export')}
+            label={t(day ? 'log.exportDay' : 'log.export')}
             testID="export-lam"
             onPress={() => void activity.exportLam(day)}
           />
@@ -69,7 +68,7 @@ export function ActivityLogScreen() {
                 aria-checked={item === day}
                 tone={item === day ? 'accent' : 'plain'}
                 testID={`log-day-${item ?? 'all'}`}
-                label={item ? format(`${item}T12:00`, 'EEE MMM d') : t('log.allDays')}
+                label={item ? dayLabel(item, 'EEE MMM d') : t('log.allDays')}
                 onPress={() => setDay(item)}
               />
             )}

@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
@@ -15,13 +16,20 @@ const KIND_ICONS: Record<ActivityEvent['kind'], IconName> = {
   navigate: 'navigate',
 };
 
+/** More than any screen holds: a list that does not fill its screen reports its end only once. */
+const ROWS_AHEAD = 50;
+
+/** Noon keeps the day the same in every time zone. */
+export const dayLabel = (day: string, pattern: string) => format(`${day}T12:00`, pattern);
+
 /** Latest first. Each earlier day is read only when the list gets there. */
 export function EventList({ days }: { days: string[] }) {
   const { t } = useTranslation();
   const { activity, overlays } = useApp();
   const [loaded, setLoaded] = useState<ActivityEvent[][]>([]);
-  const [wanted, setWanted] = useState(1);
-  const dayToRead = loaded.length < wanted ? days[loaded.length] : undefined;
+  const [wanted, setWanted] = useState(ROWS_AHEAD);
+  const rows = loaded.flat();
+  const dayToRead = rows.length < wanted ? days[loaded.length] : undefined;
 
   useEffect(() => {
     if (!dayToRead) return;
@@ -38,14 +46,17 @@ export function EventList({ days }: { days: string[] }) {
   return (
     <FlatList
       tabIndex={0}
-      data={loaded.flat()}
+      data={rows}
       initialNumToRender={14}
       windowSize={3}
-      onEndReached={() => setWanted(loaded.length + 1)}
+      onEndReached={() => setWanted(rows.length + ROWS_AHEAD)}
       contentContainerStyle={layoutStyles.column}
       renderItem={({ item }) => (
         <Row testID="log-event" accessible>
-          <Hint size="caption" style={styles.time}>{`${localDay(item).slice(5)}\n${localTime(item)}`}</Hint>
+          <Hint
+            size="caption"
+            style={styles.time}
+          >{`${dayLabel(localDay(item), 'MMM d')}\n${localTime(item)}`}</Hint>
           <Icon
             name={KIND_ICONS[item.kind]}
             size={18}
