@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, Keyboard } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/cell/card';
-import { describe, nameOf } from '@/components/cell/describe';
+import { nameOf } from '@/components/cell/describe';
 import { AppText, Hint } from '@/components/ui/app-text';
 import { EmptyState, Fill, Row, layoutStyles } from '@/components/ui/layout';
 import { Touchable } from '@/components/ui/touchable';
+import { OPACITY } from '@/constants/theme';
 import { useApp, useAppState } from '@/hooks/use-app';
 import { useStage } from '@/hooks/use-player-view';
 import { search, type SearchResult } from '@/rules/search';
@@ -43,14 +44,19 @@ function Result({ story, at }: SearchResult) {
       ? t('pages.page', { number: pageNumber(story, at.page) })
       : t('common.cell', { position: positionOf(at.page, at.cell) });
   const inHiddenStory = editing && at && !appearanceOf(story, asSaved(viewing)).drawn;
+  const { state } = appearanceOf(item, editing ? asSaved(viewing) : viewing);
   const where = [
     t(`styles.${story.style}`),
     at && story.title,
     place,
+    state !== 'shown' && t(`states.${state}`),
     inHiddenStory && t('search.hiddenStory'),
   ]
     .filter(Boolean)
     .join(' · ');
+  // The match may lie in words that the card does not show.
+  const unseenText = at && at.cell.spokenText !== nameOf(item) ? at.cell.spokenText : '';
+  const closed = !editing && !appearanceOf(story, viewing).responds;
 
   function open() {
     Keyboard.dismiss();
@@ -58,22 +64,25 @@ function Result({ story, at }: SearchResult) {
   }
 
   return (
-    <Touchable
-      testID="search-result"
-      aria-label={`${describe(item, viewing, editing)}, ${where}`}
-      disabled={!editing && !appearanceOf(story, viewing).responds}
-      onPress={open}
-      style={layoutStyles.listRow}
-    >
+    <Touchable testID="search-result" disabled={closed} onPress={open} style={layoutStyles.listRow}>
       <Row>
-        <Card item={item} width={80} height={64} marked={editing} />
-        <Fill>
+        <View aria-hidden>
+          <Card item={item} width={80} height={64} marked={editing} />
+        </View>
+        <Fill style={closed && styles.closed}>
           <AppText bold numberOfLines={2}>
             {nameOf(item)}
           </AppText>
+          {unseenText !== '' && (
+            <AppText size="small" numberOfLines={2}>
+              {unseenText}
+            </AppText>
+          )}
           <Hint numberOfLines={2}>{where}</Hint>
         </Fill>
       </Row>
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ closed: { opacity: OPACITY.inactive } });
