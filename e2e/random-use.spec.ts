@@ -64,6 +64,7 @@ for (const { seed, name, style, settings } of RUNS) {
 
     for (const act of fc.sample(fc.noBias(anyAct), { seed, numRuns: ACTS })) {
       await perform(app, act);
+      expect(page.url(), `still in the app after ${JSON.stringify(act)}`).toMatch(/^http/);
       expect(await page.getByTestId('editing').count()).toBe(0);
     }
     expect(await app.spoken()).not.toEqual([]);
