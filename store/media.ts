@@ -1,5 +1,6 @@
 import { libraryPictureId, mediaInStories } from '@/rules/media';
 import type { TemporaryFile } from '@/services/interfaces';
+import { UnsettledCommit } from '@/services/record-store';
 import type { Content } from '@/types/content';
 import type { AudioAsset, ImageAsset } from '@/types/story';
 
@@ -104,7 +105,8 @@ export function createMedia({ state, services }: Core) {
         for (const [name, { temporaryUri }] of fresh) await services.media.keep(temporaryUri, name);
         await commit(complete);
       } catch (error) {
-        if (fresh.length > 0) await services.media.remove(fresh.map(([name]) => name)).catch(() => undefined);
+        if (fresh.length > 0 && !(error instanceof UnsettledCommit))
+          await services.media.remove(fresh.map(([name]) => name)).catch(() => undefined);
         throw error;
       }
       for (const [name, { image }] of fresh) {

@@ -24,6 +24,7 @@ const FAILURES: Failure[] = [
   { lands: false, then: 'none' },
   { lands: true, then: 'none' },
   { lands: false, then: 'store' },
+  { lands: true, then: 'store' },
   { lands: true, then: 'all' },
 ];
 
