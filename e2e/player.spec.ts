@@ -127,6 +127,8 @@ for (const style of STYLES) {
     await expect(app.get('cell-4')).toBeInViewport({ ratio: 1 });
     await page.keyboard.press('Enter');
     await app.expectSpoken([TITLE, 'He had a ball']);
+    await page.keyboard.press('Escape');
+    await expect(app.get('slot-1')).toBeVisible();
   });
 
   test(`${style} takes a slow press that drifts as a tap`, async ({ app, page }) => {

@@ -266,3 +266,12 @@ test('in touch scanning the lock answers a hold, and edit mode takes touches as 
   await app.lock();
   await expect.poll(() => app.highlighted()).toBe('cell-1');
 });
+
+test('the search field gives the keyboard back to the switch by itself', async ({ app, page }) => {
+  await page.clock.install();
+  await app.launch([makeStory('arrows')], { scanning: true });
+  await app.tap('search');
+  await expect(app.get('search')).toBeFocused();
+  await page.clock.fastForward(20_000);
+  await expect(app.get('search')).not.toBeFocused();
+});

@@ -1,4 +1,5 @@
 import { TIMING } from '@/constants/timing';
+import { HOME_COLUMN } from '@/rules/links';
 import { BURST_PREFIX, createKeyNamer } from '@/rules/switch-keys';
 import type { KeyPress } from '@/services/interfaces';
 
@@ -34,8 +35,12 @@ export function createKeys({ state, services }: Core, overlays: Overlays, scanne
     if (direction) {
       switchInput.reclaimFocus();
       void player.dispatch({ type: 'turn', direction });
-    } else if (key === 'Enter' && !onControl) void player.tap(player.currentView()?.place.position ?? 0);
-    else return false;
+    } else if (key === 'Escape') player.goBack();
+    else if (key === 'Enter' && !onControl) {
+      const position = player.currentView()?.place.position ?? HOME_COLUMN;
+      if (position === HOME_COLUMN) player.goHome();
+      else void player.tap(position);
+    } else return false;
     return true;
   }
 
@@ -51,7 +56,7 @@ export function createKeys({ state, services }: Core, overlays: Overlays, scanne
       if (keys.includes(name)) pressSwitch(name === keys[0] ? 'A' : 'B');
       if (keys.some((key) => key === name || key.startsWith(`${name}+`))) return true;
     }
-    if (press.key === 'Escape') return overlays.closeTop();
+    if (press.key === 'Escape' && overlays.closeTop()) return true;
     return now.screen.name === 'Player' && !isCovered(now) && !isScanning(now) && drivePlayer(press);
   }
 

@@ -58,6 +58,7 @@ export function CellFace({ face, width, height, opacity = 1, zoom = 1, testID, o
         <View aria-hidden style={[styles.picture, layout.picture, { borderRadius: radius / 2 }]}>
           {picture && (
             <Image
+              key={imageId}
               source={picture.source}
               alt=""
               cachePolicy="memory"

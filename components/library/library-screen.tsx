@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Field } from '@/components/ui/field';
 import { RoundButton } from '@/components/ui/round-button';
 import { Screen } from '@/components/ui/screen';
 import { SPACE } from '@/constants/theme';
+import { TIMING } from '@/constants/timing';
 import { useApp, useAppState, useEditing } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
 import { useRoutes } from '@/hooks/use-routes';
 import { scanId } from '@/rules/scan-targets';
+import { isScanning } from '@/store/app-state';
 import { STYLES } from '@/types/story';
 
 import { BANNER_HEIGHT, LibraryBanner, useBanner } from './library-banner';
@@ -50,6 +52,12 @@ function SearchField() {
   const app = useApp();
   const query = useAppState((state) => state.searchQuery);
   const setQuery = (searchQuery: string) => app.state.setState({ searchQuery });
+
+  // On a phone a focused field takes the switch's keys, so a stray tap on it must not last.
+  function yieldToSwitchLater() {
+    app.services.clock.after(TIMING.idleDialog, () => isScanning(app.state.getState()) && Keyboard.dismiss());
+  }
+
   return (
     <Field
       labelHidden
@@ -62,6 +70,7 @@ function SearchField() {
       maxFontSizeMultiplier={1.25}
       value={query}
       onChangeText={setQuery}
+      onFocus={yieldToSwitchLater}
       after={
         query !== '' && (
           <RoundButton

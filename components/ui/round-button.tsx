@@ -9,11 +9,18 @@ import { Icon, type IconName } from './icon';
 import { ScanRing } from './ring';
 import { Touchable, type TouchableProps } from './touchable';
 
+// Just outside its corner, so that the highlight around a magnified button stays on the screen.
+const ORIGINS = {
+  'left top': ['-12%', '-12%', 0],
+  'right top': ['112%', '-12%', 0],
+  'left bottom': ['-12%', '112%', 0],
+};
+
 interface Props extends Omit<TouchableProps, 'children'> {
   icon: IconName;
   label: string;
   accent?: boolean;
-  scan?: { id: string; growsFrom: 'left top' | 'right top' | 'left bottom' };
+  scan?: { id: string; growsFrom: keyof typeof ORIGINS };
   children?: ReactNode;
 }
 
@@ -29,7 +36,10 @@ export function RoundButton({ icon, label, accent, scan, style, children, ...res
         { width: target, height: target },
         accent && styles.accent,
         rest.disabled && styles.inactive,
-        scale > 1 && [styles.magnified, { transform: [{ scale }], transformOrigin: scan?.growsFrom }],
+        scale > 1 && [
+          styles.magnified,
+          { transform: [{ scale }], transformOrigin: scan && ORIGINS[scan.growsFrom] },
+        ],
         style,
       ]}
       {...rest}
