@@ -46,7 +46,8 @@ const config: ExpoConfig = {
     blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './assets/app/favicon.png', themeColor: GROUND },
-  experiments: { reactCompiler: true },
+  // Only the web archive sets a base URL, since Expo would also put it in the phones' asset paths.
+  experiments: { reactCompiler: true, baseUrl: process.env.WEB_BASE_URL },
   plugins: [
     ['expo-splash-screen', { image: './assets/app/splash.png', imageWidth: 180, backgroundColor: GROUND }],
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
