@@ -16,6 +16,8 @@
       }
       #root {
         display: flex;
+        /* A sideways swipe must not become the browser's Back, which leaves the app. */
+        touch-action: pan-y pinch-zoom;
       }
       /* A slow or drifting press must not become a scroll, a zoom or a text selection. */
       [data-steady] {
