@@ -136,13 +136,7 @@ function CellEditor({ storyId, saved, position }: { storyId: string; saved: Cell
           />
         </Section>
       </Form>
-      <SuggestionBar
-        prefix={fields.prefix}
-        onPick={(word) => {
-          fields.complete(word);
-          countPick(word);
-        }}
-      />
+      <SuggestionBar fields={fields} onPicked={countPick} />
     </Screen>
   );
 }

@@ -119,13 +119,7 @@ export function StoryFormScreen({ route, navigation }: ScreenProps<'StoryForm'>)
         ))}
         <Hint>{t('storyForm.hint')}</Hint>
       </Form>
-      <SuggestionBar
-        prefix={fields.prefix}
-        onPick={(word) => {
-          fields.complete(word);
-          countPick(word);
-        }}
-      />
+      <SuggestionBar fields={fields} onPicked={countPick} />
     </Screen>
   );
 }

@@ -8,11 +8,22 @@ import { COLORS, FORM_WIDTH, RADIUS, SPACE } from '@/constants/theme';
 import { useMetrics } from '@/hooks/use-metrics';
 import { useSuggestions } from '@/hooks/use-word-help';
 
+interface Props {
+  fields: { prefix: string; complete(word: string): void };
+  onPicked(word: string): void;
+}
+
 /** Lies at the foot of a form, which is just above the keyboard. */
-export function SuggestionBar({ prefix, onPick }: { prefix: string; onPick(word: string): void }) {
+export function SuggestionBar({ fields, onPicked }: Props) {
   const { t } = useTranslation();
   const { target, body } = useMetrics();
-  const suggestions = useSuggestions(prefix);
+  const suggestions = useSuggestions(fields.prefix);
+
+  function pick(word: string) {
+    fields.complete(word);
+    onPicked(word);
+  }
+
   const scroller = useRef<ScrollView>(null);
   // Long words overflow a phone, and the best of the next ones come first.
   useEffect(() => scroller.current?.scrollTo({ x: 0, animated: false }), [prefix]);
@@ -29,20 +40,21 @@ export function SuggestionBar({ prefix, onPick }: { prefix: string; onPick(word:
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.centred}
       >
-<View style={[styles.words, { minWidth: Math.min(body.width, FORM_WIDTH) }]}>
-        {suggestions.map((word, index) => (
-          <Touchable
-            key={index}
-            testID="suggestion"
-            onPress={() => onPick(word)}
-            style={[styles.word, { minWidth: target }]}
-          >
-            <AppText compact numberOfLines={1}>
-              {word}
-            </AppText>
-          </Touchable>
-        ))}
-</View></ScrollView>
+        <View style={[styles.words, { minWidth: Math.min(body.width, FORM_WIDTH) }]}>
+          {suggestions.map((word, index) => (
+            <Touchable
+              key={index}
+              testID="suggestion"
+              onPress={() => pick(word)}
+              style={[styles.word, { minWidth: target }]}
+            >
+              <AppText compact numberOfLines={1}>
+                {word}
+              </AppText>
+            </Touchable>
+          ))}
+        </View>
+      </ScrollView>
     </View>
   );
 }
