@@ -26,7 +26,7 @@ export function SuggestionBar({ fields, onPicked }: Props) {
 
   const scroller = useRef<ScrollView>(null);
   // Long words overflow a phone, and the best of the next ones come first.
-  useEffect(() => scroller.current?.scrollTo({ x: 0, animated: false }), [prefix]);
+  useEffect(() => scroller.current?.scrollTo({ x: 0, animated: false }), [fields.prefix]);
   return (
     <View
       role="toolbar"
