@@ -1,6 +1,5 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
 import { viewingOf } from '@/rules/visibility';
 import type { AppState } from '@/store/app-state';
@@ -20,6 +19,8 @@ export function useAppState<T>(select: (state: AppState) => T): T {
 
 export const useEditing = () => useAppState((state) => state.editing);
 export const useSettings = () => useAppState((state) => state.settings);
-export const useViewing = () =>
-  useAppState(useShallow((state) => viewingOf(state.settings, state.showEverything)));
+export function useViewing() {
+  const showEverything = useAppState((state) => state.showEverything);
+  return viewingOf(useSettings(), showEverything);
+}
 export const useScanFocus = (id: string | undefined) => useAppState((state) => state.scanFocus === id);

@@ -59,6 +59,13 @@ export function screensOf({ story, stops }: PlayerView, wide: boolean): number[]
   return WIDE_SCREENS.filter((screen) => screen.some((position) => columns.includes(position)));
 }
 
+/** Where a swipe lands: on the first stop of the neighbouring screen, or on its Home column. */
+export function swipeTarget(view: PlayerView, wide: boolean, direction: 1 | -1): number | undefined {
+  const screens = screensOf(view, wide);
+  const screen = screens[screens.findIndex((each) => each.includes(view.place.position)) + direction];
+  return screen?.find((position) => view.stops.includes(position)) ?? screen?.[0];
+}
+
 /** Where the current cell would jump to, if it responds. Edit mode never jumps. */
 export function jumpFrom({ story, cell }: PlayerView, { stories, viewing, editing }: Stage): Place | null {
   if (!cell || editing || !appearanceOf(cell, viewing).responds) return null;

@@ -54,22 +54,20 @@ export function CellFace({ face, width, height, opacity = 1, zoom = 1, testID, o
         },
       ]}
     >
-      {layout.picture && imageId && (
-        <View aria-hidden style={[styles.picture, layout.picture, { borderRadius: radius / 2 }]}>
-          {picture && (
-            <Image
-              key={imageId}
-              source={picture.source}
-              alt=""
-              cachePolicy="memory"
-              contentFit="contain"
-              loading="eager"
-              style={layout.picture}
-              onLoad={onPictureDrawn}
-              onError={() => media.reportBrokenPicture(imageId)}
-            />
-          )}
-        </View>
+      {layout.picture && !picture && <View style={layout.picture} />}
+      {layout.picture && picture && imageId && (
+        <Image
+          key={imageId}
+          aria-hidden
+          source={picture.source}
+          alt=""
+          cachePolicy="memory"
+          contentFit="contain"
+          loading="eager"
+          style={{ ...layout.picture, borderRadius: radius / 2 }}
+          onLoad={onPictureDrawn}
+          onError={() => media.reportBrokenPicture(imageId)}
+        />
       )}
       {label && (
         <Text
@@ -110,7 +108,6 @@ export function CellFace({ face, width, height, opacity = 1, zoom = 1, testID, o
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  picture: { overflow: 'hidden' },
   label: {
     fontFamily,
     fontWeight: WEIGHT.label,

@@ -13,7 +13,7 @@ import { useApp, useAppState, useScanFocus, useViewing } from '@/hooks/use-app';
 import { faceOf } from '@/rules/face';
 import { scanId } from '@/rules/scan-targets';
 import { slotsOf } from '@/rules/story';
-import { appearanceOf } from '@/rules/visibility';
+import { appearanceOf, type Viewing } from '@/rules/visibility';
 import type { Size } from '@/types/geometry';
 import type { Story, Style } from '@/types/story';
 
@@ -48,7 +48,7 @@ export function SetTile({ style, width, height }: Size & { style: Style }) {
     >
       <View aria-hidden style={[styles.grid, { width: side, height: side }]}>
         {slots.map((story, index) => (
-          <MiniSlot key={index} story={story} index={index} pitch={side / GRID_SIDE} />
+          <MiniSlot key={index} story={story} index={index} pitch={side / GRID_SIDE} viewing={viewing} />
         ))}
       </View>
       <View style={upright ? styles.below : styles.beside}>
@@ -72,8 +72,14 @@ export function SetTile({ style, width, height }: Size & { style: Style }) {
   );
 }
 
-function MiniSlot({ story, index, pitch }: { story: Story | undefined; index: number; pitch: number }) {
-  const viewing = useViewing();
+interface MiniSlotProps {
+  story: Story | undefined;
+  index: number;
+  pitch: number;
+  viewing: Viewing;
+}
+
+function MiniSlot({ story, index, pitch, viewing }: MiniSlotProps) {
   const side = pitch * 0.86;
   const margin = (pitch - side) / 2;
   const place = {

@@ -1,16 +1,15 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Easing, Platform, StyleSheet, View } from 'react-native';
 
-import { CellFace } from '@/components/cell/cell-face';
 import { Icon } from '@/components/ui/icon';
+import { unreachableProps } from '@/components/ui/platform-props';
 import { Touchable } from '@/components/ui/touchable';
 import { COLORS, OPACITY, RADIUS } from '@/constants/theme';
 import { TIMING } from '@/constants/timing';
-import { useApp, useAppState, useViewing } from '@/hooks/use-app';
+import { useApp, useAppState } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
-import { faceOf } from '@/rules/face';
 import { clamp } from '@/rules/numbers';
 import { turn } from '@/rules/player';
 import { neighbourStop, viewAt } from '@/rules/player-view';
@@ -24,30 +23,42 @@ const SLIDE_DISTANCE = 8;
 
 export function ArrowsLayout({ view, width, height }: LayoutProps) {
   const { gutter, target } = useMetrics();
-  const viewing = useViewing();
-  const { story, cell, place } = view;
+  const { story, cells, stops, place } = view;
   const slide = useSlide(place.position);
   const arrowWidth = Math.round(clamp(width * 0.13, target, 140));
   const area = { width: width - 2 * (gutter + arrowWidth + gutter), height: height - 2 * RING_ROOM };
   const rect = cardInColumn(area, 0, area.width);
-  const next = view.cells[(neighbourStop(view, 1) ?? 0) - 1];
+  // The neighbours are drawn unseen, after the turn's own frame, so that the next turn finds them ready.
+  const settled = useDeferredValue(view);
+  const neighbours = [neighbourStop(settled, -1), settled.place.position, neighbourStop(settled, 1)];
 
   return (
     <View style={[styles.row, { gap: gutter }]}>
       <Arrow direction={-1} width={arrowWidth} height={rect.height} />
       <Animated.View style={[area, { transform: [{ translateX: slide }] }]}>
-        {/* Drawn unseen, so that it is decoded before it is reached. */}
-        {next?.imageId && (
-          <View aria-hidden style={styles.unseen}>
-            <CellFace
-              face={{ ...faceOf(next, viewing), label: '', fallback: '' }}
-              width={rect.width}
-              height={rect.height}
-              opacity={0}
-            />
-          </View>
-        )}
-        {cell && <PlayerCell story={story} cell={cell} position={place.position} rect={rect} area={area} />}
+        {cells.map((cell, index) => {
+          const position = index + 1;
+          const isCurrent = position === place.position;
+          return (
+            (isCurrent || neighbours.includes(position)) &&
+            stops.includes(position) && (
+              <View
+                key={cell.id}
+                {...unreachableProps(!isCurrent)}
+                style={isCurrent ? styles.page : styles.unseenPage}
+              >
+                <PlayerCell
+                  story={story}
+                  cell={cell}
+                  position={position}
+                  {...rect}
+                  areaWidth={area.width}
+                  areaHeight={area.height}
+                />
+              </View>
+            )
+          );
+        })}
       </Animated.View>
       <Arrow direction={1} width={arrowWidth} height={rect.height} />
     </View>
@@ -99,7 +110,8 @@ function Arrow({ direction, width, height }: Size & { direction: 1 | -1 }) {
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-  unseen: { position: 'absolute', pointerEvents: 'none' },
+  page: { position: 'absolute', inset: 0 },
+  unseenPage: { position: 'absolute', inset: 0, opacity: 0 },
   arrow: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { carousel } from '@/components/lazy-parts';
 import { unreachableProps } from '@/components/ui/platform-props';
+import { WIDE_SCREEN } from '@/constants/theme';
 import { useApp, useAppState } from '@/hooks/use-app';
 import { useLazy } from '@/hooks/use-lazy';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
+import { swipeTarget } from '@/rules/player-view';
 import { isScanning } from '@/store/app-state';
 
 import { RING_ROOM, insideRing, type LayoutProps } from './layout-props';
@@ -23,15 +25,19 @@ export function Pager({ view, width, height, screens, screenIndex, pageWidth, re
   const reducedMotion = useReducedMotion();
   const area = insideRing({ width: pageWidth, height });
 
+  // Screens that come within reach are drawn after the turn's own frame.
+  const settledIndex = useDeferredValue(screenIndex);
+
   const renderScreen = (index: number) => (
     <View {...unreachableProps(index !== screenIndex)} style={[styles.page, area]}>
-      {Math.abs(index - screenIndex) <= 2 && screens[index]?.map(renderPosition)}
+      {(index === screenIndex || Math.abs(index - settledIndex) <= 2) && screens[index]?.map(renderPosition)}
     </View>
   );
 
+  // It reads the player's place when it is called, so that a turn does not rebuild the carousel's gesture.
   function swipe(direction: 1 | -1) {
-    const screen = screens[screenIndex + direction];
-    const position = screen?.find((each) => view.stops.includes(each)) ?? screen?.[0];
+    const now = player.currentView();
+    const position = now ? swipeTarget(now, width >= WIDE_SCREEN, direction) : undefined;
     if (position !== undefined) void player.dispatch({ type: 'show', position, by: 'swipe' });
   }
 

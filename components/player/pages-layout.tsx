@@ -18,8 +18,11 @@ export function PagesLayout(props: LayoutProps) {
               story={story}
               cell={cell}
               position={position}
-              rect={{ left: 0, top: 0, ...area }}
-              area={area}
+              left={0}
+              top={0}
+              {...area}
+              areaWidth={area.width}
+              areaHeight={area.height}
             />
           )
         );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,20 +12,32 @@ import { linkTarget } from '@/rules/links';
 import { scanId } from '@/rules/scan-targets';
 import { isBlank } from '@/rules/story';
 import { viewingOf } from '@/rules/visibility';
-import type { Rect, Size } from '@/types/geometry';
+import type { Rect } from '@/types/geometry';
 import type { Cell, Story } from '@/types/story';
 
-interface Props {
+interface Props extends Rect {
   story: Story;
   cell: Cell;
   position: number;
-  rect: Rect;
-  area: Size;
+  areaWidth: number;
+  areaHeight: number;
   /** It shares its screen with others, and is the one that the keyboard or the editor would act on. */
   isCurrentOfMany?: boolean;
 }
 
-export function PlayerCell({ story, cell, position, rect, area, isCurrentOfMany }: Props) {
+/** Its props are plain values, so that a page turn does not draw the cells that it leaves as they are. */
+export const PlayerCell = memo(function PlayerCell({
+  story,
+  cell,
+  position,
+  left,
+  top,
+  width,
+  height,
+  areaWidth,
+  areaHeight,
+  isCurrentOfMany,
+}: Props) {
   const { t } = useTranslation();
   const { player, state } = useApp();
   const routes = useRoutes();
@@ -45,8 +58,8 @@ export function PlayerCell({ story, cell, position, rect, area, isCurrentOfMany 
   return (
     <CardButton
       item={cell}
-      rect={rect}
-      area={area}
+      rect={{ left, top, width, height }}
+      area={{ width: areaWidth, height: areaHeight }}
       scanId={scanId.cell(position)}
       testID={`cell-${position}`}
       faceTestID="cell-face"
@@ -69,7 +82,7 @@ export function PlayerCell({ story, cell, position, rect, area, isCurrentOfMany 
       )}
     </CardButton>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

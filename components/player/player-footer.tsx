@@ -78,13 +78,14 @@ function Progress({ view, onScreen }: Props) {
       style={styles.dots}
     >
       {stops.map((stop) => (
-        <View
-          key={stop}
-          style={[styles.dot, stop < place.position && styles.passed, onScreen.includes(stop) && styles.here]}
-        />
+        <Dot key={stop} passed={stop < place.position} here={onScreen.includes(stop)} />
       ))}
     </View>
   );
+}
+
+function Dot({ passed, here }: { passed: boolean; here: boolean }) {
+  return <View style={[styles.dot, passed && styles.passed, here && styles.here]} />;
 }
 
 const styles = StyleSheet.create({

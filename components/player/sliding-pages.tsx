@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { createContext, use, useEffect, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
@@ -21,6 +21,11 @@ interface Props extends Size {
 }
 
 const easing = Easing.out(Easing.cubic);
+
+// Pages get their content past the carousel, which is costly to draw again.
+const PageContext = createContext<Props['renderPage'] | null>(null);
+const Page = ({ index }: { index: number }) => use(PageContext)?.(index);
+const renderItem = ({ item }: { item: number }) => <Page index={item} />;
 
 export function SlidingPages({
   count,
@@ -77,19 +82,21 @@ export function SlidingPages({
 
   return (
     <GestureHandlerRootView style={{ width, height }}>
-      <Carousel
-        scrollOffsetValue={offset}
-        data={countTo(count)}
-        defaultIndex={firstIndex}
-        loop={false}
-        style={{ width, height }}
-        itemSize={pageWidth}
-        itemAnimation={placePage}
-        animation={{ type: 'timing', duration, easing }}
-        scrollEnabled={swipeable}
-        onConfigurePanGesture={configure}
-        renderItem={({ item }) => renderPage(item)}
-      />
+      <PageContext value={renderPage}>
+        <Carousel
+          scrollOffsetValue={offset}
+          data={countTo(count)}
+          defaultIndex={firstIndex}
+          loop={false}
+          style={{ width, height }}
+          itemSize={pageWidth}
+          itemAnimation={placePage}
+          animation={{ type: 'timing', duration, easing }}
+          scrollEnabled={swipeable}
+          onConfigurePanGesture={configure}
+          renderItem={renderItem}
+        />
+      </PageContext>
     </GestureHandlerRootView>
   );
 }

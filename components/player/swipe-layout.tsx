@@ -28,8 +28,9 @@ export function SwipeLayout(props: LayoutProps) {
         story={view.story}
         cell={cell}
         position={position}
-        rect={rect}
-        area={area}
+        {...rect}
+        areaWidth={area.width}
+        areaHeight={area.height}
         isCurrentOfMany={isCurrent}
       />
     );
