@@ -2,7 +2,7 @@ import { DEFAULT_SETTINGS } from '@/constants/default-settings';
 import { HOME_COLUMN } from '@/rules/links';
 import { countTo } from '@/rules/numbers';
 import { needsNextButton, startPlayer, stepPlayer, type PlayerEvent, type PlayerWorld } from '@/rules/player';
-import { screensOf, viewAt } from '@/rules/player-view';
+import { screensOf, swipeTarget, viewAt } from '@/rules/player-view';
 import { playerTargets } from '@/rules/scan-targets';
 import { viewingOf } from '@/rules/visibility';
 import { VISIBILITIES, type Story, type Style, type Visibility } from '@/types/story';
@@ -59,7 +59,7 @@ function retell(story: Story, dimmedActive: boolean, wide: boolean) {
       spoken.push(said.label);
       send({ type: 'sound-ended', cellId: said.id, outcome: 'finished' });
     }
-    const swipeTo = story.style === 'swipe' ? screens[index + 1]?.[0] : undefined;
+    const swipeTo = story.style === 'swipe' ? swipeTarget(view(), wide, 1) : undefined;
     const hasNext =
       story.style === 'arrows' ||
       (story.style === 'pages' && screenIndex() === index && needsNextButton(state, view(), world));
@@ -67,7 +67,7 @@ function retell(story: Story, dimmedActive: boolean, wide: boolean) {
     else if (swipeTo !== undefined)
       send({
         type: 'show',
-        position: present(opening.stops.find((stop) => stop >= swipeTo)),
+        position: swipeTo,
         by: 'swipe',
       });
   }

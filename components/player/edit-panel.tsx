@@ -38,6 +38,15 @@ export function EditPanel({ view }: { view: PlayerView }) {
   const covered = cellsInScope(story, cellId, scope);
   const extraPage = pageIn(story, place.extraPageId);
 
+  // Its colour runs on to the screen's edges, while its controls keep to the safe area.
+  const { right, bottom } = metrics.insets;
+  const pastSafeArea = {
+    paddingRight: right,
+    marginRight: -right,
+    paddingBottom: bottom,
+    marginBottom: -bottom,
+  };
+
   function make(visibility: Visibility) {
     void edits.maskCells(
       storyId,
@@ -48,7 +57,7 @@ export function EditPanel({ view }: { view: PlayerView }) {
   }
 
   return (
-    <View style={[styles.panel, { width, height }, !metrics.landscape && styles.below]}>
+    <View style={[styles.panel, { width, height }, pastSafeArea, !metrics.landscape && styles.below]}>
       <ScrollView contentContainerStyle={[styles.content, { padding }]}>
         <Row style={styles.strip}>
           {cells.map((cell, index) => (
@@ -114,7 +123,7 @@ export function EditPanel({ view }: { view: PlayerView }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { borderTopLeftRadius: RADIUS.sheet, backgroundColor: COLORS.sheet },
+  panel: { boxSizing: 'content-box', borderTopLeftRadius: RADIUS.sheet, backgroundColor: COLORS.sheet },
   below: { borderTopRightRadius: RADIUS.sheet },
 
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACE.s },
