@@ -47,6 +47,8 @@ export const FONT_FAMILY = {
 
 export const TARGET_SIZE = 48;
 export const RING_WIDTH = { current: 4, scan: 6 } as const;
+/** From this shorter side on, a card is more than a thumbnail. */
+export const LARGE_CARD = 140;
 export const FORM_WIDTH = 500;
 export const TABLET = { shortSide: 768, scale: 1.15 } as const;
 /** From this width on, a Swipe screen holds three columns. */

@@ -31,18 +31,21 @@ export function linkTarget(stories: Stories, from: Story, cell: Cell, viewing: V
 /** The extra pages of `story` to which no chain of responding links leads. */
 export function unreachablePages(stories: Stories, story: Story, viewing: Viewing): Set<string> {
   const entrances = liveStories(stories).filter(
-    (each) => each === story || appearanceOf(each, viewing).responds,
+    (each) => each !== story && appearanceOf(each, viewing).responds,
   );
-  const queue = entrances.map((from) => ({ from, cells: baseCells(from) }));
+  // The story itself goes first, since it usually reaches all of its own pages.
+  const queue = [...entrances, story].map((from) => ({ from, cells: baseCells(from) }));
   const reached = new Set<string>();
-  for (let visit = queue.pop(); visit; visit = queue.pop()) {
+  const unreached = new Set(story.extraPages.map(({ id }) => id));
+  for (let visit = queue.pop(); visit && unreached.size > 0; visit = queue.pop()) {
     for (const cell of visit.cells) {
       const target = appearanceOf(cell, viewing).responds && linkTarget(stories, visit.from, cell, viewing);
       if (!target || !target.extraPageId || reached.has(target.extraPageId)) continue;
       reached.add(target.extraPageId);
+      unreached.delete(target.extraPageId);
       const from = stories[target.storyId];
       if (from) queue.push({ from, cells: pageIn(from, target.extraPageId)?.cells ?? [] });
     }
   }
-  return new Set(story.extraPages.map(({ id }) => id).filter((id) => !reached.has(id)));
+  return unreached;
 }

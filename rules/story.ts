@@ -7,7 +7,7 @@ import { countTo } from './numbers';
 
 const UNMASKED: Mask = { visibility: 'shown', dimOpacity: null, dimmedActive: null };
 
-export const cellsPerPage = (style: Style) => (style === 'swipe' ? CELLS_PER_STORY : 1);
+const cellsPerPage = (style: Style) => (style === 'swipe' ? CELLS_PER_STORY : 1);
 
 export function blankCell(id: string): Cell {
   return {

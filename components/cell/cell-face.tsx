@@ -1,9 +1,10 @@
 import { Image } from 'expo-image';
+import { useDeferredValue } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { fontFamily } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
-import { COLORS, RADIUS, WEIGHT } from '@/constants/theme';
+import { COLORS, LARGE_CARD, RADIUS, WEIGHT } from '@/constants/theme';
 import { useApp } from '@/hooks/use-app';
 import { usePicture } from '@/hooks/use-picture';
 import { layOutCard } from '@/rules/card-layout';
@@ -23,7 +24,7 @@ interface Props extends Size {
 
 export function cardRadius({ width, height }: Size): number {
   const side = Math.min(width, height);
-  return side >= 140 ? RADIUS.card : Math.min(RADIUS.thumbnail, side / 5);
+  return side >= LARGE_CARD ? RADIUS.card : Math.min(RADIUS.thumbnail, side / 5);
 }
 
 /** The one drawing of a card. Its opacity covers colour, picture and label as one layer. */
@@ -36,6 +37,8 @@ export function CellFace({ face, width, height, opacity = 1, zoom = 1, testID, o
   const side = Math.min(width, height);
   const radius = cardRadius({ width, height });
   const { label } = layout;
+  // Small cards come by the dozen, so their screen shows first and their pictures just after.
+  const picturesDue = useDeferredValue(true, side >= LARGE_CARD || !imageId);
 
   return (
     <View
@@ -54,8 +57,8 @@ export function CellFace({ face, width, height, opacity = 1, zoom = 1, testID, o
         },
       ]}
     >
-      {layout.picture && !picture && <View style={layout.picture} />}
-      {layout.picture && picture && imageId && (
+      {layout.picture && !(picture && picturesDue) && <View style={layout.picture} />}
+      {layout.picture && picture && picturesDue && imageId && (
         <Image
           key={imageId}
           aria-hidden

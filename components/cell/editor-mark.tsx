@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Hint } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
-import { COLORS, RADIUS, SPACE } from '@/constants/theme';
+import { COLORS, LARGE_CARD, RADIUS, SPACE } from '@/constants/theme';
 import { toPercent } from '@/rules/numbers';
 import type { Appearance } from '@/rules/visibility';
 import type { Size } from '@/types/geometry';
@@ -29,7 +29,7 @@ export function EditorMark({ saved, drawn, label, width, height }: Props) {
   const { t } = useTranslation();
   const { state, responds, opacity } = saved;
   if (state === 'shown') return null;
-  const large = Math.min(width, height) >= 140;
+  const large = Math.min(width, height) >= LARGE_CARD;
   const tiny = Math.min(width, height) < 40;
   const outline = [
     styles.outline,

@@ -2,7 +2,6 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
-import { useMetrics } from '@/hooks/use-metrics';
 import { clamp } from '@/rules/numbers';
 
 interface Props<Item> {
@@ -27,7 +26,6 @@ export function TileGrid<Item extends { id: string }>({
   empty,
   revealId,
 }: Props<Item>) {
-  const { body } = useMetrics();
   const columns = Math.max(1, Math.floor((width + SPACE.m) / (minTileWidth + SPACE.m)));
   const tileWidth = Math.floor((width - (columns - 1) * SPACE.m) / columns);
   const length = tileHeight(tileWidth) + SPACE.m;
@@ -56,7 +54,8 @@ export function TileGrid<Item extends { id: string }>({
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => renderTile(item, tileWidth)}
       getItemLayout={(_, index) => ({ length, offset: SPACE.m + length * index, index })}
-      initialNumToRender={Math.ceil(body.height / length)}
+      initialNumToRender={3}
+      updateCellsBatchingPeriod={16}
       maxToRenderPerBatch={2}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
