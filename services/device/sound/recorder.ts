@@ -1,6 +1,7 @@
 import type { AudioRecorder } from 'expo-audio';
 
 import type { MediaFiles, Recorder } from '@/services/interfaces';
+import { createQueue } from '@/services/queue';
 
 import { setAudioSession } from './audio-session';
 import { loadAudio } from './load-audio';
@@ -17,15 +18,10 @@ async function askForMicrophone() {
 
 export function createRecorder(discard: MediaFiles['discard']): Recorder {
   let microphone: AudioRecorder | undefined;
-  let queue: Promise<unknown> = Promise.resolve();
   let latestCall = 0;
 
-  /** Opening and closing the microphone both take time, and must not overlap. */
-  function inTurn<Result>(job: () => Promise<Result>) {
-    const result = queue.then(job);
-    queue = result.catch(() => {});
-    return result;
-  }
+  // Opening and closing the microphone both take time, and must not overlap.
+  const inTurn = createQueue();
 
   /** Releases the microphone, and deletes the file unless it is wanted and sound. */
   async function close(isWanted: boolean) {
