@@ -1,17 +1,18 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useEffect, type ReactNode } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
-import { carousel } from '@/components/lazy-parts';
 import { TouchSwitches } from '@/components/scanning/touch-switches';
 import { Fill } from '@/components/ui/layout';
 import { unreachableProps } from '@/components/ui/platform-props';
 import { COLORS } from '@/constants/theme';
-import { useApp, useAppState } from '@/hooks/use-app';
+import { EditingContext, ViewingContext, useApp, useAppState } from '@/hooks/use-app';
+import { viewingOf } from '@/rules/visibility';
 import { isCovered } from '@/store/app-state';
 import type { CurrentScreen } from '@/types/navigation';
 
+import { loadAhead } from './load-ahead';
 import { navigation } from './navigation';
 import { OverlayHost } from './overlay-host';
 import { Screens } from './screens';
@@ -20,12 +21,9 @@ const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: COLORS.
 
 /** The screens and what lies over them, once the stored data has loaded. */
 export function Shell() {
-  const { t } = useTranslation();
   const app = useApp();
-  const covered = useAppState(isCovered);
-  const nearsCarousel = useAppState(
-    ({ screen }) => screen.name === 'HomeGrid' && screen.params.style !== 'arrows',
-  );
+  const editing = useAppState((state) => state.editing);
+  const viewing = useAppState(useShallow((state) => viewingOf(state.settings, state.showEverything)));
   const reportScreen = () => app.setScreen(navigation.getCurrentRoute() as CurrentScreen);
 
   useEffect(() => {
@@ -34,23 +32,29 @@ export function Shell() {
     return () => subscription.remove();
   }, [app]);
 
-  useEffect(() => {
-    if (nearsCarousel) carousel.load().catch(app.reportCrash);
-  }, [app, nearsCarousel]);
+  useEffect(() => loadAhead(app), [app]);
 
   return (
-    <NavigationContainer
-      ref={navigation}
-      theme={THEME}
-      documentTitle={{ formatter: () => t('appName') }}
-      onReady={reportScreen}
-      onStateChange={reportScreen}
-    >
-      <Fill {...unreachableProps(covered)}>
-        <Screens />
-        <TouchSwitches />
-      </Fill>
-      <OverlayHost />
-    </NavigationContainer>
+    <EditingContext value={editing}>
+      <ViewingContext value={viewing}>
+        <NavigationContainer
+          ref={navigation}
+          theme={THEME}
+          documentTitle={{ enabled: false }}
+          onReady={reportScreen}
+          onStateChange={reportScreen}
+        >
+          <BelowOverlays>
+            <Screens />
+            <TouchSwitches />
+          </BelowOverlays>
+          <OverlayHost />
+        </NavigationContainer>
+      </ViewingContext>
+    </EditingContext>
   );
+}
+
+function BelowOverlays({ children }: { children: ReactNode }) {
+  return <Fill {...unreachableProps(useAppState(isCovered))}>{children}</Fill>;
 }

@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
+import { DEFAULT_SETTINGS } from '@/constants/default-settings';
 import { viewingOf } from '@/rules/visibility';
 import type { AppState } from '@/store/app-state';
 import type { App } from '@/store/create-app';
@@ -17,10 +18,11 @@ export function useAppState<T>(select: (state: AppState) => T): T {
   return useStore(useApp().state, select);
 }
 
-export const useEditing = () => useAppState((state) => state.editing);
+// Every card reads these two, and a context costs it far less than a subscription.
+export const EditingContext = createContext(false);
+export const ViewingContext = createContext(viewingOf(DEFAULT_SETTINGS));
+
+export const useEditing = () => use(EditingContext);
+export const useViewing = () => use(ViewingContext);
 export const useSettings = () => useAppState((state) => state.settings);
-export function useViewing() {
-  const showEverything = useAppState((state) => state.showEverything);
-  return viewingOf(useSettings(), showEverything);
-}
 export const useScanFocus = (id: string | undefined) => useAppState((state) => state.scanFocus === id);

@@ -43,21 +43,27 @@ export function useDraft<Values extends object>(key: string, saved: Values) {
     });
   });
 
+  function change<Name extends keyof Values>(field: Name, value: Values[Name]) {
+    setSteps((earlier) => [...earlier, { [field]: value }]);
+  }
+
+  /** Typing on in the same field is one step. */
+  function type(field: keyof Values & string, text: string) {
+    setSteps((earlier) => [
+      ...(field in (earlier.at(-1) ?? {}) ? earlier.slice(0, -1) : earlier),
+      { [field]: text },
+    ]);
+  }
+
+  const undo = () => setSteps((earlier) => earlier.slice(0, -1));
+
   return {
     values,
     changes,
     discard,
-    change<Name extends keyof Values>(field: Name, value: Values[Name]) {
-      setSteps((earlier) => [...earlier, { [field]: value }]);
-    },
-    /** Typing on in the same field is one step. */
-    type(field: keyof Values & string, text: string) {
-      setSteps((earlier) => [
-        ...(field in (earlier.at(-1) ?? {}) ? earlier.slice(0, -1) : earlier),
-        { [field]: text },
-      ]);
-    },
+    change,
+    type,
     /** Undefined when there is no unsaved change to take back. */
-    undo: steps.length > 0 ? () => setSteps((earlier) => earlier.slice(0, -1)) : undefined,
+    undo: steps.length > 0 ? undo : undefined,
   };
 }

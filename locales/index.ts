@@ -19,5 +19,5 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-/** For code outside components. */
+/** For code outside components, and for the parts that screens repeat: `useTranslation` is slow to mount. */
 export const t = i18n.getFixedT('en');

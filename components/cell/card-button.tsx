@@ -9,7 +9,7 @@ import { appearanceOf } from '@/rules/visibility';
 import type { Rect, Size } from '@/types/geometry';
 import type { Cell, Story } from '@/types/story';
 
-import { Card } from './card';
+import { CardLayers } from './card';
 import { cardRadius } from './cell-face';
 import { describe } from './describe';
 
@@ -18,7 +18,6 @@ interface Props extends Omit<TouchableProps, 'children'> {
   rect: Rect;
   /** The space that it may grow into. */
   area: Size;
-
   scanId: string;
   status?: 'speaking' | 'failed' | 'current';
   /** It lies in a row that is magnified as a whole. */
@@ -47,15 +46,16 @@ export function CardButton({
   const editing = useEditing();
   const viewing = useViewing();
   const scanned = useScanFocus(scanId);
-  const scanIsElsewhere = useAppState((state) => state.scanFocus !== null) && !scanned;
-  const magnification = useAppState((state) => state.settings.magnification);
   const [touched, setTouched] = useState(false);
   const { drawn, responds } = appearanceOf(item, viewing);
+  const pressed = touched && responds;
+  const zoom = useAppState(({ scanFocus, settings }) =>
+    !editing && (pressed || scanned || (status === 'speaking' && scanFocus === null))
+      ? settings.magnification
+      : 1,
+  );
   if (!drawn && !editing) return null;
 
-  const pressed = touched && responds;
-  const zoom =
-    !editing && (pressed || scanned || (status === 'speaking' && !scanIsElsewhere)) ? magnification : 1;
   const place = magnify(rect, area, zoom);
   const radius = cardRadius(place);
   return (
@@ -74,7 +74,7 @@ export function CardButton({
       ]}
       {...touch}
     >
-      <Card
+      <CardLayers
         item={item}
         width={place.width}
         height={place.height - footHeight}
@@ -101,7 +101,7 @@ export function CardButton({
 }
 
 const styles = StyleSheet.create({
-  card: { position: 'absolute' },
+  card: { position: 'absolute', justifyContent: 'flex-end' },
   magnified: { zIndex: 1 },
   above: { zIndex: 2 },
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '@/constants/theme';
@@ -19,12 +20,25 @@ interface Props extends Size {
 }
 
 /** A cell or a story's slot as the visibility rule has it. One that is not drawn leaves its gap. */
-export function Card({ item, width, height, marked, zoom, faceTestID }: Props) {
+export function Card(props: Props) {
+  return (
+    <View style={{ width: props.width, height: props.height }}>
+      <CardLayers {...props} />
+    </View>
+  );
+}
+
+/** The same, for a parent that already has the card's place: it is drawn from the top left corner. */
+export const CardLayers = memo(function CardLayers({ item, width, height, marked, zoom, faceTestID }: Props) {
   const viewing = useViewing();
   const { drawn, opacity } = appearanceOf(item, viewing);
+  const saved = appearanceOf(item, asSaved(viewing));
   const face = faceOf(item, viewing);
   return (
-    <View style={[{ width, height, borderRadius: cardRadius({ width, height }) }, drawn && styles.ground]}>
+    <>
+      {drawn && opacity < 1 && (
+        <View style={[styles.ground, { width, height, borderRadius: cardRadius({ width, height }) }]} />
+      )}
       {drawn && (
         <CellFace
           face={face}
@@ -35,18 +49,14 @@ export function Card({ item, width, height, marked, zoom, faceTestID }: Props) {
           testID={faceTestID}
         />
       )}
-      {marked && (
-        <EditorMark
-          saved={appearanceOf(item, asSaved(viewing))}
-          drawn={drawn}
-          label={face.label}
-          width={width}
-          height={height}
-        />
+      {marked && saved.state !== 'shown' && (
+        <EditorMark saved={saved} drawn={drawn} label={face.label} width={width} height={height} />
       )}
-    </View>
+    </>
   );
-}
+});
 
 // Its own ground, so that a dimmed card looks the same in a sheet, or magnified over its neighbours.
-const styles = StyleSheet.create({ ground: { backgroundColor: COLORS.ground } });
+const styles = StyleSheet.create({
+  ground: { position: 'absolute', top: 0, left: 0, backgroundColor: COLORS.ground },
+});

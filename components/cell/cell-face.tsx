@@ -1,17 +1,18 @@
-import { Image } from 'expo-image';
 import { useDeferredValue } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { fontFamily } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
+import { stylesBy } from '@/components/ui/styles-by';
 import { COLORS, LARGE_CARD, RADIUS, WEIGHT } from '@/constants/theme';
-import { useApp } from '@/hooks/use-app';
 import { usePicture } from '@/hooks/use-picture';
 import { layOutCard } from '@/rules/card-layout';
 import { markCoreWords } from '@/rules/core-words';
 import type { Face } from '@/rules/face';
 import { clamp } from '@/rules/numbers';
 import type { Size } from '@/types/geometry';
+
+import { CardPicture } from './card-picture';
 
 interface Props extends Size {
   face: Face;
@@ -29,7 +30,6 @@ export function cardRadius({ width, height }: Size): number {
 
 /** The one drawing of a card. Its opacity covers colour, picture and label as one layer. */
 export function CellFace({ face, width, height, opacity = 1, zoom = 1, testID, onPictureDrawn }: Props) {
-  const { media } = useApp();
   const { imageId } = face;
   const picture = usePicture(imageId);
   const text = face.label || (picture === null ? face.fallback : '');
@@ -39,6 +39,13 @@ export function CellFace({ face, width, height, opacity = 1, zoom = 1, testID, o
   const { label } = layout;
   // Small cards come by the dozen, so their screen shows first and their pictures just after.
   const picturesDue = useDeferredValue(true, side >= LARGE_CARD || !imageId);
+  const gap = layout.padding / (layout.sideBySide ? 1 : 2);
+  const roomForPicture =
+    layout.picture &&
+    !(picture && picturesDue) &&
+    (layout.sideBySide
+      ? { paddingLeft: layout.picture.width + gap }
+      : { paddingTop: layout.picture.height + (label ? gap : 0) });
 
   return (
     <View
@@ -46,30 +53,22 @@ export function CellFace({ face, width, height, opacity = 1, zoom = 1, testID, o
       needsOffscreenAlphaCompositing
       style={[
         styles.card,
-        {
-          width,
-          height,
-          opacity,
-          borderRadius: radius,
-          backgroundColor: face.bgColor,
-          flexDirection: layout.sideBySide ? 'row' : 'column',
-          gap: layout.padding / (layout.sideBySide ? 1 : 2),
-        },
+        tinted(face.bgColor),
+        layout.sideBySide && styles.sideBySide,
+        { width, height, gap, borderRadius: radius },
+        opacity < 1 && { opacity },
+        roomForPicture,
       ]}
     >
-      {layout.picture && !(picture && picturesDue) && <View style={layout.picture} />}
       {layout.picture && picture && picturesDue && imageId && (
-        <Image
+        <CardPicture
           key={imageId}
-          aria-hidden
+          imageId={imageId}
           source={picture.source}
-          alt=""
-          cachePolicy="memory"
-          contentFit="contain"
-          loading="eager"
-          style={{ ...layout.picture, borderRadius: radius / 2 }}
-          onLoad={onPictureDrawn}
-          onError={() => media.reportBrokenPicture(imageId)}
+          width={layout.picture.width}
+          height={layout.picture.height}
+          radius={radius / 2}
+          onDrawn={onPictureDrawn}
         />
       )}
       {label && (
@@ -98,9 +97,12 @@ export function CellFace({ face, width, height, opacity = 1, zoom = 1, testID, o
         <Icon name={face.hasLink ? 'arrow-forward-circle' : 'volume-high'} size={side / 3} color="ground" />
       )}
       {face.hasLink && (label || layout.picture) && (
-        <View style={[styles.link, { margin: layout.padding / 3 }]}>
-          <Icon name="arrow-forward-circle" size={clamp(side / 9, 12, 36)} color="ground" />
-        </View>
+        <Icon
+          name="arrow-forward-circle"
+          size={clamp(side / 9, 12, 36)}
+          color="ground"
+          style={[styles.link, { margin: layout.padding / 3 }]}
+        />
       )}
       {face.isCore && (
         <View style={[styles.coreEdge, { borderRadius: radius, borderWidth: clamp(side / 36, 2, 10) }]} />
@@ -109,8 +111,10 @@ export function CellFace({ face, width, height, opacity = 1, zoom = 1, testID, o
   );
 }
 
+const tinted = stylesBy((backgroundColor: string) => ({ backgroundColor }));
 const styles = StyleSheet.create({
   card: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  sideBySide: { flexDirection: 'row' },
   label: {
     fontFamily,
     fontWeight: WEIGHT.label,

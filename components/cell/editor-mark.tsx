@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Hint } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { COLORS, LARGE_CARD, RADIUS, SPACE } from '@/constants/theme';
+import { t } from '@/locales';
 import { toPercent } from '@/rules/numbers';
 import type { Appearance } from '@/rules/visibility';
 import type { Size } from '@/types/geometry';
@@ -26,14 +26,12 @@ interface Props extends Size {
 
 /** Tells the states apart by outline, icon and word, at full strength however dim the card is. */
 export function EditorMark({ saved, drawn, label, width, height }: Props) {
-  const { t } = useTranslation();
   const { state, responds, opacity } = saved;
-  if (state === 'shown') return null;
   const large = Math.min(width, height) >= LARGE_CARD;
   const tiny = Math.min(width, height) < 40;
   const outline = [
     styles.outline,
-    { borderRadius: cardRadius({ width, height }) },
+    { width, height, borderRadius: cardRadius({ width, height }) },
     state !== 'dimmed' && styles.dashed,
   ];
 
@@ -93,7 +91,8 @@ export function EditorMark({ saved, drawn, label, width, height }: Props) {
 const styles = StyleSheet.create({
   outline: {
     position: 'absolute',
-    inset: 0,
+    top: 0,
+    left: 0,
     borderWidth: 2,
     borderColor: COLORS.outline,
     pointerEvents: 'none',

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Ring } from '@/components/ui/ring';
@@ -22,11 +22,16 @@ export function Thumbnail({ width, height, tag, chosen, children, ...touch }: Pr
     <Touchable role="radio" aria-checked={chosen} style={{ width, height }} {...touch}>
       {children}
       {chosen && <Ring color="accent" radius={cardRadius({ width, height })} width={3} gap={1} />}
-      <View style={[styles.tag, chosen && styles.chosenTag]}>
-        <AppText bold compact centered size="caption" color={chosen ? 'ink' : 'text'}>
-          {tag}
-        </AppText>
-      </View>
+      <AppText
+        bold
+        compact
+        centered
+        size="caption"
+        color={chosen ? 'ink' : 'text'}
+        style={[styles.tag, chosen && styles.chosenTag]}
+      >
+        {tag}
+      </AppText>
     </Touchable>
   );
 }
@@ -37,6 +42,7 @@ const styles = StyleSheet.create({
     top: -3,
     left: -3,
     minWidth: 18,
+    overflow: 'hidden',
     paddingHorizontal: 3,
     borderRadius: RADIUS.round,
     borderWidth: 1,

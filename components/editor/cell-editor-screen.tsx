@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CellFace } from '@/components/cell/cell-face';
 import { PictureSources } from '@/components/pictures/picture-sources';
 import { Field } from '@/components/ui/field';
-import { Fill, Form, Row, Section } from '@/components/ui/layout';
+import { Fill, Form, Later, Row, Section } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { Toggle } from '@/components/ui/toggle';
 import { StateChoice } from '@/components/visibility/mask-choices';
@@ -48,9 +48,9 @@ function CellEditor({ storyId, saved, position }: { storyId: string; saved: Cell
   const routes = useRoutes();
   const viewing = useViewing();
   const draft = useDraft(saved.id, saved);
-  const cell = draft.values;
+  const { values: cell, change } = draft;
   const fields = useSuggestingFields<'label' | 'spokenText'>('label', (field) => cell[field], draft.type);
-  const recorder = useRecorder(saved.id, (audio) => draft.change('audio', audio));
+  const recorder = useRecorder(saved.id, (audio) => change('audio', audio));
   const { countPick, countSaved } = useWordCounting(saved.id);
   const [importing, setImporting] = useState(false);
   const labelError = lengthError(cell.label);
@@ -98,43 +98,38 @@ function CellEditor({ storyId, saved, position }: { storyId: string; saved: Cell
           error={spokenError}
           hint={cell.spokenText ? languageHint : undefined}
         />
-        <StateChoice
-          value={cell.visibility}
-          onChange={(visibility) => draft.change('visibility', visibility)}
-        />
+        <StateChoice value={cell.visibility} onChange={(visibility) => change('visibility', visibility)} />
         <Section title={t('pictures.title')}>
           <PictureSources
             draftKey={saved.id}
             label={cell.label}
             imageId={cell.imageId}
-            onPick={(imageId) => draft.change('imageId', imageId)}
+            onPick={(imageId) => change('imageId', imageId)}
             onImportingChange={setImporting}
           />
         </Section>
         <Section title={t('audio.title')}>
-          <RecordingControls
-            recorder={recorder}
-            audio={cell.audio}
-            onDelete={() => draft.change('audio', null)}
-          />
+          <RecordingControls recorder={recorder} audio={cell.audio} onDelete={() => change('audio', null)} />
         </Section>
-        <Section title={t('cellEditor.look')}>
-          <ColourChoice value={cell.bgColor} onChange={(bgColor) => draft.change('bgColor', bgColor)} />
-          <Toggle
-            label={t('cellEditor.core')}
-            hint={t('cellEditor.coreHint')}
-            testID="cell-core"
-            value={cell.isCore}
-            onChange={(isCore) => draft.change('isCore', isCore)}
-          />
-        </Section>
-        <Section title={t('link.title')}>
-          <LinkField
-            storyId={storyId}
-            pageId={cell.linkPageId}
-            onPick={(linkPageId) => draft.change('linkPageId', linkPageId)}
-          />
-        </Section>
+        <Later>
+          <Section title={t('cellEditor.look')}>
+            <ColourChoice value={cell.bgColor} onChange={(bgColor) => change('bgColor', bgColor)} />
+            <Toggle
+              label={t('cellEditor.core')}
+              hint={t('cellEditor.coreHint')}
+              testID="cell-core"
+              value={cell.isCore}
+              onChange={(isCore) => change('isCore', isCore)}
+            />
+          </Section>
+          <Section title={t('link.title')}>
+            <LinkField
+              storyId={storyId}
+              pageId={cell.linkPageId}
+              onPick={(linkPageId) => change('linkPageId', linkPageId)}
+            />
+          </Section>
+        </Later>
       </Form>
       <SuggestionBar fields={fields} onPicked={countPick} />
     </Screen>

@@ -13,6 +13,7 @@ export function SaveButton({ onSave, disabled }: { onSave(): Promise<void>; disa
   }
   return (
     <Button
+      steady
       tone="accent"
       label={t('common.save')}
       testID="save"

@@ -25,8 +25,11 @@ export function SuggestionBar({ fields, onPicked }: Props) {
   }
 
   const scroller = useRef<ScrollView>(null);
+  const scrolled = useRef(false);
   // Long words overflow a phone, and the best of the next ones come first.
-  useEffect(() => scroller.current?.scrollTo({ x: 0, animated: false }), [fields.prefix]);
+  useEffect(() => {
+    if (scrolled.current) scroller.current?.scrollTo({ x: 0, animated: false });
+  }, [fields.prefix]);
   return (
     <View
       role="toolbar"
@@ -36,6 +39,8 @@ export function SuggestionBar({ fields, onPicked }: Props) {
       <ScrollView
         ref={scroller}
         horizontal
+        onScroll={({ nativeEvent }) => void (scrolled.current = nativeEvent.contentOffset.x > 0)}
+        scrollEventThrottle={16}
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.centred}

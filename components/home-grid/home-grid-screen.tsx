@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Hint } from '@/components/ui/app-text';
@@ -13,6 +12,7 @@ import { useAppState, useScanFocus } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
 import { useStage } from '@/hooks/use-player-view';
 import { useRoutes, type ScreenProps } from '@/hooks/use-routes';
+import { t } from '@/locales';
 import { gridLayout } from '@/rules/grid-layout';
 import { magnify } from '@/rules/magnify';
 import { countTo } from '@/rules/numbers';
@@ -27,7 +27,6 @@ import { EmptySlot, StorySlot } from './slot';
 const HINT_HEIGHT = 24;
 
 export function HomeGridScreen({ route }: ScreenProps<'HomeGrid'>) {
-  const { t } = useTranslation();
   const routes = useRoutes();
   const { style } = route.params;
   const { stories, viewing, editing } = useStage();
@@ -80,7 +79,6 @@ interface RowProps {
 
 // The slots of all rows are siblings, so that a magnified one can rise above every other.
 function GridRow({ style, row, slots, area, editing }: RowProps) {
-  const { t } = useTranslation();
   const scanned = useScanFocus(scanId.row(row));
   const leaving = useScanFocus(scanId.leaveRow(row));
   const zoom = useAppState((state) => (scanned ? state.settings.magnification : 1));
@@ -93,7 +91,17 @@ function GridRow({ style, row, slots, area, editing }: RowProps) {
         const slotIndex = row * GRID_SIDE + column;
         const story = slots[slotIndex];
         const place = layout.slot(rect, column);
-        if (story) return <StorySlot key={column} story={story} {...place} area={area} rowZoom={zoom} />;
+        if (story)
+          return (
+            <StorySlot
+              key={column}
+              story={story}
+              {...place}
+              areaWidth={area.width}
+              areaHeight={area.height}
+              rowZoom={zoom}
+            />
+          );
         return editing && <EmptySlot key={column} style={style} slotIndex={slotIndex} {...place} />;
       })}
       {(scanned || leaving) && (

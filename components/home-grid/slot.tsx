@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { CardButton } from '@/components/cell/card-button';
@@ -10,23 +10,32 @@ import { COLORS, RADIUS, WEIGHT } from '@/constants/theme';
 import { TIMING } from '@/constants/timing';
 import { useApp, useEditing, useViewing } from '@/hooks/use-app';
 import { useRoutes } from '@/hooks/use-routes';
+import { t } from '@/locales';
 import { clamp } from '@/rules/numbers';
 import { scanId } from '@/rules/scan-targets';
-import type { Rect, Size } from '@/types/geometry';
+import type { Rect } from '@/types/geometry';
 import type { SlotAddress, Story } from '@/types/story';
 
 const slotHandle = (slotIndex: number) => `slot-${slotIndex + 1}`;
 
-export function StorySlot({
+interface StorySlotProps extends Rect {
+  story: Story;
+  areaWidth: number;
+  areaHeight: number;
+  rowZoom: number;
+}
+
+/** Its props are plain values, so that an edit to one story does not draw the others again. */
+export const StorySlot = memo(function StorySlot({
   story,
-  area,
+  areaWidth,
+  areaHeight,
   rowZoom,
   left,
   top,
   width,
   height,
-}: Rect & { story: Story; area: Size; rowZoom: number }) {
-  const { t } = useTranslation();
+}: StorySlotProps) {
   const { player, overlays } = useApp();
   const editing = useEditing();
   const viewing = useViewing();
@@ -42,7 +51,7 @@ export function StorySlot({
     <CardButton
       item={story}
       rect={{ left, top, width, height }}
-      area={area}
+      area={{ width: areaWidth, height: areaHeight }}
       rowZoom={rowZoom}
       footHeight={lines.length * lineHeight}
       scanId={scanId.slot(story.slotIndex)}
@@ -64,10 +73,16 @@ export function StorySlot({
       ))}
     </CardButton>
   );
-}
+});
 
-export function EmptySlot({ style, slotIndex, left, top, width, height }: Rect & SlotAddress) {
-  const { t } = useTranslation();
+export const EmptySlot = memo(function EmptySlot({
+  style,
+  slotIndex,
+  left,
+  top,
+  width,
+  height,
+}: Rect & SlotAddress) {
   const routes = useRoutes();
   return (
     <Touchable
@@ -81,7 +96,7 @@ export function EmptySlot({ style, slotIndex, left, top, width, height }: Rect &
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   note: {

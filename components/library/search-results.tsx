@@ -1,27 +1,28 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/cell/card';
+import { CardLayers } from '@/components/cell/card';
 import { nameOf } from '@/components/cell/describe';
 import { AppText, Hint } from '@/components/ui/app-text';
-import { EmptyState, Fill, Row, layoutStyles } from '@/components/ui/layout';
+import { EmptyState, layoutStyles } from '@/components/ui/layout';
 import { Touchable } from '@/components/ui/touchable';
 import { OPACITY } from '@/constants/theme';
-import { useApp, useAppState } from '@/hooks/use-app';
+import { useApp, useAppState, useEditing, useViewing } from '@/hooks/use-app';
 import { useStage } from '@/hooks/use-player-view';
-import { search, type SearchResult } from '@/rules/search';
+import { t } from '@/locales';
+import { search } from '@/rules/search';
 import { pageNumber, positionOf } from '@/rules/story';
 import { appearanceOf, asSaved } from '@/rules/visibility';
+import type { Cell, Page, Story } from '@/types/story';
 
 export function SearchResults() {
-  const { t } = useTranslation();
   const { stories, viewing, editing } = useStage();
   const query = useAppState((state) => state.searchQuery);
   return (
     <FlatList
       data={search(stories, query, viewing, editing)}
       keyExtractor={({ story, at }) => at?.cell.id ?? story.id}
-      renderItem={({ item }) => <Result story={item.story} at={item.at} />}
+      renderItem={({ item }) => <Result story={item.story} page={item.at?.page} cell={item.at?.cell} />}
       initialNumToRender={8}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
@@ -33,21 +34,25 @@ export function SearchResults() {
   );
 }
 
-function Result({ story, at }: SearchResult) {
-  const { t } = useTranslation();
+const CARD = { width: 80, height: 64 };
+
+/** A story, or one of its cells. */
+const Result = memo(function Result({ story, page, cell }: { story: Story; page?: Page; cell?: Cell }) {
   const { player } = useApp();
-  const { viewing, editing } = useStage();
-  const item = at?.cell ?? story;
-  const place = !at
-    ? t('search.story')
-    : at.page.isExtra
-      ? t('pages.page', { number: pageNumber(story, at.page) })
-      : t('common.cell', { position: positionOf(at.page, at.cell) });
-  const inHiddenStory = editing && at && !appearanceOf(story, asSaved(viewing)).drawn;
+  const viewing = useViewing();
+  const editing = useEditing();
+  const item = cell ?? story;
+  const place =
+    !page || !cell
+      ? t('search.story')
+      : page.isExtra
+        ? t('pages.page', { number: pageNumber(story, page) })
+        : t('common.cell', { position: positionOf(page, cell) });
+  const inHiddenStory = editing && cell && !appearanceOf(story, asSaved(viewing)).drawn;
   const { state } = appearanceOf(item, editing ? asSaved(viewing) : viewing);
   const where = [
     t(`styles.${story.style}`),
-    at && story.title,
+    cell && story.title,
     place,
     state !== 'shown' && t(`states.${state}`),
     inHiddenStory && t('search.hiddenStory'),
@@ -55,34 +60,42 @@ function Result({ story, at }: SearchResult) {
     .filter(Boolean)
     .join(' · ');
   // The match may lie in words that the card does not show.
-  const unseenText = at && at.cell.spokenText !== nameOf(item) ? at.cell.spokenText : '';
+  const unseenText = cell && cell.spokenText !== nameOf(item) ? cell.spokenText : '';
   const closed = !editing && !appearanceOf(story, viewing).responds;
 
   function open() {
     Keyboard.dismiss();
-    player.show(story.id, at?.cell.id);
+    player.show(story.id, cell?.id);
   }
 
   return (
-    <Touchable testID="search-result" disabled={closed} onPress={open} style={layoutStyles.listRow}>
-      <Row>
-        <View aria-hidden>
-          <Card item={item} width={80} height={64} marked={editing} />
-        </View>
-        <Fill style={closed && styles.closed}>
-          <AppText bold numberOfLines={2}>
-            {nameOf(item)}
+    <Touchable
+      testID="search-result"
+      disabled={closed}
+      onPress={open}
+      style={[layoutStyles.listRow, styles.result]}
+    >
+      <View aria-hidden style={styles.card}>
+        <CardLayers item={item} {...CARD} marked={editing} />
+      </View>
+      <View style={[styles.words, closed && styles.closed]}>
+        <AppText bold numberOfLines={2}>
+          {nameOf(item)}
+        </AppText>
+        {unseenText !== '' && (
+          <AppText size="small" numberOfLines={2}>
+            {unseenText}
           </AppText>
-          {unseenText !== '' && (
-            <AppText size="small" numberOfLines={2}>
-              {unseenText}
-            </AppText>
-          )}
-          <Hint numberOfLines={2}>{where}</Hint>
-        </Fill>
-      </Row>
+        )}
+        <Hint numberOfLines={2}>{where}</Hint>
+      </View>
     </Touchable>
   );
-}
+});
 
-const styles = StyleSheet.create({ closed: { opacity: OPACITY.inactive } });
+const styles = StyleSheet.create({
+  result: { flexDirection: 'row', alignItems: 'center' },
+  card: { ...CARD },
+  words: { flex: 1 },
+  closed: { opacity: OPACITY.inactive },
+});

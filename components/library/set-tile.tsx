@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { CellFace } from '@/components/cell/cell-face';
@@ -10,6 +10,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { GRID_SIDE } from '@/constants/limits';
 import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { useApp, useAppState, useScanFocus, useViewing } from '@/hooks/use-app';
+import { t } from '@/locales';
 import { faceOf } from '@/rules/face';
 import { scanId } from '@/rules/scan-targets';
 import { slotsOf } from '@/rules/story';
@@ -20,7 +21,6 @@ import type { Story, Style } from '@/types/story';
 const STYLE_ICONS: Record<Style, IconName> = { arrows: 'swap-horizontal', pages: 'book', swipe: 'hand-left' };
 
 export function SetTile({ style, width, height }: Size & { style: Style }) {
-  const { t } = useTranslation();
   const { navigator } = useApp();
   const viewing = useViewing();
   const slots = slotsOf(
@@ -79,7 +79,7 @@ interface MiniSlotProps {
   viewing: Viewing;
 }
 
-function MiniSlot({ story, index, pitch, viewing }: MiniSlotProps) {
+const MiniSlot = memo(function MiniSlot({ story, index, pitch, viewing }: MiniSlotProps) {
   const side = pitch * 0.86;
   const margin = (pitch - side) / 2;
   const place = {
@@ -99,7 +99,7 @@ function MiniSlot({ story, index, pitch, viewing }: MiniSlotProps) {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

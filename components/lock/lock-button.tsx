@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -7,10 +6,10 @@ import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { TIMING } from '@/constants/timing';
 import { useApp, useAppState, useEditing } from '@/hooks/use-app';
 import { useNow } from '@/hooks/use-now';
+import { t } from '@/locales';
 import { forgottenWaitLeft } from '@/rules/lock';
 
 export function LockButton() {
-  const { t } = useTranslation();
   const { lock, overlays } = useApp();
   const editing = useEditing();
   const isForgotten = useAppState((state) => state.lock.forgottenAt !== null);
@@ -42,7 +41,6 @@ export function useHoursUntilCleared(): number {
 }
 
 function WaitBadge() {
-  const { t } = useTranslation();
   const hours = useHoursUntilCleared();
   return (
     <View style={styles.badge}>

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { describe } from '@/components/cell/describe';
@@ -8,6 +8,7 @@ import { TileGrid } from '@/components/ui/tile-grid';
 import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { useViewing } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
+import { t } from '@/locales';
 import { livePages, pageNumber } from '@/rules/story';
 import type { Size } from '@/types/geometry';
 import type { Page, Story } from '@/types/story';
@@ -56,13 +57,18 @@ interface TileProps extends Size, Pick<Props, 'onChoose'> {
   unreachable: boolean;
 }
 
-function PageTile({ page, number, width, height, chosen, unreachable, onChoose }: TileProps) {
-  const { t } = useTranslation();
+const PageTile = memo(function PageTile({
+  page,
+  number,
+  width,
+  height,
+  chosen,
+  unreachable,
+  onChoose,
+}: TileProps) {
   const viewing = useViewing();
   const name = t(page.isExtra ? 'pages.linkedPage' : 'pages.page', { number });
   const cells = page.cells.map((cell) => describe(cell, viewing, true)).join('; ');
-  // A frame shows where one page of eight cells ends and the next begins.
-  const inset = page.cells.length > 1 ? SPACE.s : 0;
   return (
     <Thumbnail
       tag={number}
@@ -73,19 +79,29 @@ function PageTile({ page, number, width, height, chosen, unreachable, onChoose }
       aria-label={[name, unreachable && t('pages.unreachable'), cells].filter(Boolean).join(', ')}
       onPress={() => onChoose(page.id)}
     >
-      <View style={inset > 0 && styles.frame}>
-        <PagePreview page={page} width={width - 2 * inset} height={height - 2 * inset} />
-      </View>
-      {page.isExtra && (
-        <View style={[styles.flag, unreachable && styles.warning]}>
-          <AppText bold compact size="caption" color="ink" numberOfLines={1}>
-            {t(unreachable ? 'pages.unreachable' : 'pages.linked')}
-          </AppText>
+      {page.cells.length > 1 ? (
+        // A frame shows where one page of eight cells ends and the next begins.
+        <View style={styles.frame}>
+          <PagePreview page={page} width={width - 2 * SPACE.s} height={height - 2 * SPACE.s} />
         </View>
+      ) : (
+        <PagePreview page={page} width={width} height={height} />
+      )}
+      {page.isExtra && (
+        <AppText
+          bold
+          compact
+          size="caption"
+          color="ink"
+          numberOfLines={1}
+          style={[styles.flag, unreachable && styles.warning]}
+        >
+          {t(unreachable ? 'pages.unreachable' : 'pages.linked')}
+        </AppText>
       )}
     </Thumbnail>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { padding: SPACE.s, borderRadius: RADIUS.card, backgroundColor: COLORS.well },
@@ -93,6 +109,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     bottom: -SPACE.xs,
     alignSelf: 'center',
+    overflow: 'hidden',
     paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.round,
     backgroundColor: COLORS.softText,

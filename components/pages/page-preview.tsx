@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/cell/card';
+import { Card, CardLayers } from '@/components/cell/card';
 import type { Size } from '@/types/geometry';
 import type { Page } from '@/types/story';
 
@@ -8,15 +8,18 @@ const COLUMNS = 4;
 const GAP = 3;
 
 export function PagePreview({ page, width, height }: Size & { page: Page }) {
-  const many = page.cells.length > 1;
-  const size = many
-    ? { width: Math.floor((width - (COLUMNS - 1) * GAP) / COLUMNS), height: Math.floor((height - GAP) / 2) }
-    : { width, height };
+  const [first, second] = page.cells;
+  const small = {
+    width: Math.floor((width - (COLUMNS - 1) * GAP) / COLUMNS),
+    height: Math.floor((height - GAP) / 2),
+  };
   return (
     <View aria-hidden style={[styles.cells, { width, height }]}>
-      {page.cells.map((cell) => (
-        <Card key={cell.id} marked item={cell} {...size} />
-      ))}
+      {first && !second ? (
+        <CardLayers marked item={first} width={width} height={height} />
+      ) : (
+        page.cells.map((cell) => <Card key={cell.id} marked item={cell} {...small} />)
+      )}
     </View>
   );
 }

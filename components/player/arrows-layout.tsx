@@ -1,41 +1,38 @@
-import { useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Animated, Easing, Platform, StyleSheet, View } from 'react-native';
+import { useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { unreachableProps } from '@/components/ui/platform-props';
 import { Touchable } from '@/components/ui/touchable';
 import { COLORS, OPACITY, RADIUS } from '@/constants/theme';
-import { TIMING } from '@/constants/timing';
 import { useApp, useAppState } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
-import { useReducedMotion } from '@/hooks/use-reduced-motion';
+import { t } from '@/locales';
 import { clamp } from '@/rules/numbers';
 import { turn } from '@/rules/player';
-import { neighbourStop, viewAt } from '@/rules/player-view';
+import { neighbourStop, viewAt, type PlayerView } from '@/rules/player-view';
 import { isScanning, stageOf } from '@/store/app-state';
 import type { Size } from '@/types/geometry';
 
 import { RING_ROOM, cardInColumn, type LayoutProps } from './layout-props';
 import { PlayerCell } from './player-cell';
 
-const SLIDE_DISTANCE = 8;
-
 export function ArrowsLayout({ view, width, height }: LayoutProps) {
   const { gutter, target } = useMetrics();
   const { story, cells, stops, place } = view;
-  const slide = useSlide(place.position);
   const arrowWidth = Math.round(clamp(width * 0.13, target, 140));
   const area = { width: width - 2 * (gutter + arrowWidth + gutter), height: height - 2 * RING_ROOM };
   const rect = cardInColumn(area, 0, area.width);
   // The neighbours are drawn unseen, after the turn's own frame, so that the next turn finds them ready.
-  const settled = useDeferredValue(view);
-  const neighbours = [neighbourStop(settled, -1), settled.place.position, neighbourStop(settled, 1)];
+  const settled = useDeferredValue<PlayerView | null>(view, null);
+  const neighbours = settled
+    ? [neighbourStop(settled, -1), settled.place.position, neighbourStop(settled, 1)]
+    : [];
 
   return (
     <View style={[styles.row, { gap: gutter }]}>
       <Arrow direction={-1} width={arrowWidth} height={rect.height} />
-      <Animated.View style={[area, { transform: [{ translateX: slide }] }]}>
+      <View style={area}>
         {cells.map((cell, index) => {
           const position = index + 1;
           const isCurrent = position === place.position;
@@ -59,35 +56,13 @@ export function ArrowsLayout({ view, width, height }: LayoutProps) {
             )
           );
         })}
-      </Animated.View>
+      </View>
       <Arrow direction={1} width={arrowWidth} height={rect.height} />
     </View>
   );
 }
 
-/** The new card is there at once, and only settles into place. */
-function useSlide(position: number): Animated.Value {
-  const [offset] = useState(() => new Animated.Value(0));
-  const reducedMotion = useReducedMotion();
-  const previous = useRef(position);
-  useLayoutEffect(() => {
-    const direction = Math.sign(position - previous.current);
-    previous.current = position;
-    if (direction === 0 || reducedMotion) return;
-    offset.setValue(direction * SLIDE_DISTANCE);
-    const easing = Easing.out(Easing.cubic);
-    Animated.timing(offset, {
-      toValue: 0,
-      duration: TIMING.pageTurn,
-      easing,
-      useNativeDriver: Platform.OS !== 'web',
-    }).start();
-  }, [offset, position, reducedMotion]);
-  return offset;
-}
-
 function Arrow({ direction, width, height }: Size & { direction: 1 | -1 }) {
-  const { t } = useTranslation();
   const { player } = useApp();
   const active = useAppState((now) => {
     const stage = { ...stageOf(now), scanning: isScanning(now) };

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/cell/card';
+import { CardLayers } from '@/components/cell/card';
 import { describe } from '@/components/cell/describe';
 import { Thumbnail } from '@/components/cell/thumbnail';
 import { AppText, Hint } from '@/components/ui/app-text';
@@ -70,7 +70,7 @@ export function EditPanel({ view }: { view: PlayerView }) {
               aria-label={`${t('common.cell', { position: index + 1 })}: ${describe(cell, viewing, true)}`}
               onPress={() => void player.dispatch({ type: 'show', position: index + 1, by: 'editor' })}
             >
-              <Card marked item={cell} {...thumbnail} />
+              <CardLayers marked item={cell} {...thumbnail} />
             </Thumbnail>
           ))}
         </Row>

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -8,12 +7,12 @@ import { RoundButton } from '@/components/ui/round-button';
 import { Touchable } from '@/components/ui/touchable';
 import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { useApp, useAppState, useScanFocus } from '@/hooks/use-app';
+import { t } from '@/locales';
 import { magnify } from '@/rules/magnify';
 import { scanId } from '@/rules/scan-targets';
 import type { Rect, Size } from '@/types/geometry';
 
 export function HomeButton() {
-  const { t } = useTranslation();
   const { player } = useApp();
   return (
     <RoundButton
@@ -29,7 +28,6 @@ export function HomeButton() {
 
 /** The first of Swipe's nine columns. Off the screen, it leaves its handle and highlight to the corner. */
 export function HomeColumn({ rect, area, onScreen }: { rect: Rect; area: Size; onScreen: boolean }) {
-  const { t } = useTranslation();
   const { player } = useApp();
   const scanned = useScanFocus(scanId.home) && onScreen;
   const zoom = useAppState((state) => (scanned ? state.settings.magnification : 1));

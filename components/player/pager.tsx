@@ -25,8 +25,8 @@ export function Pager({ view, width, height, screens, screenIndex, pageWidth, re
   const reducedMotion = useReducedMotion();
   const area = insideRing({ width: pageWidth, height });
 
-  // Screens that come within reach are drawn after the turn's own frame.
-  const settledIndex = useDeferredValue(screenIndex);
+  // Screens that come within reach are drawn after the frame that opens or turns to this one.
+  const settledIndex = useDeferredValue(screenIndex, Infinity);
 
   const renderScreen = (index: number) => (
     <View {...unreachableProps(index !== screenIndex)} style={[styles.page, area]}>

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CardButton } from '@/components/cell/card-button';
@@ -8,6 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { useApp, useAppState } from '@/hooks/use-app';
 import { useRoutes } from '@/hooks/use-routes';
+import { t } from '@/locales';
 import { linkTarget } from '@/rules/links';
 import { scanId } from '@/rules/scan-targets';
 import { isBlank } from '@/rules/story';
@@ -38,7 +38,6 @@ export const PlayerCell = memo(function PlayerCell({
   areaHeight,
   isCurrentOfMany,
 }: Props) {
-  const { t } = useTranslation();
   const { player, state } = useApp();
   const routes = useRoutes();
   const status = useAppState(({ player: now }) =>

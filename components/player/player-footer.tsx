@@ -1,10 +1,11 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RoundButton } from '@/components/ui/round-button';
 import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { useApp, useAppState } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
+import { t } from '@/locales';
 import { needsNextButton } from '@/rules/player';
 import type { PlayerView } from '@/rules/player-view';
 import { scanId } from '@/rules/scan-targets';
@@ -16,7 +17,6 @@ interface Props {
 }
 
 export function PlayerFooter({ view, onScreen }: Props) {
-  const { t } = useTranslation();
   const { player } = useApp();
   const { target, gutter } = useMetrics();
   const canRetrace = useAppState((now) => !!now.player?.trail.length);
@@ -56,7 +56,6 @@ export function PlayerFooter({ view, onScreen }: Props) {
 
 /** Also how a screen reader, which takes swipes for itself, turns the page. */
 function Progress({ view, onScreen }: Props) {
-  const { t } = useTranslation();
   const { player } = useApp();
   const { stops, place } = view;
   const reached = stops.indexOf(place.position) + 1;
@@ -84,9 +83,9 @@ function Progress({ view, onScreen }: Props) {
   );
 }
 
-function Dot({ passed, here }: { passed: boolean; here: boolean }) {
+const Dot = memo(function Dot({ passed, here }: { passed: boolean; here: boolean }) {
   return <View style={[styles.dot, passed && styles.passed, here && styles.here]} />;
-}
+});
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', justifyContent: 'space-between' },

@@ -1,7 +1,9 @@
-import { Platform, Text, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
 import { COLORS, COMPACT_TEXT_GROWTH, FONT_FAMILY, TEXT_SIZE, WEIGHT } from '@/constants/theme';
 import { useMetrics } from '@/hooks/use-metrics';
+
+import { stylesBy } from './styles-by';
 
 export const fontFamily = Platform.select<string | undefined>(FONT_FAMILY);
 
@@ -16,18 +18,29 @@ interface Props extends TextProps {
 
 export function AppText({ size = 'body', color = 'text', bold, centered, compact, style, ...rest }: Props) {
   const { scale } = useMetrics();
-  const look = {
-    fontFamily,
-    fontSize: Math.round(TEXT_SIZE[size] * scale),
-    fontWeight: bold ? WEIGHT.bold : WEIGHT.regular,
-    color: COLORS[color],
-    textAlign: centered ? ('center' as const) : undefined,
-  };
   return (
-    <Text maxFontSizeMultiplier={compact ? COMPACT_TEXT_GROWTH : undefined} style={[look, style]} {...rest} />
+    <Text
+      maxFontSizeMultiplier={compact ? COMPACT_TEXT_GROWTH : undefined}
+      style={[
+        bold ? styles.bold : styles.regular,
+        sized(Math.round(TEXT_SIZE[size] * scale)),
+        coloured(color),
+        centered && styles.centered,
+        style,
+      ]}
+      {...rest}
+    />
   );
 }
 
 export function Hint(props: Props) {
   return <AppText size="small" color="softText" {...props} />;
 }
+
+const sized = stylesBy((fontSize: number) => ({ fontSize }));
+const coloured = stylesBy((name: keyof typeof COLORS) => ({ color: COLORS[name] }));
+const styles = StyleSheet.create({
+  regular: { fontFamily, fontWeight: WEIGHT.regular },
+  bold: { fontFamily, fontWeight: WEIGHT.bold },
+  centered: { textAlign: 'center' },
+});

@@ -5,6 +5,7 @@ import { useMetrics } from '@/hooks/use-metrics';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
+import { atLeastAsTall, atLeastAsWide } from './target-styles';
 import { Touchable, type TouchableProps } from './touchable';
 
 interface Props extends Omit<TouchableProps, 'children'> {
@@ -22,9 +23,10 @@ export function Button({ label, icon, tone = 'plain', stacked, style, ...rest }:
     <Touchable
       style={[
         styles.button,
-        { minHeight: target, minWidth: target },
+        atLeastAsTall(target),
+        atLeastAsWide(target),
         stacked && styles.stacked,
-        tone !== 'plain' && { backgroundColor: COLORS[tone], borderColor: COLORS[tone] },
+        tone !== 'plain' && styles[tone],
         rest.disabled && styles.inactive,
         style,
       ]}
@@ -58,6 +60,8 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.control,
   },
   stacked: { flex: 1, flexDirection: 'column', gap: 0, paddingHorizontal: 0 },
+  accent: { backgroundColor: COLORS.accent, borderColor: COLORS.accent },
+  warning: { backgroundColor: COLORS.warning, borderColor: COLORS.warning },
   inactive: { opacity: OPACITY.inactive },
   label: { flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import { useMetrics } from '@/hooks/use-metrics';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
+import { atLeastAsTall } from './target-styles';
 import { Touchable } from './touchable';
 
 export interface Option<Value> {
@@ -45,7 +46,7 @@ export function Choice<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={[
               styles.option,
-              { minHeight: target },
+              atLeastAsTall(target),
               chosen && (quiet ? styles.chosenQuietly : styles.chosen),
             ]}
           >

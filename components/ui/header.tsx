@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LockButton } from '@/components/lock/lock-button';
@@ -7,6 +6,7 @@ import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { useApp, useAppState, useEditing } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
 import { useRoutes } from '@/hooks/use-routes';
+import { t } from '@/locales';
 import { scanId } from '@/rules/scan-targets';
 
 import { AppText } from './app-text';
@@ -24,7 +24,6 @@ export interface HeaderProps {
 }
 
 export function Header({ title, leading, actions, onUndo }: HeaderProps) {
-  const { t } = useTranslation();
   const { headerHeight, gutter, body } = useMetrics();
   const editing = useEditing();
   const tracking = useAppState((state) => state.settings.tracking);
@@ -83,7 +82,6 @@ export function Header({ title, leading, actions, onUndo }: HeaderProps) {
 }
 
 function BackButton() {
-  const { t } = useTranslation();
   const routes = useRoutes();
   return (
     <RoundButton
@@ -98,7 +96,6 @@ function BackButton() {
 }
 
 export function UndoButton({ onUndo }: Pick<HeaderProps, 'onUndo'>) {
-  const { t } = useTranslation();
   const { edits } = useApp();
   const hasSteps = useAppState((state) => state.undoSteps.length > 0);
   return (

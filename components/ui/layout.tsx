@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
-import { useTranslation } from 'react-i18next';
 
 import { COLORS, FORM_WIDTH, RADIUS, SPACE } from '@/constants/theme';
+import { t } from '@/locales';
 
 import { AppText, Hint } from './app-text';
 import { Icon, type IconName } from './icon';
@@ -35,6 +35,11 @@ export function Section({ title, children }: { title: string; children: ReactNod
   );
 }
 
+/** For what starts out of sight: it is drawn just after its screen has appeared. */
+export function Later({ children }: { children: ReactNode }) {
+  return useDeferredValue(true, false) && children;
+}
+
 interface EmptyStateProps {
   icon: IconName;
   title: string;
@@ -57,7 +62,6 @@ export function EmptyState({ icon, title, detail, children, testID }: EmptyState
 }
 
 export function Loading() {
-  const { t } = useTranslation();
   return (
     <ActivityIndicator
       aria-label={t('common.loading')}

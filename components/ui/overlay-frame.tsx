@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { COLORS, FORM_WIDTH, RADIUS, SPACE } from '@/constants/theme';
 import { useApp } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
+import { t } from '@/locales';
 
 import { AppText } from './app-text';
 import { Button } from './button';
@@ -66,7 +66,6 @@ interface SheetProps {
 }
 
 export function BottomSheet({ title, actions, wide, tall, children }: SheetProps) {
-  const { t } = useTranslation();
   const { overlays } = useApp();
   const { insets } = useMetrics();
   const width = useSheetWidth(wide) + 2 * SPACE.m;

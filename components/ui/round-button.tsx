@@ -7,6 +7,7 @@ import { useMetrics } from '@/hooks/use-metrics';
 
 import { Icon, type IconName } from './icon';
 import { ScanRing } from './ring';
+import { square } from './target-styles';
 import { Touchable, type TouchableProps } from './touchable';
 
 // Just outside its corner, so that the highlight around a magnified button stays on the screen.
@@ -33,7 +34,7 @@ export function RoundButton({ icon, label, accent, scan, style, children, ...res
       aria-label={label}
       style={[
         styles.button,
-        { width: target, height: target },
+        square(target),
         accent && styles.accent,
         rest.disabled && styles.inactive,
         scale > 1 && [

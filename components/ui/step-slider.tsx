@@ -1,11 +1,11 @@
 import Slider from '@react-native-community/slider';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Range } from '@/constants/limits';
 import { COLORS, SPACE } from '@/constants/theme';
 import { useMetrics } from '@/hooks/use-metrics';
+import { t } from '@/locales';
 import { snapToRange } from '@/rules/numbers';
 
 import { AppText } from './app-text';
@@ -25,7 +25,6 @@ interface Props {
 }
 
 export function StepSlider({ label, range, value, format, onPreview, onCommit, name }: Props) {
-  const { t } = useTranslation();
   const { target } = useMetrics();
   const [unsaved, setUnsaved] = useState<number | null>(null);
   const [dragging, setDragging] = useState(false);

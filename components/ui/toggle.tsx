@@ -4,6 +4,7 @@ import { COLORS, OPACITY, RADIUS, SPACE } from '@/constants/theme';
 import { useMetrics } from '@/hooks/use-metrics';
 
 import { AppText, Hint } from './app-text';
+import { atLeastAsTall } from './target-styles';
 import { Touchable } from './touchable';
 
 interface Props {
@@ -25,7 +26,7 @@ export function Toggle({ label, hint, value, onChange, disabled, testID }: Props
       disabled={disabled}
       testID={testID}
       onPress={() => onChange(!value)}
-      style={[styles.row, { minHeight: target }]}
+      style={[styles.row, atLeastAsTall(target)]}
     >
       <View style={styles.words}>
         <AppText>{label}</AppText>

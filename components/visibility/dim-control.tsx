@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/ui/button';
 import { StepSlider } from '@/components/ui/step-slider';
 import { Toggle } from '@/components/ui/toggle';
 import { DIM_OPACITY } from '@/constants/limits';
 import { useSettings } from '@/hooks/use-app';
+import { t } from '@/locales';
 import { APP_DIMMING, hasOwnDimming } from '@/rules/masking';
 import { toPercent } from '@/rules/numbers';
 import type { Dimming } from '@/types/settings';
@@ -16,7 +15,6 @@ interface Props extends Dimming {
 }
 
 export function DimControl({ dimOpacity, dimmedActive, onPreview, onChange }: Props) {
-  const { t } = useTranslation();
   return (
     <>
       <StepSlider
@@ -47,7 +45,6 @@ interface OwnProps extends Pick<Props, 'onPreview'> {
 
 /** Gives cells, or a slot, values of their own. Using it dims them. */
 export function OwnDimControl({ masks, onPreview, onChange }: OwnProps) {
-  const { t } = useTranslation();
   const settings = useSettings();
   return (
     <>

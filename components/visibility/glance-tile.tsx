@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/cell/card';
+import { CardLayers } from '@/components/cell/card';
 import { describe } from '@/components/cell/describe';
 import { Thumbnail } from '@/components/cell/thumbnail';
 import { AppText, Hint } from '@/components/ui/app-text';
@@ -11,6 +11,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { useApp, useViewing } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
+import { t } from '@/locales';
 import { APP_DIMMING, hasOwnDimming, previewing } from '@/rules/masking';
 import { toPercent } from '@/rules/numbers';
 import { pageNumber, positionOf } from '@/rules/story';
@@ -29,8 +30,16 @@ interface Props extends Size {
 }
 
 /** A cell in the Visibility sheet, with whose dimming it follows. */
-export function GlanceTile({ story, page, cell, picked, preview, width, height, onPick }: Props) {
-  const { t } = useTranslation();
+export const GlanceTile = memo(function GlanceTile({
+  story,
+  page,
+  cell,
+  picked,
+  preview,
+  width,
+  height,
+  onPick,
+}: Props) {
   const { edits } = useApp();
   const viewing = useViewing();
   const { target } = useMetrics();
@@ -53,7 +62,7 @@ export function GlanceTile({ story, page, cell, picked, preview, width, height, 
         aria-label={`${tag}: ${describe(shown, viewing, true)}`}
         onPress={() => onPick(cell.id)}
       >
-        <Card marked item={shown} width={width} height={height} />
+        <CardLayers marked item={shown} width={width} height={height} />
       </Thumbnail>
       {state === 'dimmed' && hasOwnDimming(shown) ? (
         <Touchable
@@ -70,19 +79,19 @@ export function GlanceTile({ story, page, cell, picked, preview, width, height, 
           </Row>
         </Touchable>
       ) : (
-        <View style={styles.caption}>
-          <Hint compact size="caption" numberOfLines={1} style={styles.words}>
-            {state === 'dimmed' && t('visibility.apps')}
+        state === 'dimmed' && (
+          <Hint compact centered size="caption" numberOfLines={1} style={styles.words}>
+            {t('visibility.apps')}
           </Hint>
-        </View>
+        )
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   caption: { flex: 1, alignItems: 'center', paddingTop: SPACE.s },
-  words: { maxWidth: '100%', paddingVertical: SPACE.xs },
+  words: { paddingTop: SPACE.s + SPACE.xs },
   chip: {
     gap: SPACE.xs,
     paddingHorizontal: SPACE.s,

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { STATE_ICONS } from '@/components/cell/editor-mark';
 import { Choice } from '@/components/ui/choice';
+import { t } from '@/locales';
 import type { Scope } from '@/rules/masking';
 import { VISIBILITIES, type Mask, type Visibility } from '@/types/story';
 
@@ -19,7 +18,6 @@ export function StateChoice({
   value: Visibility | undefined;
   onChange(value: Visibility): void;
 }) {
-  const { t } = useTranslation();
   const options = VISIBILITIES.map((state) => ({
     value: state,
     label: t(`states.${state}`),
@@ -30,7 +28,6 @@ export function StateChoice({
 }
 
 export function ScopeChoice({ value, onChange }: { value: Scope; onChange(value: Scope): void }) {
-  const { t } = useTranslation();
   const options = SCOPES.map((scope) => ({
     value: scope,
     label: t(`scopes.${scope}`),

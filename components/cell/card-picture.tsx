@@ -1,0 +1,30 @@
+import { Image } from 'expo-image';
+
+import { useApp } from '@/hooks/use-app';
+import type { LoadedPicture } from '@/store/app-state';
+import type { Size } from '@/types/geometry';
+
+interface Props extends Size {
+  imageId: string;
+  source: LoadedPicture['source'];
+  radius: number;
+  onDrawn?(): void;
+}
+
+/** Apart from its card, since on the web each redraw of an image makes the browser lay out the page. */
+export function CardPicture({ imageId, source, width, height, radius, onDrawn }: Props) {
+  const { media } = useApp();
+  return (
+    <Image
+      aria-hidden
+      source={source}
+      alt=""
+      cachePolicy="memory"
+      contentFit="contain"
+      loading="eager"
+      style={{ width, height, borderRadius: radius }}
+      onLoad={onDrawn}
+      onError={() => media.reportBrokenPicture(imageId)}
+    />
+  );
+}
