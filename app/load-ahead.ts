@@ -1,4 +1,4 @@
-import { carousel } from '@/components/lazy-parts';
+import { carousel, pictureSearch } from '@/components/lazy-parts';
 import type { App } from '@/store/create-app';
 
 /** Loads each lazy part one step before it is needed. Gives the way to stop. */
@@ -6,5 +6,6 @@ export function loadAhead({ state, reportCrash }: App) {
   return state.subscribe(({ screen }, before) => {
     if (screen === before.screen) return;
     if (screen.name === 'HomeGrid' && screen.params.style !== 'arrows') carousel.load().catch(reportCrash);
+    if (screen.name === 'CellEditor' || screen.name === 'StoryForm') pictureSearch.load().catch(reportCrash);
   });
 }

@@ -1,10 +1,13 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { DEFAULT_SETTINGS } from '@/constants/default-settings';
+import { slotsOf } from '@/rules/story';
 import { viewingOf } from '@/rules/visibility';
 import type { AppState } from '@/store/app-state';
 import type { App } from '@/store/create-app';
+import type { Style } from '@/types/story';
 
 export const AppContext = createContext<App | null>(null);
 
@@ -26,3 +29,4 @@ export const useEditing = () => use(EditingContext);
 export const useViewing = () => use(ViewingContext);
 export const useSettings = () => useAppState((state) => state.settings);
 export const useScanFocus = (id: string | undefined) => useAppState((state) => state.scanFocus === id);
+export const useSlots = (style: Style) => useAppState(useShallow(({ stories }) => slotsOf(stories, style)));

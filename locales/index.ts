@@ -13,6 +13,7 @@ export const i18n = createInstance();
 void i18n.init({
   lng: 'en',
   resources: { en: { translation: en } },
+  nsSeparator: false,
   initAsync: false,
   showSupportNotice: false,
   // React Native draws text as text, and escaping would put "&#39;" in people's titles.

@@ -1,4 +1,4 @@
-import type { Cell, Page, Stories, Story } from '@/types/story';
+import { STYLES, type Cell, type Page, type Stories, type Story } from '@/types/story';
 
 import { livePages, liveStories } from './story';
 import { foldText } from './text';
@@ -28,7 +28,7 @@ export function search(stories: Stories, query: string, viewing: Viewing, editin
 
   const open = liveStories(stories)
     .filter(findable)
-    .sort((a, b) => a.style.localeCompare(b.style) || a.slotIndex - b.slotIndex);
+    .sort((a, b) => STYLES.indexOf(a.style) - STYLES.indexOf(b.style) || a.slotIndex - b.slotIndex);
   const results: SearchResult[] = open.filter(matches).map((story) => ({ story }));
   for (const story of open) {
     for (const page of livePages(story)) {

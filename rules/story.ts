@@ -120,5 +120,5 @@ export function binOf(stories: Stories): BinItem[] {
       ...(story.deletedAt ? [{ story, deletedAt: story.deletedAt }] : []),
       ...story.deletedPages.map((page) => ({ story, page, deletedAt: page.deletedAt ?? story.updatedAt })),
     ])
-    .sort((a, b) => b.deletedAt.localeCompare(a.deletedAt));
+    .sort((a, b) => Date.parse(b.deletedAt) - Date.parse(a.deletedAt));
 }

@@ -2,8 +2,6 @@ import type { WordStat, WordStats } from '@/types/words';
 
 import { foldText } from './text';
 
-export { looksNonEnglish } from './non-english';
-
 // An apostrophe belongs to a word only between letters, so quotation marks stay out of it.
 const WORD = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:['‘’ʼ][\p{L}\p{M}\p{N}]+)*/gu;
 const APOSTROPHE = /^['‘’ʼ]$/;

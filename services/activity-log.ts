@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { seal, unseal, unsealOr } from '@/rules/envelope';
 import { localDay } from '@/rules/lam';
-import type { ActivityEvent } from '@/types/activity';
+import type { ActivityEvent, LogPart } from '@/types/activity';
 
 import type { Store } from './interfaces';
 import { createQueue } from './queue';
@@ -47,6 +47,8 @@ const numberOf = (key: string | undefined) => Number(key?.split('/')[1] ?? 0);
 export function createActivityLog(store: Store) {
   const inTurn = createQueue();
   const listParts = async () => (await store.list(PREFIX)).sort();
+  const eventsIn = async (keys: string[]) =>
+    (await store.get(keys)).flatMap((value) => unsealOr(value, rowsSchema, []).map(toEvent));
   let open: { key: string; rows: Row[]; size: number } | undefined;
 
   async function partFor(day: string) {
@@ -70,15 +72,15 @@ export function createActivityLog(store: Store) {
         open = { key: part.key, rows, size: value.length };
       }),
 
-    /** The days that have events, latest first. */
-    days: () => inTurn(async () => [...new Set((await listParts()).map(dayOf))].sort().reverse()),
+    /** Latest first. */
+    parts: (): Promise<LogPart[]> =>
+      inTurn(async () => (await listParts()).reverse().map((key) => ({ key, day: dayOf(key) }))),
+
+    readPart: (key: string) => inTurn(() => eventsIn([key])),
 
     /** The events of one day, or of all, in the order in which they happened. */
     read: (day: string | null) =>
-      inTurn(async () => {
-        const keys = (await listParts()).filter((key) => day === null || dayOf(key) === day);
-        return (await store.get(keys)).flatMap((value) => unsealOr(value, rowsSchema, []).map(toEvent));
-      }),
+      inTurn(async () => eventsIn((await listParts()).filter((key) => day === null || dayOf(key) === day))),
 
     purgeBefore: (cutoff: number) =>
       inTurn(async () => {

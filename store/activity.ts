@@ -16,7 +16,8 @@ export function createActivity({ state, services }: Core, overlays: Overlays) {
   let missedAnEvent = false;
 
   return {
-    days: log.days,
+    parts: log.parts,
+    readPart: log.readPart,
     read: log.read,
     clear: log.clear,
     purge: () => log.purgeBefore(subDays(clock.now(), LOG_DAYS).getTime()),

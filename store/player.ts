@@ -1,6 +1,6 @@
 import { t } from '@/locales';
 import { placeOf, type Place } from '@/rules/links';
-import { startPlayer, stepPlayer, type PlayerEvent } from '@/rules/player';
+import { startPlayer, stepPlayer, turn, type PlayerEvent } from '@/rules/player';
 import { viewAt } from '@/rules/player-view';
 import { findCell, spokenTextOf } from '@/rules/story';
 import type { AccessMethod } from '@/types/activity';
@@ -25,6 +25,13 @@ export function createPlayer(
   function currentView() {
     const now = state.getState();
     return now.player && viewAt(now.player.place, stageOf(now));
+  }
+
+  function canTurn(direction: 1 | -1): boolean {
+    const now = state.getState();
+    const view = currentView();
+    const stage = { ...stageOf(now), scanning: isScanning(now) };
+    return !!now.player && !!view && turn(now.player, view, direction, stage) !== null;
   }
 
   async function sayCell(cell: Cell, method: AccessMethod): Promise<MessageOutcome> {
@@ -83,6 +90,7 @@ export function createPlayer(
   return {
     dispatch,
     currentView,
+    canTurn,
     show,
     goHome,
     tap: (position: number, method: AccessMethod = 'touch') =>

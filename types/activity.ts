@@ -10,3 +10,9 @@ export interface ActivityEvent {
   method: AccessMethod;
   cellId: string;
 }
+
+/** A small run of one day's events, stored together. */
+export interface LogPart {
+  key: string;
+  day: string;
+}

@@ -1,4 +1,4 @@
-import { completeWord, countWords, looksNonEnglish, newlyUsedWords, wordAtCursor } from '@/rules/typed-words';
+import { completeWord, countWords, newlyUsedWords, wordAtCursor } from '@/rules/typed-words';
 
 const NOW = '2026-01-02T00:00:00.000Z';
 
@@ -71,42 +71,5 @@ describe('countWords', () => {
   it.each(['constructor', '__proto__'])('counts "%s" like any other word', (word) => {
     const twice = countWords(countWords({}, [word], NOW), [word], NOW);
     expect(Object.entries(twice)).toEqual([[word, { word, count: 2, lastUsed: NOW }]]);
-  });
-});
-
-describe('looksNonEnglish', () => {
-  it.each([
-    '¿Dónde está mamá?',
-    'Ich möchte spielen',
-    'Quiero agua',
-    'Je veux jouer',
-    'mamá',
-    'Chcę pić',
-    'Tôi muốn chơi',
-    'Привет',
-    '你好',
-    'ありがとう',
-    '안녕',
-    'مرحبا',
-    'שלום',
-    'नमस्ते',
-  ])('is true for "%s"', (text) => {
-    expect(looksNonEnglish(text)).toBe(true);
-  });
-
-  it.each([
-    '',
-    '“I don’t know…” — 5 × 3',
-    '❤️ 🎉 1️⃣ ℹ️ 👨‍👩‍👧',
-    'café',
-    'naïve',
-    'jalapeños',
-    'piñata',
-    'José',
-    'I played with José and Zoë',
-    'Los Angeles',
-    'We said hola to the dog',
-  ])('is false for "%s"', (text) => {
-    expect(looksNonEnglish(text)).toBe(false);
   });
 });

@@ -6,19 +6,23 @@ import { Hint } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { EmptyState, Loading, Row, layoutStyles } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
+import { TaskButton } from '@/components/ui/task-button';
 import { SPACE } from '@/constants/theme';
 import { useApp } from '@/hooks/use-app';
 import { useAsync } from '@/hooks/use-async';
+import { dayLabel } from '@/rules/dates';
 
-import { EventList, dayLabel } from './event-list';
+import { EventList } from './event-list';
 
 export function ActivityLogScreen() {
   const { t } = useTranslation();
   const { activity, overlays } = useApp();
   const [clearings, setClearings] = useState(0);
   const [day, setDay] = useState<string | null>(null);
-  const days = useAsync(clearings, activity.days);
-  const isEmpty = days.status !== 'ready' || days.value.length === 0;
+  const log = useAsync(clearings, activity.parts);
+  const parts = log.status === 'ready' ? log.value : [];
+  const days = [...new Set(parts.map((part) => part.day))].sort().reverse();
+  const isEmpty = parts.length === 0;
 
   async function clear() {
     await activity.clear().catch(() => overlays.warn(t('log.clearFailed')));
@@ -38,13 +42,13 @@ export function ActivityLogScreen() {
     <Screen title={t('log.title')}>
       <View style={[layoutStyles.column, styles.tools]}>
         <Row>
-          <Button
+          <TaskButton
             stacked
             tone="accent"
             icon="share-social"
             label={t(day ? 'log.exportDay' : 'log.export')}
             testID="export-lam"
-            onPress={() => void activity.exportLam(day)}
+            onPress={() => activity.exportLam(day)}
           />
           <Button
             stacked
@@ -58,7 +62,7 @@ export function ActivityLogScreen() {
         {!isEmpty && (
           <FlatList
             horizontal
-            data={[null, ...days.value]}
+            data={[null, ...days]}
             initialNumToRender={6}
             keyExtractor={(each) => each ?? 'all'}
             contentContainerStyle={styles.days}
@@ -76,16 +80,16 @@ export function ActivityLogScreen() {
         )}
         {activity.hasGaps() && <Hint color="warningText">{t('log.gaps')}</Hint>}
       </View>
-      {days.status === 'loading' ? (
+      {log.status === 'loading' ? (
         <Loading />
       ) : isEmpty ? (
         <EmptyState
           icon="list"
-          title={t(days.status === 'failed' ? 'log.unreadable' : 'log.empty')}
+          title={t(log.status === 'failed' ? 'log.unreadable' : 'log.empty')}
           detail={t('log.emptyDetail')}
         />
       ) : (
-        <EventList key={day} days={day ? [day] : days.value} />
+        <EventList key={day} parts={parts.filter((part) => day === null || part.day === day)} />
       )}
     </Screen>
   );

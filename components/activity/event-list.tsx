@@ -1,5 +1,4 @@
-import { format } from 'date-fns/format';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -7,8 +6,9 @@ import { AppText, Hint } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Row, layoutStyles } from '@/components/ui/layout';
 import { useApp } from '@/hooks/use-app';
+import { dayLabel } from '@/rules/dates';
 import { localDay, localTime } from '@/rules/lam';
-import type { ActivityEvent } from '@/types/activity';
+import type { ActivityEvent, LogPart } from '@/types/activity';
 
 const KIND_ICONS: Record<ActivityEvent['kind'], IconName> = {
   speak: 'volume-high',
@@ -19,29 +19,26 @@ const KIND_ICONS: Record<ActivityEvent['kind'], IconName> = {
 /** More than any screen holds: a list that does not fill its screen reports its end only once. */
 const ROWS_AHEAD = 50;
 
-/** Noon keeps the day the same in every time zone. */
-export const dayLabel = (day: string, pattern: string) => format(`${day}T12:00`, pattern);
-
-/** Latest first. Each earlier day is read only when the list gets there. */
-export function EventList({ days }: { days: string[] }) {
+/** Latest first. Each earlier part is read only when the list gets there. */
+export function EventList({ parts }: { parts: LogPart[] }) {
   const { t } = useTranslation();
   const { activity, overlays } = useApp();
   const [loaded, setLoaded] = useState<ActivityEvent[][]>([]);
   const [wanted, setWanted] = useState(ROWS_AHEAD);
   const rows = loaded.flat();
-  const dayToRead = rows.length < wanted ? days[loaded.length] : undefined;
+  const keyToRead = rows.length < wanted ? parts[loaded.length]?.key : undefined;
 
   useEffect(() => {
-    if (!dayToRead) return;
+    if (!keyToRead) return;
     let current = true;
-    activity.read(dayToRead).then(
+    activity.readPart(keyToRead).then(
       (events) => current && setLoaded((earlier) => [...earlier, events.reverse()]),
       () => overlays.warn(t('log.unreadable')),
     );
     return () => {
       current = false;
     };
-  }, [activity, overlays, t, dayToRead]);
+  }, [activity, overlays, t, keyToRead]);
 
   return (
     <FlatList
@@ -51,24 +48,25 @@ export function EventList({ days }: { days: string[] }) {
       windowSize={3}
       onEndReached={() => setWanted(rows.length + ROWS_AHEAD)}
       contentContainerStyle={layoutStyles.column}
-      renderItem={({ item }) => (
-        <Row testID="log-event" accessible>
-          <Hint
-            size="caption"
-            style={styles.time}
-          >{`${dayLabel(localDay(item), 'MMM d')}\n${localTime(item)}`}</Hint>
-          <Icon
-            name={KIND_ICONS[item.kind]}
-            size={18}
-            color={item.kind === 'speak' ? 'accent' : 'softText'}
-          />
-          <AppText color={item.kind === 'speak' ? 'text' : 'softText'} style={styles.text}>
-            {item.text}
-          </AppText>
-        </Row>
-      )}
+      renderItem={({ item }) => <EventRow event={item} />}
     />
   );
 }
+
+const EventRow = memo(function EventRow({ event }: { event: ActivityEvent }) {
+  const spoken = event.kind === 'speak';
+  return (
+    <Row testID="log-event" accessible>
+      <Hint
+        size="caption"
+        style={styles.time}
+      >{`${dayLabel(localDay(event), 'MMM d')}\n${localTime(event)}`}</Hint>
+      <Icon name={KIND_ICONS[event.kind]} size={18} color={spoken ? 'accent' : 'softText'} />
+      <AppText color={spoken ? 'text' : 'softText'} style={styles.text}>
+        {event.text}
+      </AppText>
+    </Row>
+  );
+});
 
 const styles = StyleSheet.create({ time: { fontVariant: ['tabular-nums'] }, text: { flex: 1 } });

@@ -15,9 +15,9 @@ import { useRecorder } from '@/hooks/use-recorder';
 import { useRoutes, type ScreenProps } from '@/hooks/use-routes';
 import { useWordCounting } from '@/hooks/use-word-help';
 import { faceOf } from '@/rules/face';
+import { looksNonEnglish } from '@/rules/non-english';
 import { findCell, liveStory, positionOf, spokenTextOf } from '@/rules/story';
 import { tidyText } from '@/rules/text';
-import { looksNonEnglish } from '@/rules/typed-words';
 import type { Cell } from '@/types/story';
 
 import { ColourChoice } from './colour-choice';

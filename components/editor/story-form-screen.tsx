@@ -12,10 +12,10 @@ import { useApp, useAppState } from '@/hooks/use-app';
 import { useDraft } from '@/hooks/use-draft';
 import type { ScreenProps } from '@/hooks/use-routes';
 import { useWordCounting } from '@/hooks/use-word-help';
+import { looksNonEnglish } from '@/rules/non-english';
 import { countTo } from '@/rules/numbers';
 import { baseCells, slotsOf } from '@/rules/story';
 import { tidyText } from '@/rules/text';
-import { looksNonEnglish } from '@/rules/typed-words';
 import type { Story } from '@/types/story';
 
 import { SaveButton } from './save-button';

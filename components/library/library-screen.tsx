@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Field } from '@/components/ui/field';
+import { Fill } from '@/components/ui/layout';
+import { unreachableProps } from '@/components/ui/platform-props';
 import { RoundButton } from '@/components/ui/round-button';
 import { Screen } from '@/components/ui/screen';
 import { SPACE } from '@/constants/theme';
@@ -42,7 +44,11 @@ export function LibraryScreen() {
       <View style={{ paddingHorizontal: gutter + SPACE.xs }}>
         <SearchField />
       </View>
-      {searching ? <SearchResults /> : <Tiles />}
+      {searching && <SearchResults />}
+      {/* Kept while searching, since their 75 thumbnails are slow to take down and put back. */}
+      <Fill {...unreachableProps(searching)} style={searching && styles.putAway}>
+        <Tiles />
+      </Fill>
     </Screen>
   );
 }
@@ -109,6 +115,7 @@ function Tiles() {
 }
 
 const styles = StyleSheet.create({
+  putAway: { display: 'none' },
   body: { flex: 1 },
   tiles: { flexGrow: 1, alignItems: 'center' },
   inARow: { flexDirection: 'row' },

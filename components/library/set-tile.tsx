@@ -9,11 +9,10 @@ import { ScanRing } from '@/components/ui/ring';
 import { Touchable } from '@/components/ui/touchable';
 import { GRID_SIDE } from '@/constants/limits';
 import { COLORS, RADIUS, SPACE } from '@/constants/theme';
-import { useApp, useAppState, useScanFocus, useViewing } from '@/hooks/use-app';
+import { useApp, useScanFocus, useSlots, useViewing } from '@/hooks/use-app';
 import { t } from '@/locales';
 import { faceOf } from '@/rules/face';
 import { scanId } from '@/rules/scan-targets';
-import { slotsOf } from '@/rules/story';
 import { appearanceOf, type Viewing } from '@/rules/visibility';
 import type { Size } from '@/types/geometry';
 import type { Story, Style } from '@/types/story';
@@ -23,10 +22,7 @@ const STYLE_ICONS: Record<Style, IconName> = { arrows: 'swap-horizontal', pages:
 export function SetTile({ style, width, height }: Size & { style: Style }) {
   const { navigator } = useApp();
   const viewing = useViewing();
-  const slots = slotsOf(
-    useAppState((state) => state.stories),
-    style,
-  );
+  const slots = useSlots(style);
   const scanned = useScanFocus(scanId.set(style));
   const count = t('library.stories', {
     count: slots.filter((story) => story && appearanceOf(story, viewing).drawn).length,

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
@@ -9,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState, Fill, Row, layoutStyles } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { useApp, useAppState } from '@/hooks/use-app';
+import { dateAndTime } from '@/rules/dates';
 import { binOf, isBlank, type BinItem } from '@/rules/story';
 
 import { PagePreview } from './page-preview';
@@ -69,7 +69,7 @@ function BinRow({ story, page, deletedAt }: BinItem) {
               ? t('bin.pageOf', { title: story.title })
               : t('bin.storyIn', { style: t(`styles.${story.style}`) })}
           </Hint>
-          <Hint>{t('bin.deletedOn', { date: format(deletedAt, 'MMM d, yyyy, HH:mm') })}</Hint>
+          <Hint>{t('bin.deletedOn', { date: dateAndTime(deletedAt) })}</Hint>
         </Fill>
       </Row>
       <Row>

@@ -2,21 +2,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { pictureSearch } from '@/components/lazy-parts';
 import { Field } from '@/components/ui/field';
 import { EmptyState, Loading } from '@/components/ui/layout';
 import { BottomSheet, useSheetWidth } from '@/components/ui/overlay-frame';
 import { TileGrid } from '@/components/ui/tile-grid';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACE } from '@/constants/theme';
-import { lazyModule, useLazy } from '@/hooks/use-lazy';
+import { useLazy } from '@/hooks/use-lazy';
 import { useMetrics } from '@/hooks/use-metrics';
 import { libraryImageId } from '@/rules/media';
 import type { PictureRequest } from '@/types/overlay';
 
 import { PictureTile } from './picture-tile';
 import { usePictureRequest } from './use-picture-request';
-
-const pictureSearch = lazyModule(() => import('@/rules/picture-search'));
 
 export function ImageLibrarySheet(request: PictureRequest) {
   const { t } = useTranslation();

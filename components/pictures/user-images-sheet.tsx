@@ -8,6 +8,7 @@ import { TileGrid } from '@/components/ui/tile-grid';
 import { Touchable } from '@/components/ui/touchable';
 import { COLORS } from '@/constants/theme';
 import { useApp, useAppState } from '@/hooks/use-app';
+import { dateAndTime } from '@/rules/dates';
 import { mediaInStories } from '@/rules/media';
 import type { PictureRequest } from '@/types/overlay';
 
@@ -21,8 +22,8 @@ export function UserImagesSheet(request: PictureRequest) {
   const stories = useAppState((state) => state.stories);
   const drafts = useAppState((state) => state.drafts);
   const saved = useAppState((state) => state.images);
-  const images = [...Object.values(saved), ...media.attachedPhotos(request.draftKey)].sort((a, b) =>
-    b.createdAt.localeCompare(a.createdAt),
+  const images = [...Object.values(saved), ...media.attachedPhotos(request.draftKey)].sort(
+    (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt),
   );
   const inDrafts = Object.values(drafts).flatMap((steps) =>
     steps.flatMap((step): unknown[] => Object.values(step)),
@@ -55,7 +56,7 @@ export function UserImagesSheet(request: PictureRequest) {
           <View>
             <Touchable
               testID="picture"
-              aria-label={t('pictures.photoFrom', { date: new Date(createdAt).toLocaleString() })}
+              aria-label={t('pictures.photoFrom', { date: dateAndTime(createdAt) })}
               onPress={() => pick(id)}
             >
               <PictureTile imageId={id} side={side} />

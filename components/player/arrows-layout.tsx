@@ -9,66 +9,66 @@ import { useApp, useAppState } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
 import { t } from '@/locales';
 import { clamp } from '@/rules/numbers';
-import { turn } from '@/rules/player';
-import { neighbourStop, viewAt, type PlayerView } from '@/rules/player-view';
-import { isScanning, stageOf } from '@/store/app-state';
-import type { Size } from '@/types/geometry';
+import { neighbourStop, type PlayerView } from '@/rules/player-view';
+import type { Rect, Size } from '@/types/geometry';
 
-import { RING_ROOM, cardInColumn, type LayoutProps } from './layout-props';
+import { RING_ROOM, cardInColumn } from './card-area';
 import { PlayerCell } from './player-cell';
+import { useShowing } from './showing';
 
-export function ArrowsLayout({ view, width, height }: LayoutProps) {
+export function ArrowsLayout({ width, height }: Size) {
   const { gutter, target } = useMetrics();
-  const { story, cells, stops, place } = view;
   const arrowWidth = Math.round(clamp(width * 0.13, target, 140));
   const area = { width: width - 2 * (gutter + arrowWidth + gutter), height: height - 2 * RING_ROOM };
   const rect = cardInColumn(area, 0, area.width);
-  // The neighbours are drawn unseen, after the turn's own frame, so that the next turn finds them ready.
-  const settled = useDeferredValue<PlayerView | null>(view, null);
-  const neighbours = settled
-    ? [neighbourStop(settled, -1), settled.place.position, neighbourStop(settled, 1)]
-    : [];
-
   return (
     <View style={[styles.row, { gap: gutter }]}>
       <Arrow direction={-1} width={arrowWidth} height={rect.height} />
       <View style={area}>
-        {cells.map((cell, index) => {
-          const position = index + 1;
-          const isCurrent = position === place.position;
-          return (
-            (isCurrent || neighbours.includes(position)) &&
-            stops.includes(position) && (
-              <View
-                key={cell.id}
-                {...unreachableProps(!isCurrent)}
-                style={isCurrent ? styles.page : styles.unseenPage}
-              >
-                <PlayerCell
-                  story={story}
-                  cell={cell}
-                  position={position}
-                  {...rect}
-                  areaWidth={area.width}
-                  areaHeight={area.height}
-                />
-              </View>
-            )
-          );
-        })}
+        <Cards rect={rect} area={area} />
       </View>
       <Arrow direction={1} width={arrowWidth} height={rect.height} />
     </View>
   );
 }
 
+function Cards({ rect, area }: { rect: Rect; area: Size }) {
+  const { view } = useShowing();
+  const { story, cells, stops, place } = view;
+  // The neighbours are drawn unseen, after the turn's own frame, so that the next turn finds them ready.
+  const settled = useDeferredValue<PlayerView | null>(view, null);
+  const neighbours = settled
+    ? [neighbourStop(settled, -1), settled.place.position, neighbourStop(settled, 1)]
+    : [];
+
+  return stops.map((position) => {
+    const cell = cells[position - 1];
+    const isCurrent = position === place.position;
+    return (
+      cell &&
+      (isCurrent || neighbours.includes(position)) && (
+        <View
+          key={cell.id}
+          {...unreachableProps(!isCurrent)}
+          style={isCurrent ? styles.page : styles.unseenPage}
+        >
+          <PlayerCell
+            story={story}
+            cell={cell}
+            position={position}
+            {...rect}
+            areaWidth={area.width}
+            areaHeight={area.height}
+          />
+        </View>
+      )
+    );
+  });
+}
+
 function Arrow({ direction, width, height }: Size & { direction: 1 | -1 }) {
   const { player } = useApp();
-  const active = useAppState((now) => {
-    const stage = { ...stageOf(now), scanning: isScanning(now) };
-    const view = now.player && viewAt(now.player.place, stage);
-    return !!now.player && !!view && turn(now.player, view, direction, stage) !== null;
-  });
+  const active = useAppState(() => player.canTurn(direction));
   return (
     <Touchable
       steady

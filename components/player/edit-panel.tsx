@@ -1,10 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { CardLayers } from '@/components/cell/card';
-import { describe } from '@/components/cell/describe';
-import { Thumbnail } from '@/components/cell/thumbnail';
 import { AppText, Hint } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
@@ -14,20 +10,21 @@ import { useApp } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
 import { useStage } from '@/hooks/use-player-view';
 import { useRoutes } from '@/hooks/use-routes';
+import { t } from '@/locales';
 import { unreachablePages } from '@/rules/links';
 import { cellsInScope, type Scope } from '@/rules/masking';
-import type { PlayerView } from '@/rules/player-view';
 import { pageIn, pageNumber } from '@/rules/story';
 import { asSaved } from '@/rules/visibility';
 import type { Visibility } from '@/types/story';
 
+import { CellStrip } from './cell-strip';
 import { editPanelSize } from './panel-size';
+import { useShowing } from './showing';
 
 /** The strip of cells and the one-tap visibility control. */
-export function EditPanel({ view }: { view: PlayerView }) {
-  const { t } = useTranslation();
-  const { player, edits, overlays } = useApp();
-  const routes = useRoutes();
+export function EditPanel() {
+  const { view } = useShowing();
+  const { edits } = useApp();
   const { stories, viewing } = useStage();
   const metrics = useMetrics();
   const { width, height, padding, thumbnail } = editPanelSize(metrics);
@@ -59,21 +56,7 @@ export function EditPanel({ view }: { view: PlayerView }) {
   return (
     <View style={[styles.panel, { width, height }, pastSafeArea, !metrics.landscape && styles.below]}>
       <ScrollView contentContainerStyle={[styles.content, { padding }]}>
-        <Row style={styles.strip}>
-          {cells.map((cell, index) => (
-            <Thumbnail
-              key={cell.id}
-              {...thumbnail}
-              tag={index + 1}
-              chosen={covered.includes(cell)}
-              testID={`strip-${index + 1}`}
-              aria-label={`${t('common.cell', { position: index + 1 })}: ${describe(cell, viewing, true)}`}
-              onPress={() => void player.dispatch({ type: 'show', position: index + 1, by: 'editor' })}
-            >
-              <CardLayers marked item={cell} {...thumbnail} />
-            </Thumbnail>
-          ))}
-        </Row>
+        <CellStrip cells={cells} chosen={covered} {...thumbnail} />
         {extraPage && (
           <Row>
             <Hint>{t('pages.linkedPage', { number: pageNumber(story, extraPage) })}</Hint>
@@ -86,46 +69,52 @@ export function EditPanel({ view }: { view: PlayerView }) {
         )}
         <ScopeChoice value={scope} onChange={setScope} />
         <StateChoice value={sharedVisibility(covered)} onChange={make} />
-        <Row>
-          <Button
-            stacked
-            icon="create"
-            label={t('player.editCell')}
-            testID="edit-cell"
-            onPress={() => routes.navigate('CellEditor', { storyId, cellId })}
-          />
-          <Button
-            stacked
-            icon="options"
-            label={t('visibility.title')}
-            testID="open-visibility"
-            onPress={() => overlays.openSheet({ kind: 'visibility', storyId, cellId })}
-          />
-          <Button
-            stacked
-            icon="albums"
-            label={t('pages.title')}
-            testID="open-pages"
-            onPress={() => routes.navigate('PageManager', { storyId })}
-          />
-          <Button
-            stacked
-            icon="share-social"
-            label={t('share.short')}
-            aria-label={t('share.title')}
-            testID="share"
-            onPress={() => overlays.openSheet({ kind: 'share', storyId })}
-          />
-        </Row>
+        <Tools storyId={storyId} cellId={cellId} />
       </ScrollView>
     </View>
+  );
+}
+
+function Tools({ storyId, cellId }: { storyId: string; cellId: string }) {
+  const { overlays } = useApp();
+  const routes = useRoutes();
+  return (
+    <Row>
+      <Button
+        stacked
+        icon="create"
+        label={t('player.editCell')}
+        testID="edit-cell"
+        onPress={() => routes.navigate('CellEditor', { storyId, cellId })}
+      />
+      <Button
+        stacked
+        icon="options"
+        label={t('visibility.title')}
+        testID="open-visibility"
+        onPress={() => overlays.openSheet({ kind: 'visibility', storyId, cellId })}
+      />
+      <Button
+        stacked
+        icon="albums"
+        label={t('pages.title')}
+        testID="open-pages"
+        onPress={() => routes.navigate('PageManager', { storyId })}
+      />
+      <Button
+        stacked
+        icon="share-social"
+        label={t('share.short')}
+        aria-label={t('share.title')}
+        testID="share"
+        onPress={() => overlays.openSheet({ kind: 'share', storyId })}
+      />
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { boxSizing: 'content-box', borderTopLeftRadius: RADIUS.sheet, backgroundColor: COLORS.sheet },
   below: { borderTopRightRadius: RADIUS.sheet },
-
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACE.s },
-  strip: { flexWrap: 'wrap' },
 });

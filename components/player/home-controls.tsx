@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -10,7 +11,7 @@ import { useApp, useAppState, useScanFocus } from '@/hooks/use-app';
 import { t } from '@/locales';
 import { magnify } from '@/rules/magnify';
 import { scanId } from '@/rules/scan-targets';
-import type { Rect, Size } from '@/types/geometry';
+import type { Rect } from '@/types/geometry';
 
 export function HomeButton() {
   const { player } = useApp();
@@ -26,12 +27,23 @@ export function HomeButton() {
   );
 }
 
+interface ColumnProps extends Rect {
+  areaWidth: number;
+  areaHeight: number;
+  onScreen: boolean;
+}
+
 /** The first of Swipe's nine columns. Off the screen, it leaves its handle and highlight to the corner. */
-export function HomeColumn({ rect, area, onScreen }: { rect: Rect; area: Size; onScreen: boolean }) {
+export const HomeColumn = memo(function HomeColumn({
+  areaWidth,
+  areaHeight,
+  onScreen,
+  ...rect
+}: ColumnProps) {
   const { player } = useApp();
   const scanned = useScanFocus(scanId.home) && onScreen;
   const zoom = useAppState((state) => (scanned ? state.settings.magnification : 1));
-  const place = magnify(rect, area, zoom);
+  const place = magnify(rect, { width: areaWidth, height: areaHeight }, zoom);
   return (
     <Touchable
       steady
@@ -47,7 +59,7 @@ export function HomeColumn({ rect, area, onScreen }: { rect: Rect; area: Size; o
       {scanned && <ScanRing radius={RADIUS.card} />}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   column: {

@@ -10,15 +10,17 @@ import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { swipeTarget } from '@/rules/player-view';
 import { isScanning } from '@/store/app-state';
 
-import { RING_ROOM, insideRing, type LayoutProps } from './layout-props';
+import { RING_ROOM, insideRing } from './card-area';
+import { useShowing } from './showing';
 
-interface Props extends LayoutProps {
+interface Props {
   pageWidth: number;
   renderPosition(position: number): ReactNode;
 }
 
 /** The screens of Pages and Swipe. The player decides which one shows; the carousel only follows. */
-export function Pager({ view, width, height, screens, screenIndex, pageWidth, renderPosition }: Props) {
+export function Pager({ pageWidth, renderPosition }: Props) {
+  const { view, width, height, screens, screenIndex } = useShowing();
   const { player } = useApp();
   const parts = useLazy(carousel);
   const scanning = useAppState(isScanning);

@@ -1,14 +1,16 @@
-import { insideRing, type LayoutProps } from './layout-props';
+import type { Size } from '@/types/geometry';
+
+import { insideRing } from './card-area';
 import { Pager } from './pager';
 import { PlayerCell } from './player-cell';
+import { useShowing } from './showing';
 
-export function PagesLayout(props: LayoutProps) {
-  const { story, cells } = props.view;
-  const area = insideRing(props);
+export function PagesLayout(size: Size) {
+  const { story, cells } = useShowing().view;
+  const area = insideRing(size);
   return (
     <Pager
-      {...props}
-      pageWidth={props.width}
+      pageWidth={size.width}
       renderPosition={(position) => {
         const cell = cells[position - 1];
         return (

@@ -7,22 +7,15 @@ import { useApp, useAppState } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
 import { t } from '@/locales';
 import { needsNextButton } from '@/rules/player';
-import type { PlayerView } from '@/rules/player-view';
 import { scanId } from '@/rules/scan-targets';
 import { isScanning, stageOf } from '@/store/app-state';
 
-interface Props {
-  view: PlayerView;
-  onScreen: number[];
-}
+import { useShowing } from './showing';
 
-export function PlayerFooter({ view, onScreen }: Props) {
+export function PlayerFooter() {
   const { player } = useApp();
   const { target, gutter } = useMetrics();
   const canRetrace = useAppState((now) => !!now.player?.trail.length);
-  const offersNext = useAppState(
-    (now) => !!now.player && !isScanning(now) && needsNextButton(now.player, view, stageOf(now)),
-  );
   return (
     <View style={[styles.footer, { height: target, marginHorizontal: gutter }]}>
       <View style={{ width: target }}>
@@ -37,27 +30,40 @@ export function PlayerFooter({ view, onScreen }: Props) {
           />
         )}
       </View>
-      {view.stops.length > 1 && <Progress view={view} onScreen={onScreen} />}
+      <Progress />
       <View style={{ width: target }}>
-        {offersNext && (
-          <RoundButton
-            steady
-            accent
-            icon="arrow-forward"
-            label={t('player.next')}
-            testID="next"
-            onPress={() => void player.dispatch({ type: 'turn', direction: 1 })}
-          />
-        )}
+        <NextButton />
       </View>
     </View>
   );
 }
 
+function NextButton() {
+  const { player } = useApp();
+  const { view } = useShowing();
+  const needed = useAppState(
+    (now) => !!now.player && !isScanning(now) && needsNextButton(now.player, view, stageOf(now)),
+  );
+  return (
+    needed && (
+      <RoundButton
+        steady
+        accent
+        icon="arrow-forward"
+        label={t('player.next')}
+        testID="next"
+        onPress={() => void player.dispatch({ type: 'turn', direction: 1 })}
+      />
+    )
+  );
+}
+
 /** Also how a screen reader, which takes swipes for itself, turns the page. */
-function Progress({ view, onScreen }: Props) {
+function Progress() {
+  const { view, screens, screenIndex } = useShowing();
   const { player } = useApp();
   const { stops, place } = view;
+  if (stops.length < 2) return null;
   const reached = stops.indexOf(place.position) + 1;
   return (
     <View
@@ -77,7 +83,7 @@ function Progress({ view, onScreen }: Props) {
       style={styles.dots}
     >
       {stops.map((stop) => (
-        <Dot key={stop} passed={stop < place.position} here={onScreen.includes(stop)} />
+        <Dot key={stop} passed={stop < place.position} here={!!screens[screenIndex]?.includes(stop)} />
       ))}
     </View>
   );

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { editorTools } from '@/components/lazy-parts';
@@ -12,6 +11,7 @@ import { useApp, useAppState, useEditing } from '@/hooks/use-app';
 import { useLazy } from '@/hooks/use-lazy';
 import { useMetrics } from '@/hooks/use-metrics';
 import { usePlayerView, usePreparedMedia } from '@/hooks/use-player-view';
+import { t } from '@/locales';
 import { HOME_COLUMN } from '@/rules/links';
 import { screensOf, type PlayerView } from '@/rules/player-view';
 
@@ -20,6 +20,7 @@ import { HomeButton } from './home-controls';
 import { PagesLayout } from './pages-layout';
 import { editPanelSize } from './panel-size';
 import { PlayerFooter } from './player-footer';
+import { ShowingContext } from './showing';
 import { SwipeLayout } from './swipe-layout';
 
 const LAYOUTS = { arrows: ArrowsLayout, pages: PagesLayout, swipe: SwipeLayout };
@@ -37,8 +38,6 @@ export function PlayerScreen() {
 }
 
 function Player({ view }: { view: PlayerView }) {
-  const { t } = useTranslation();
-  const { player } = useApp();
   const metrics = useMetrics();
   const editing = useEditing();
   const canRetrace = useAppState((state) => !!state.player?.trail.length);
@@ -57,45 +56,40 @@ function Player({ view }: { view: PlayerView }) {
   );
   const isEmpty = view.stops.length === 0;
   const showsHomeColumn = !isEmpty && !!screens[screenIndex]?.includes(HOME_COLUMN);
-  const Layout = LAYOUTS[story.style];
+  const Layout = isEmpty ? NothingShown : LAYOUTS[story.style];
 
   return (
-    <Screen
-      title={story.title}
-      leading={showsHomeColumn ? <View style={{ width: target }} /> : <HomeButton />}
-    >
-      <View style={[styles.body, landscape && styles.sideBySide]}>
-        <View>
-          <View style={{ width, height }}>
-            {isEmpty ? (
-              <EmptyState
-                icon="moon-outline"
-                title={t('player.nothingShown')}
-                detail={t('player.nothingShownDetail')}
-              >
-                <Button
-                  steady
-                  tone="accent"
-                  icon="home"
-                  label={t('scan.home')}
-                  onPress={() => player.goHome()}
-                />
-              </EmptyState>
-            ) : (
-              <Layout view={view} width={width} height={height} screens={screens} screenIndex={screenIndex} />
-            )}
+    <ShowingContext value={{ view, width, height, screens, screenIndex }}>
+      <Screen
+        title={story.title}
+        leading={showsHomeColumn ? <View style={{ width: target }} /> : <HomeButton />}
+      >
+        <View style={[styles.body, landscape && styles.sideBySide]}>
+          <View>
+            <View style={{ width, height }}>
+              <Layout width={width} height={height} />
+            </View>
+            {hasFooter && <PlayerFooter />}
           </View>
-          {hasFooter && <PlayerFooter view={view} onScreen={screens[screenIndex] ?? []} />}
+          {editing && <LazyEditPanel />}
         </View>
-        {editing && <LazyEditPanel view={view} />}
-      </View>
-    </Screen>
+      </Screen>
+    </ShowingContext>
   );
 }
 
-function LazyEditPanel({ view }: { view: PlayerView }) {
+function NothingShown() {
+  const { player } = useApp();
+  return (
+    <EmptyState icon="moon-outline" title={t('player.nothingShown')} detail={t('player.nothingShownDetail')}>
+      <Button steady tone="accent" icon="home" label={t('scan.home')} onPress={() => player.goHome()} />
+    </EmptyState>
+  );
+}
+
+function LazyEditPanel() {
   const tools = useLazy(editorTools);
-  return tools && <tools.EditPanel view={view} />;
+  return tools && <tools.EditPanel />;
 }
 
 const styles = StyleSheet.create({ body: { flex: 1 }, sideBySide: { flexDirection: 'row' } });

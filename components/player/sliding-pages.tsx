@@ -81,8 +81,8 @@ export function SlidingPages({
   }
 
   return (
-    <GestureHandlerRootView style={{ width, height }}>
-      <PageContext value={renderPage}>
+    <PageContext value={renderPage}>
+      <GestureHandlerRootView style={{ width, height }}>
         <Carousel
           scrollOffsetValue={offset}
           data={countTo(count)}
@@ -96,7 +96,7 @@ export function SlidingPages({
           onConfigurePanGesture={configure}
           renderItem={renderItem}
         />
-      </PageContext>
-    </GestureHandlerRootView>
+      </GestureHandlerRootView>
+    </PageContext>
   );
 }

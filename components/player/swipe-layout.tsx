@@ -1,16 +1,18 @@
 import { SPACE, WIDE_SCREEN } from '@/constants/theme';
 import { HOME_COLUMN } from '@/rules/links';
+import type { Size } from '@/types/geometry';
 
+import { cardInColumn, insideRing } from './card-area';
 import { HomeColumn } from './home-controls';
-import { cardInColumn, insideRing, type LayoutProps } from './layout-props';
 import { Pager } from './pager';
 import { PlayerCell } from './player-cell';
+import { useShowing } from './showing';
 
 /** The share of a narrow screen that one column takes, leaving its neighbours to peek in. */
 const NARROW_COLUMN = 0.8;
 
-export function SwipeLayout(props: LayoutProps) {
-  const { view, width, height } = props;
+export function SwipeLayout({ width, height }: Size) {
+  const { view, screenIndex } = useShowing();
   const columns = width >= WIDE_SCREEN ? 3 : 1;
   const pageWidth = columns > 1 ? width : Math.round(width * NARROW_COLUMN);
   const area = insideRing({ width: pageWidth, height });
@@ -20,7 +22,15 @@ export function SwipeLayout(props: LayoutProps) {
     const rect = cardInColumn(area, (position % columns) * (columnWidth + SPACE.l), columnWidth);
     const cell = view.cells[position - 1];
     if (position === HOME_COLUMN || !cell)
-      return <HomeColumn key={position} rect={rect} area={area} onScreen={props.screenIndex === 0} />;
+      return (
+        <HomeColumn
+          key={position}
+          {...rect}
+          areaWidth={area.width}
+          areaHeight={area.height}
+          onScreen={screenIndex === 0}
+        />
+      );
     const isCurrent = columns > 1 && position === view.place.position;
     return (
       <PlayerCell
@@ -36,5 +46,5 @@ export function SwipeLayout(props: LayoutProps) {
     );
   }
 
-  return <Pager {...props} pageWidth={pageWidth} renderPosition={renderPosition} />;
+  return <Pager pageWidth={pageWidth} renderPosition={renderPosition} />;
 }

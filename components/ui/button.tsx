@@ -8,7 +8,7 @@ import { Icon, type IconName } from './icon';
 import { atLeastAsTall, atLeastAsWide } from './target-styles';
 import { Touchable, type TouchableProps } from './touchable';
 
-interface Props extends Omit<TouchableProps, 'children'> {
+export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   icon?: IconName;
   tone?: 'plain' | 'accent' | 'warning';
@@ -16,7 +16,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
   stacked?: boolean;
 }
 
-export function Button({ label, icon, tone = 'plain', stacked, style, ...rest }: Props) {
+export function Button({ label, icon, tone = 'plain', stacked, style, ...rest }: ButtonProps) {
   const { target } = useMetrics();
   const color = tone === 'plain' ? 'text' : 'ink';
   return (

@@ -1,12 +1,4 @@
-import type { PlayerView } from '@/rules/player-view';
 import type { Rect, Size } from '@/types/geometry';
-
-export interface LayoutProps extends Size {
-  view: PlayerView;
-  /** The positions on each screen. */
-  screens: number[][];
-  screenIndex: number;
-}
 
 /** Room around a card for its ring. */
 export const RING_ROOM = 8;

@@ -1,0 +1,21 @@
+import { createContext, use } from 'react';
+
+import type { PlayerView } from '@/rules/player-view';
+import type { Size } from '@/types/geometry';
+
+/** What the player shows, and the room that it has for cells. */
+export interface Showing extends Size {
+  view: PlayerView;
+  /** The positions on each screen. */
+  screens: number[][];
+  screenIndex: number;
+}
+
+// A context, so that a page turn draws only the parts that it changes and not the frames around them.
+export const ShowingContext = createContext<Showing | null>(null);
+
+export function useShowing(): Showing {
+  const showing = use(ShowingContext);
+  if (!showing) throw new Error('useShowing needs the player above it');
+  return showing;
+}
