@@ -10,9 +10,3 @@ export interface ActivityEvent {
   method: AccessMethod;
   cellId: string;
 }
-
-/** A small run of one day's events, stored together. */
-export interface LogPart {
-  key: string;
-  day: string;
-}

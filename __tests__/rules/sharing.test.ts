@@ -6,6 +6,7 @@ describe('the file name of a shared story', () => {
     ['יום בפארק 🐕', 'יום בפארק 🐕.png'],
     ['Mum/Dad: "why?"', 'Mum Dad why.png'],
     ['One\ntwo #1 100%', 'One two 1 100.png'],
+    ['The [big] day', 'The (big) day.png'],
     ['../../notes', 'notes.png'],
     ['???', 'story.png'],
     ['', 'story.png'],
