@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
+import { keepListsFilling } from '@/components/ui/list-filling';
 import { watchUncaughtErrors } from '@/services/device/system/uncaught-errors';
 import { createApp } from '@/store/create-app';
 
@@ -13,6 +14,7 @@ export function launch() {
   const app = createApp(deviceServices, navigator);
   void preventAutoHideAsync();
   watchUncaughtErrors(app.reportCrash);
+  keepListsFilling();
   void app.start();
   registerRootComponent(() => <Root app={app} />);
 }

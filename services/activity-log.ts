@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { seal, unseal, unsealOr } from '@/rules/envelope';
 import { localDay } from '@/rules/lam';
-import type { ActivityEvent, LogPart } from '@/types/activity';
+import type { ActivityEvent, LogStretch } from '@/types/activity';
 
 import type { Store } from './interfaces';
 import { createQueue } from './queue';
@@ -12,6 +12,8 @@ import { createQueue } from './queue';
 const PREFIX = 'log/';
 const PART_SIZE = 16_000;
 const MAX_PARTS = 3000;
+/** More than any screen holds: a list that does not fill its screen reports its end only once. */
+const STRETCH_EVENTS = 50;
 
 const rowsSchema = v.array(
   v.tuple([
@@ -46,10 +48,19 @@ const numberOf = (key: string | undefined) => Number(key?.split('/')[1] ?? 0);
 
 export function createActivityLog(store: Store) {
   const inTurn = createQueue();
-  const listParts = async () => (await store.list(PREFIX)).sort();
+  const listParts = async (day: string | null = null) =>
+    (await store.list(PREFIX)).filter((key) => day === null || dayOf(key) === day).sort();
   const eventsIn = async (keys: string[]) =>
     (await store.get(keys)).flatMap((value) => unsealOr(value, rowsSchema, []).map(toEvent));
   let open: { key: string; rows: Row[]; size: number } | undefined;
+
+  async function stretchEnding(keys: string[]): Promise<LogStretch> {
+    const events: ActivityEvent[] = [];
+    const unread = [...keys];
+    while (events.length < STRETCH_EVENTS && unread.length > 0)
+      events.push(...(await eventsIn(unread.splice(-1))).reverse());
+    return { events, earlier: unread.length > 0 ? () => inTurn(() => stretchEnding(unread)) : null };
+  }
 
   async function partFor(day: string) {
     if (open && dayOf(open.key) === day && open.size < PART_SIZE) return open;
@@ -72,15 +83,14 @@ export function createActivityLog(store: Store) {
         open = { key: part.key, rows, size: value.length };
       }),
 
-    /** Latest first. */
-    parts: (): Promise<LogPart[]> =>
-      inTurn(async () => (await listParts()).reverse().map((key) => ({ key, day: dayOf(key) }))),
-
-    readPart: (key: string) => inTurn(() => eventsIn([key])),
+    /** The days that have events, latest first. */
+    days: () => inTurn(async () => [...new Set((await listParts()).map(dayOf))].sort().reverse()),
 
     /** The events of one day, or of all, in the order in which they happened. */
-    read: (day: string | null) =>
-      inTurn(async () => eventsIn((await listParts()).filter((key) => day === null || dayOf(key) === day))),
+    read: (day: string | null) => inTurn(async () => eventsIn(await listParts(day))),
+
+    /** The same, latest first and a few parts at a time. Each stretch leads to the one before it. */
+    readBack: (day: string | null) => inTurn(async () => stretchEnding(await listParts(day))),
 
     purgeBefore: (cutoff: number) =>
       inTurn(async () => {

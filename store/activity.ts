@@ -16,8 +16,8 @@ export function createActivity({ state, services }: Core, overlays: Overlays) {
   let missedAnEvent = false;
 
   return {
-    parts: log.parts,
-    readPart: log.readPart,
+    days: log.days,
+    readBack: log.readBack,
     read: log.read,
     clear: log.clear,
     purge: () => log.purgeBefore(subDays(clock.now(), LOG_DAYS).getTime()),

@@ -10,3 +10,10 @@ export interface ActivityEvent {
   method: AccessMethod;
   cellId: string;
 }
+
+/** Some of the log, latest first. */
+export interface LogStretch {
+  events: ActivityEvent[];
+  /** Reads on into the past. Null at the log's start. */
+  earlier: (() => Promise<LogStretch>) | null;
+}

@@ -102,6 +102,25 @@ it('purges events over 30 days old at launch', async () => {
   expect(await later.app.activity.read(null)).toMatchObject([{ text: 'Two hours under' }]);
 });
 
+it('reads back from the latest event in stretches, with none lost or doubled', async () => {
+  const test = await tracking();
+  const texts = countTo(300).map((index) => `${index} ${'word '.repeat(50)}`);
+  for (const [index, text] of texts.entries()) {
+    if (index === 290) test.clock.shiftDate(DAY);
+    test.app.activity.record('speak', text);
+  }
+  async function stretches(day: string | null) {
+    const read = [await test.app.activity.readBack(day)];
+    for (let next = read[0]?.earlier; next; next = read.at(-1)?.earlier) read.push(await next());
+    return read.map(({ events }) => events.map(({ text }) => text));
+  }
+  const all = await stretches(null);
+  expect(all.flat()).toEqual([...texts].reverse());
+  expect(all.length).toBeGreaterThan(2);
+  expect(all.slice(0, -1).filter(({ length }) => length < 50)).toEqual([]);
+  expect(await stretches('2027-01-07')).toEqual([texts.slice(290).reverse()]);
+});
+
 it('keeps a busy day whole, apart from the stories, until it is cleared', async () => {
   const test = await tracking();
   const stories = new Map(test.disk.store);

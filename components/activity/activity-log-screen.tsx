@@ -4,12 +4,14 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Hint } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
-import { EmptyState, Loading, Row, layoutStyles } from '@/components/ui/layout';
+import { Row, layoutStyles } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
+import { atLeastAsTall } from '@/components/ui/target-styles';
 import { TaskButton } from '@/components/ui/task-button';
 import { SPACE } from '@/constants/theme';
 import { useApp } from '@/hooks/use-app';
 import { useAsync } from '@/hooks/use-async';
+import { useMetrics } from '@/hooks/use-metrics';
 import { dayLabel } from '@/rules/dates';
 
 import { EventList } from './event-list';
@@ -17,12 +19,11 @@ import { EventList } from './event-list';
 export function ActivityLogScreen() {
   const { t } = useTranslation();
   const { activity, overlays } = useApp();
+  const { target } = useMetrics();
   const [clearings, setClearings] = useState(0);
   const [day, setDay] = useState<string | null>(null);
-  const log = useAsync(clearings, activity.parts);
-  const parts = log.status === 'ready' ? log.value : [];
-  const days = [...new Set(parts.map((part) => part.day))].sort().reverse();
-  const isEmpty = parts.length === 0;
+  const listed = useAsync(clearings, activity.days);
+  const days = listed.status === 'ready' ? listed.value : [];
 
   async function clear() {
     await activity.clear().catch(() => overlays.warn(t('log.clearFailed')));
@@ -55,43 +56,48 @@ export function ActivityLogScreen() {
             icon="trash"
             label={t('common.clear')}
             testID="clear-log"
-            disabled={isEmpty}
+            disabled={days.length === 0}
             onPress={askToClear}
           />
         </Row>
-        {!isEmpty && (
-          <FlatList
-            horizontal
-            data={[null, ...days]}
-            initialNumToRender={6}
-            keyExtractor={(each) => each ?? 'all'}
-            contentContainerStyle={styles.days}
-            renderItem={({ item }) => (
-              <Button
-                role="radio"
-                aria-checked={item === day}
-                tone={item === day ? 'accent' : 'plain'}
-                testID={`log-day-${item ?? 'all'}`}
-                label={item ? dayLabel(item, 'EEE MMM d') : t('log.allDays')}
-                onPress={() => setDay(item)}
-              />
-            )}
-          />
-        )}
+        {/* It keeps its room while the days are read, so that the events do not move. */}
+        <View style={atLeastAsTall(target)}>
+          {days.length > 0 && <DayChoice days={days} value={day} onChange={setDay} />}
+        </View>
         {activity.hasGaps() && <Hint color="warningText">{t('log.gaps')}</Hint>}
       </View>
-      {log.status === 'loading' ? (
-        <Loading />
-      ) : isEmpty ? (
-        <EmptyState
-          icon="list"
-          title={t(log.status === 'failed' ? 'log.unreadable' : 'log.empty')}
-          detail={t('log.emptyDetail')}
-        />
-      ) : (
-        <EventList key={day} parts={parts.filter((part) => day === null || part.day === day)} />
-      )}
+      <EventList key={clearings} day={day} />
     </Screen>
+  );
+}
+
+interface DayChoiceProps {
+  days: string[];
+  /** Null stands for all days. */
+  value: string | null;
+  onChange(day: string | null): void;
+}
+
+function DayChoice({ days, value, onChange }: DayChoiceProps) {
+  const { t } = useTranslation();
+  return (
+    <FlatList
+      horizontal
+      data={[null, ...days]}
+      initialNumToRender={6}
+      keyExtractor={(day) => day ?? 'all'}
+      contentContainerStyle={styles.days}
+      renderItem={({ item: day }) => (
+        <Button
+          role="radio"
+          aria-checked={day === value}
+          tone={day === value ? 'accent' : 'plain'}
+          testID={`log-day-${day ?? 'all'}`}
+          label={day ? dayLabel(day, 'EEE MMM d') : t('log.allDays')}
+          onPress={() => onChange(day)}
+        />
+      )}
+    />
   );
 }
 

@@ -1,14 +1,16 @@
-import { memo, useEffect, useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText, Hint } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
-import { Row, layoutStyles } from '@/components/ui/layout';
+import { EmptyState, Loading, Row } from '@/components/ui/layout';
+import { List, listStyles } from '@/components/ui/list';
 import { useApp } from '@/hooks/use-app';
+import { useAsync } from '@/hooks/use-async';
 import { dayLabel } from '@/rules/dates';
 import { localDay, localTime } from '@/rules/lam';
-import type { ActivityEvent, LogPart } from '@/types/activity';
+import type { ActivityEvent, LogStretch } from '@/types/activity';
 
 const KIND_ICONS: Record<ActivityEvent['kind'], IconName> = {
   speak: 'volume-high',
@@ -16,38 +18,41 @@ const KIND_ICONS: Record<ActivityEvent['kind'], IconName> = {
   navigate: 'navigate',
 };
 
-/** More than any screen holds: a list that does not fill its screen reports its end only once. */
-const ROWS_AHEAD = 50;
-
-/** Latest first. Each earlier part is read only when the list gets there. */
-export function EventList({ parts }: { parts: LogPart[] }) {
+/** One day's events or all of them, latest first. */
+export function EventList({ day }: { day: string | null }) {
   const { t } = useTranslation();
-  const { activity, overlays } = useApp();
-  const [loaded, setLoaded] = useState<ActivityEvent[][]>([]);
-  const [wanted, setWanted] = useState(ROWS_AHEAD);
-  const rows = loaded.flat();
-  const keyToRead = rows.length < wanted ? parts[loaded.length]?.key : undefined;
+  const latest = useAsync(day, useApp().activity.readBack);
+  if (latest.status === 'loading') return <Loading />;
+  if (latest.status === 'ready' && latest.value.events.length > 0) return <Rows latest={latest.value} />;
+  return (
+    <EmptyState
+      icon="list"
+      title={t(latest.status === 'failed' ? 'log.unreadable' : 'log.empty')}
+      detail={t('log.emptyDetail')}
+    />
+  );
+}
 
-  useEffect(() => {
-    if (!keyToRead) return;
-    let current = true;
-    activity.readPart(keyToRead).then(
-      (events) => current && setLoaded((earlier) => [...earlier, events.reverse()]),
+function Rows({ latest }: { latest: LogStretch }) {
+  const { t } = useTranslation();
+  const { overlays } = useApp();
+  const [shown, setShown] = useState(latest);
+
+  // The list may report its end again while this reads, and each stretch is to be added once.
+  const readOn = () =>
+    shown.earlier?.().then(
+      ({ events, earlier }) =>
+        setShown((now) => (now === shown ? { events: [...now.events, ...events], earlier } : now)),
       () => overlays.warn(t('log.unreadable')),
     );
-    return () => {
-      current = false;
-    };
-  }, [activity, overlays, t, keyToRead]);
 
   return (
-    <FlatList
+    <List
       tabIndex={0}
-      data={rows}
-      initialNumToRender={14}
-      windowSize={3}
-      onEndReached={() => setWanted(rows.length + ROWS_AHEAD)}
-      contentContainerStyle={layoutStyles.column}
+      data={shown.events}
+      initialNumToRender={12}
+      onEndReachedThreshold={1}
+      onEndReached={() => void readOn()}
       renderItem={({ item }) => <EventRow event={item} />}
     />
   );
@@ -56,7 +61,7 @@ export function EventList({ parts }: { parts: LogPart[] }) {
 const EventRow = memo(function EventRow({ event }: { event: ActivityEvent }) {
   const spoken = event.kind === 'speak';
   return (
-    <Row testID="log-event" accessible>
+    <Row testID="log-event" accessible style={listStyles.row}>
       <Hint
         size="caption"
         style={styles.time}

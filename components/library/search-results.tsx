@@ -1,10 +1,11 @@
 import { memo } from 'react';
-import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { CardLayers } from '@/components/cell/card';
 import { nameOf } from '@/components/cell/describe';
 import { AppText, Hint } from '@/components/ui/app-text';
-import { EmptyState, layoutStyles } from '@/components/ui/layout';
+import { EmptyState } from '@/components/ui/layout';
+import { List, listStyles } from '@/components/ui/list';
 import { Touchable } from '@/components/ui/touchable';
 import { OPACITY } from '@/constants/theme';
 import { useApp, useAppState, useEditing, useViewing } from '@/hooks/use-app';
@@ -19,14 +20,11 @@ export function SearchResults() {
   const { stories, viewing, editing } = useStage();
   const query = useAppState((state) => state.searchQuery);
   return (
-    <FlatList
+    <List
       data={search(stories, query, viewing, editing)}
       keyExtractor={({ story, at }) => at?.cell.id ?? story.id}
       renderItem={({ item }) => <Result story={item.story} page={item.at?.page} cell={item.at?.cell} />}
       initialNumToRender={8}
-      windowSize={3}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={layoutStyles.column}
       ListEmptyComponent={
         <EmptyState icon="search" title={t('search.nothing')} detail={t('search.nothingDetail')} />
       }
@@ -73,7 +71,7 @@ const Result = memo(function Result({ story, page, cell }: { story: Story; page?
       testID="search-result"
       disabled={closed}
       onPress={open}
-      style={[layoutStyles.listRow, styles.result]}
+      style={[listStyles.panel, styles.result]}
     >
       <View aria-hidden style={styles.card}>
         <CardLayers item={item} {...CARD} marked={editing} />

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/cell/card';
 import { nameOf } from '@/components/cell/describe';
 import { AppText, Hint } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
-import { EmptyState, Fill, Row, layoutStyles } from '@/components/ui/layout';
+import { EmptyState, Fill, Row } from '@/components/ui/layout';
+import { List, listStyles } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { useApp, useAppState } from '@/hooks/use-app';
 import { dateAndTime } from '@/rules/dates';
@@ -18,12 +19,11 @@ export function RestoreBinScreen() {
   const items = binOf(useAppState((state) => state.stories));
   return (
     <Screen title={t('bin.title')}>
-      <FlatList
+      <List
         data={items}
         keyExtractor={({ story, page }) => page?.id ?? story.id}
         renderItem={({ item }) => <BinRow {...item} />}
         initialNumToRender={6}
-        contentContainerStyle={layoutStyles.column}
         ListEmptyComponent={
           <EmptyState icon="trash-bin-outline" title={t('bin.empty')} detail={t('bin.emptyDetail')} />
         }
@@ -53,7 +53,7 @@ function BinRow({ story, page, deletedAt }: BinItem) {
     });
 
   return (
-    <View testID="bin-item" style={layoutStyles.listRow}>
+    <View testID="bin-item" style={listStyles.panel}>
       <Row>
         {page ? (
           <PagePreview page={page} width={112} height={64} />

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 
 import { AppText, Hint } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
-import { EmptyState, Fill, Row, layoutStyles } from '@/components/ui/layout';
+import { EmptyState, Fill, Row } from '@/components/ui/layout';
+import { List, listStyles } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { useApp, useAppState } from '@/hooks/use-app';
 
@@ -24,20 +24,25 @@ export function LearnedWordsScreen() {
 
   return (
     <Screen title={t('words.title')}>
-      <FlatList
+      <List
         data={stats}
         keyExtractor={({ word }) => word}
-        contentContainerStyle={layoutStyles.column}
         ListHeaderComponent={
           stats.length > 0 ? (
-            <Button icon="trash" label={t('common.clear')} testID="clear-words" onPress={askToClear} />
+            <Button
+              icon="trash"
+              label={t('common.clear')}
+              testID="clear-words"
+              style={listStyles.row}
+              onPress={askToClear}
+            />
           ) : null
         }
         ListEmptyComponent={
           <EmptyState icon="text" title={t('words.empty')} detail={t('words.emptyDetail')} />
         }
         renderItem={({ item }) => (
-          <Row testID="learned-word" style={layoutStyles.listRow}>
+          <Row testID="learned-word" style={listStyles.panel}>
             <Fill>
               <AppText>{item.word}</AppText>
             </Fill>

@@ -81,7 +81,6 @@ export const layoutStyles = StyleSheet.create({
     padding: SPACE.m,
     gap: SPACE.m,
   },
-  listRow: { padding: SPACE.s, gap: SPACE.s, borderRadius: RADIUS.thumbnail, backgroundColor: COLORS.well },
 });
 
 const styles = StyleSheet.create({

@@ -1,0 +1,2 @@
+/** On a phone, lists add their rows on a timer already. */
+export const keepListsFilling = () => {};
