@@ -1,4 +1,5 @@
-import { carousel, pictureSearch } from '@/components/lazy-parts';
+import { carousel } from '@/components/lazy-parts';
+import { pictureSearch } from '@/components/pictures/lazy-search';
 import type { App } from '@/store/create-app';
 
 /** Loads each lazy part one step before it is needed. Gives the way to stop. */

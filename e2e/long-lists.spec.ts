@@ -79,3 +79,20 @@ test('the log starts at the latest event, and scrolls back to the first', async 
   }
   await scrollTo(rows.filter({ hasText: 'Open First' }), rows);
 });
+
+test('a changed search starts again at its best match', async ({ app, page }) => {
+  async function scrollThenRetype(field: string, rows: Locator, before: string, after: string) {
+    await app.get(field).fill(before);
+    await rows.first().hover();
+    await page.mouse.wheel(0, 500);
+    await expect(rows.first()).not.toBeInViewport();
+    await app.get(field).fill(after);
+    await expect(rows.first()).toBeInViewport();
+  }
+  await app.launch(fullGrids());
+  await scrollThenRetype('search', app.get('search-result'), 'sunny', 'dog');
+  await app.get('search').fill('');
+  await openCellEditor(app);
+  await app.tap('source-library');
+  await scrollThenRetype('picture-search', app.get('picture'), '', 'face');
+});

@@ -1,4 +1,5 @@
 import type { Content, EditContext } from '@/types/content';
+import type { Settings } from '@/types/settings';
 import type { Cell, Page, SlotAddress, Stories, Story } from '@/types/story';
 
 import { Refusal } from './refusal';
@@ -24,6 +25,9 @@ export function withStory(content: Content, story: Story): Content {
   if (content.stories[story.id] === story) return content;
   return { ...content, stories: { ...content.stories, [story.id]: story } };
 }
+
+export const withSettings = (content: Content, patch: Partial<Settings>) =>
+  patched(content, { settings: patched(content.settings, patch) });
 
 export function storyIn(content: Content, storyId: string): Story {
   const story = content.stories[storyId];

@@ -1,9 +1,9 @@
 import { MAX_UNDO_STEPS } from '@/constants/limits';
 import type { Content } from '@/types/content';
-import type { Dimming, Settings } from '@/types/settings';
+import type { Dimming } from '@/types/settings';
 import type { Story } from '@/types/story';
 
-import { patched, seated, withStory, without } from './story-edits';
+import { seated, withSettings, withStory, without } from './story-edits';
 
 export type UndoAction =
   | 'addStory'
@@ -43,8 +43,7 @@ export function stepBetween(
 }
 
 export function undoStep(content: Content, step: UndoStep, now: string): Content {
-  if (step.action === 'appDimming')
-    return patched(content, { settings: patched<Settings>(content.settings, step.before) });
+  if (step.action === 'appDimming') return withSettings(content, step.before);
   const { before, storyId } = step;
   if (before) return withStory(content, before.deletedAt ? before : seated(content.stories, before));
   const added = content.stories[storyId];

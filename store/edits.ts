@@ -18,6 +18,7 @@ import {
   seated,
   stampChangedStories,
   storyIn,
+  withSettings,
   withStory,
   without,
   type StoryFormValues,
@@ -30,9 +31,6 @@ import type { Cell, Mask, SlotAddress, Story } from '@/types/story';
 import type { Core } from './app-state';
 import type { Overlays } from './overlays';
 import type { Saving } from './saving';
-
-const withSettings = (content: Content, patch: Partial<Settings>) =>
-  patched(content, { settings: patched(content.settings, patch) });
 
 /** Everything an editor can change. Each resolves to whether it was saved. */
 export function createEdits({ services }: Core, { save }: Saving, overlays: Overlays) {

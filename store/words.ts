@@ -63,7 +63,6 @@ export function createWords({ state, services }: Core, overlays: Overlays) {
   return {
     load: () => attempt(read),
     clear: () => attempt(clear),
-    count: learn,
     countPick(draftKey: string, word: string) {
       picks.set(draftKey, [...(picks.get(draftKey) ?? []), word]);
       return learn([word]);

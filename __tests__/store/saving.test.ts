@@ -84,7 +84,7 @@ describe('data from a newer format', () => {
     expect(await edits.changeSettings({ voice: 'male' })).toBe(false);
     expect(test.notice()).toMatch(/newer version/);
     void player.open(test.story('zoo'));
-    await words.count(['friend']);
+    await words.countPick('draft', 'friend');
     reportCrash(new Error('Broken'));
     await test.clock.advance(60_000);
     expect([test.sound.said(), test.storage.writes()]).toEqual([['The park'], 0]);
@@ -97,7 +97,7 @@ describe('data from a newer format', () => {
     const before = copyOf(disk);
     const { app } = await launch(disk);
     await app.lock.chooseCode('1234');
-    await app.words.count(['friend']);
+    await app.words.countPick('draft', 'friend');
     app.reportCrash(new Error('Broken'));
     await settled();
     expect([disk.store, disk.vault]).toEqual([before.store, before.vault]);

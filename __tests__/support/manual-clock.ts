@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-export const START = Date.parse('2027-01-06T12:00:00.000Z');
+const START = Date.parse('2027-01-06T12:00:00.000Z');
 
 /** Lets every promise that can settle do so. */
 export const settled = () => setImmediate();

@@ -7,6 +7,7 @@ export function SaveButton({ onSave, disabled }: { onSave(): Promise<void>; disa
   return (
     <TaskButton
       steady
+      compact
       tone="accent"
       label={t('common.save')}
       testID="save"

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
 import { COLORS, FORM_WIDTH, RADIUS, SPACE } from '@/constants/theme';
 import { useMetrics } from '@/hooks/use-metrics';
+import { useScrollToStart } from '@/hooks/use-scroll-to-start';
 import { useSuggestions } from '@/hooks/use-word-help';
 
 interface Props {
@@ -25,11 +26,10 @@ export function SuggestionBar({ fields, onPicked }: Props) {
   }
 
   const scroller = useRef<ScrollView>(null);
-  const scrolled = useRef(false);
-  // Long words overflow a phone, and the best of the next ones come first.
-  useEffect(() => {
-    if (scrolled.current) scroller.current?.scrollTo({ x: 0, animated: false });
-  }, [fields.prefix]);
+  // Long words overflow a phone.
+  const onScroll = useScrollToStart(fields.prefix, () =>
+    scroller.current?.scrollTo({ x: 0, animated: false }),
+  );
   return (
     <View
       role="toolbar"
@@ -39,7 +39,7 @@ export function SuggestionBar({ fields, onPicked }: Props) {
       <ScrollView
         ref={scroller}
         horizontal
-        onScroll={({ nativeEvent }) => void (scrolled.current = nativeEvent.contentOffset.x > 0)}
+        onScroll={onScroll}
         scrollEventThrottle={16}
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}

@@ -6,7 +6,7 @@ import { Fill } from '@/components/ui/layout';
 import { unreachableProps } from '@/components/ui/platform-props';
 import { RoundButton } from '@/components/ui/round-button';
 import { Screen } from '@/components/ui/screen';
-import { SPACE } from '@/constants/theme';
+import { COMPACT_TEXT_GROWTH, SPACE } from '@/constants/theme';
 import { TIMING } from '@/constants/timing';
 import { useApp, useAppState, useEditing } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
@@ -73,7 +73,7 @@ function SearchField() {
       returnKeyType="search"
       autoCorrect={false}
       autoCapitalize="none"
-      maxFontSizeMultiplier={1.25}
+      maxFontSizeMultiplier={COMPACT_TEXT_GROWTH}
       value={query}
       onChangeText={setQuery}
       onFocus={yieldToSwitchLater}

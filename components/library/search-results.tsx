@@ -21,6 +21,7 @@ export function SearchResults() {
   const query = useAppState((state) => state.searchQuery);
   return (
     <List
+      query={query}
       data={search(stories, query, viewing, editing)}
       keyExtractor={({ story, at }) => at?.cell.id ?? story.id}
       renderItem={({ item }) => <Result story={item.story} page={item.at?.page} cell={item.at?.cell} />}

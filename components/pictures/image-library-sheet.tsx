@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { pictureSearch } from '@/components/lazy-parts';
 import { Field } from '@/components/ui/field';
 import { EmptyState, Loading } from '@/components/ui/layout';
 import { BottomSheet, useSheetWidth } from '@/components/ui/overlay-frame';
@@ -14,6 +13,7 @@ import { useMetrics } from '@/hooks/use-metrics';
 import { libraryImageId } from '@/rules/media';
 import type { PictureRequest } from '@/types/overlay';
 
+import { pictureSearch } from './lazy-search';
 import { PictureTile } from './picture-tile';
 import { usePictureRequest } from './use-picture-request';
 
@@ -42,6 +42,7 @@ export function ImageLibrarySheet(request: PictureRequest) {
       ) : (
         <TileGrid
           items={pictures}
+          query={query}
           width={width}
           minTileWidth={88 * scale}
           tileHeight={(side) => side}

@@ -14,9 +14,11 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   tone?: 'plain' | 'accent' | 'warning';
   /** Icon over a small label, sharing a row equally with others. */
   stacked?: boolean;
+  /** It sits in a header, which has no room for the largest text. */
+  compact?: boolean;
 }
 
-export function Button({ label, icon, tone = 'plain', stacked, style, ...rest }: ButtonProps) {
+export function Button({ label, icon, tone = 'plain', stacked, compact, style, ...rest }: ButtonProps) {
   const { target } = useMetrics();
   const color = tone === 'plain' ? 'text' : 'ink';
   return (
@@ -36,7 +38,7 @@ export function Button({ label, icon, tone = 'plain', stacked, style, ...rest }:
       <AppText
         bold
         centered
-        compact={stacked}
+        compact={stacked || compact}
         size={stacked ? 'caption' : 'body'}
         color={color}
         style={styles.label}

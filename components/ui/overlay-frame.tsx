@@ -83,11 +83,17 @@ export function BottomSheet({ title, actions, wide, tall, children }: SheetProps
         ]}
       >
         <Row style={styles.sheetHeader}>
-          <AppText role="heading" bold size="lead" numberOfLines={2} style={styles.tall}>
+          <AppText role="heading" bold compact size="lead" numberOfLines={2} style={styles.title}>
             {title}
           </AppText>
           {actions}
-          <Button tone="accent" label={t('common.done')} testID="done" onPress={overlays.closeSheet} />
+          <Button
+            compact
+            tone="accent"
+            label={t('common.done')}
+            testID="done"
+            onPress={overlays.closeSheet}
+          />
         </Row>
         {children}
       </View>
@@ -115,5 +121,6 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.sheet,
   },
   sheetHeader: { padding: SPACE.m, paddingBottom: SPACE.xs, paddingLeft: SPACE.l },
+  title: { flex: 1, minWidth: 0 },
   tall: { flex: 1 },
 });

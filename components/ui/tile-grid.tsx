@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
+import { useScrollToStart } from '@/hooks/use-scroll-to-start';
 import { clamp } from '@/rules/numbers';
 
 interface Props<Item> {
@@ -14,6 +15,8 @@ interface Props<Item> {
   empty?: ReactElement;
   /** The item to bring into sight. */
   revealId?: string | null;
+  /** What the items were found by. */
+  query?: string;
 }
 
 /** Draws only the rows in sight, so that thousands of tiles open as quickly as ten. */
@@ -25,11 +28,15 @@ export function TileGrid<Item extends { id: string }>({
   renderTile,
   empty,
   revealId,
+  query,
 }: Props<Item>) {
   const columns = Math.max(1, Math.floor((width + SPACE.m) / (minTileWidth + SPACE.m)));
   const tileWidth = Math.floor((width - (columns - 1) * SPACE.m) / columns);
   const length = tileHeight(tileWidth) + SPACE.m;
   const list = useRef<FlatList<Item>>(null);
+  const onScroll = useScrollToStart(query, () =>
+    list.current?.scrollToOffset({ offset: 0, animated: false }),
+  );
   const scrolled = useRef(0);
   const [height, setHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
@@ -47,7 +54,10 @@ export function TileGrid<Item extends { id: string }>({
       ref={list}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       onContentSizeChange={(_, value) => setContentHeight(value)}
-      onScroll={({ nativeEvent }) => void (scrolled.current = nativeEvent.contentOffset.y)}
+      onScroll={(event) => {
+        scrolled.current = event.nativeEvent.contentOffset.y;
+        onScroll(event);
+      }}
       key={columns}
       data={items}
       numColumns={columns}

@@ -12,11 +12,6 @@ export function readPng(source: Buffer | string): PNG {
   return PNG.sync.read(typeof source === 'string' ? readFileSync(source) : source);
 }
 
-export function pixelAt({ data, width }: PNG, x: number, y: number): Rgb {
-  const at = (Math.round(y) * width + Math.round(x)) * 4;
-  return [data.readUInt8(at), data.readUInt8(at + 1), data.readUInt8(at + 2)];
-}
-
 /** How much of the image has this colour, from 0 to 1. */
 export function shareOfColour({ data, width, height }: PNG, colour: Rgb): number {
   let count = 0;

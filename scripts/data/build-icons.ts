@@ -1,9 +1,8 @@
 import sharp from 'sharp';
 
+import { COLORS } from '../../constants/theme';
 import { writeProjectFile } from './project-files';
 
-const NAVY = '#1E3A8A';
-const TEAL = '#4ECDC4';
 const DIMMED = 0.22;
 
 const BUBBLE =
@@ -16,7 +15,7 @@ function cards(first: string, others: string, lastOpacity: number): string {
   return card(206, first) + card(422, others) + card(638, first, lastOpacity);
 }
 
-const COLOUR_MARK = `<path d="${BUBBLE}" fill="#fff"/>${cards(NAVY, TEAL, DIMMED)}`;
+const COLOUR_MARK = `<path d="${BUBBLE}" fill="#fff"/>${cards(COLORS.ground, COLORS.accent, DIMMED)}`;
 // Android tints by alpha alone, so the cards are cut out of the bubble.
 const MONOCHROME_MARK =
   `<mask id="cut"><path d="${BUBBLE}" fill="#fff"/>${cards('#000', '#000', 0.4)}</mask>` +
@@ -29,7 +28,8 @@ function draw(mark: string, scale: number, ground = '') {
   );
 }
 
-const ground = (corner: number) => `<rect width="1024" height="1024" rx="${corner}" fill="${NAVY}"/>`;
+const ground = (corner: number) =>
+  `<rect width="1024" height="1024" rx="${corner}" fill="${COLORS.ground}"/>`;
 // Keeps the mark inside the circle, 66 of 108 dp wide, that every Android launcher shows.
 const SAFE_ZONE_SCALE = 0.68;
 
