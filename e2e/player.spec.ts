@@ -268,7 +268,7 @@ test('with network voices alone, nothing is sent and the notice says how to get 
   await app.expectSpoken([]);
 });
 
-for (const style of ['arrows', 'pages'] as const) {
+for (const style of STYLES) {
   test(`${style} turns without motion under Reduce Motion`, async ({ app, page }) => {
     await page.emulateMedia({ reducedMotion: 'reduce' });
     await app.launch([makeStory(style)]);

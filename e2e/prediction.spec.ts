@@ -3,6 +3,7 @@ import { makeStory } from '@/__tests__/support/stories';
 import { TABLET } from './support/browser';
 import type { Driver } from './support/driver';
 import { editCell, openCellEditor, saveForm } from './support/editor';
+import { storedUnder } from './support/local-storage';
 import { expect, test } from './support/test';
 
 const suggestion = (app: Driver, word: string) =>
@@ -112,7 +113,7 @@ test('each use counts once, new words are learned, and Settings lists and clears
   await expect(app.get('learned-word')).toHaveText([/Zorblat\s*2 uses/, /friend\s*1 use/]);
   await app.tap('clear-words', 'confirm');
   await expect(page.getByText('No words yet')).toBeVisible();
-  expect(await page.evaluate(() => JSON.stringify(Object.keys(localStorage)))).not.toContain('words/');
+  expect(await storedUnder(page, 'words/')).toEqual({});
 });
 
 test('with learning off nothing is counted', async ({ app, page }) => {
@@ -122,7 +123,7 @@ test('with learning off nothing is counted', async ({ app, page }) => {
   await saveForm(app);
   await openLearnedWords(app);
   await expect(page.getByText('No words yet')).toBeVisible();
-  expect(await page.evaluate(() => JSON.stringify(Object.keys(localStorage)))).not.toContain('words/');
+  expect(await storedUnder(page, 'words/')).toEqual({});
 });
 
 test('the word list loads when an editor first needs it', async ({ app, page }) => {

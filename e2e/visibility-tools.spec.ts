@@ -5,6 +5,7 @@ import { STYLES } from '@/types/story';
 import { blendOnGround } from './support/blend';
 import { PHONE, SMALL_PHONE, TABLET, sideways } from './support/browser';
 import type { Driver } from './support/driver';
+import { storedUnder } from './support/local-storage';
 import { readPng, shareOfColour } from './support/pixels';
 import { expect, test } from './support/test';
 
@@ -123,8 +124,7 @@ test('“Show everything for now” holds in use mode, stores nothing, and ends 
   app,
   page,
 }) => {
-  const stored = () =>
-    page.evaluate(() => Object.entries(localStorage).filter(([key]) => key.startsWith('record/')));
+  const stored = () => storedUnder(page, 'record/');
   await edit(app, [
     makeStory('arrows', { ...HIDDEN, cells: { 1: HIDDEN, 2: { ...DIMMED, dimmedActive: false } } }),
   ]);

@@ -1,6 +1,6 @@
 import { CORE_WORDS } from '@/data/core-words';
 
-import { WORD_ENTRIES } from './word-entries';
+import { WORD_ENTRIES } from '../support/word-entries';
 
 const KEYS = WORD_ENTRIES.map(({ key }) => key);
 const BY_KEY = new Map(WORD_ENTRIES.map((entry) => [entry.key, entry]));

@@ -5,7 +5,7 @@ import { foldText } from '@/rules/text';
 import { findListedWord } from '@/rules/word-lookup';
 import type { WordStats } from '@/types/words';
 
-import { WORD_ENTRIES } from '../data/word-entries';
+import { WORD_ENTRIES } from '../support/word-entries';
 
 function learned(...uses: [word: string, count: number][]): WordStats {
   return Object.fromEntries(

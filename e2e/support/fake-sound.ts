@@ -3,14 +3,10 @@ export interface SpokenUtterance {
   volume: number;
   rate: number;
   voice: string | undefined;
-  /** On the page's `performance.now()`. */
-  at: number;
 }
 
 export interface FakeSound {
   spoken: SpokenUtterance[];
-  /** The address of each recording that was played. */
-  played: string[];
   cancels: number;
   /** `held` starts and never ends, `mute` gives no sign at all. */
   mode: 'quick' | 'held' | 'error' | 'mute';
@@ -44,7 +40,6 @@ export function installFakeSound() {
   };
   const sound: FakeSound = {
     spoken: [],
-    played: [],
     cancels: 0,
     mode: 'quick',
     voices: [
@@ -66,7 +61,7 @@ export function installFakeSound() {
     speak(utterance: Utterance) {
       const { text, volume, rate, voice } = utterance;
       const { mode } = sound;
-      sound.spoken.push({ text, volume, rate, voice: voice?.name, at: performance.now() });
+      sound.spoken.push({ text, volume, rate, voice: voice?.name });
       current = utterance;
       const later = (ms: number, type: string) =>
         setTimeout(() => current === utterance && tell(utterance, type, 'synthesis-failed'), ms);
@@ -75,11 +70,6 @@ export function installFakeSound() {
       if (mode === 'quick') later(60, 'end');
     },
   });
-  const play = HTMLAudioElement.prototype.play;
-  HTMLAudioElement.prototype.play = function (this: HTMLAudioElement) {
-    sound.played.push(this.src);
-    return play.call(this);
-  };
   window.sound = sound;
   Object.defineProperty(window, 'speechSynthesis', { value: engine });
   Object.defineProperty(window, 'SpeechSynthesisUtterance', { value: Utterance });
