@@ -93,3 +93,21 @@ test('a second tab: no serious fault and no small target', async ({ app, context
   await second.getByTestId('retry').waitFor();
   await inspect(second, 'Open elsewhere');
 });
+
+test('the crash screen: no serious fault and no small target, and it leads back', async ({ app, page }) => {
+  await app.launch(tourStories());
+  await app.unlock();
+  // No field can be drawn, so the form crashes, and then the Library with its search field.
+  const mend = await page.evaluateHandle(() => {
+    const create = document.createElement.bind(document);
+    document.createElement = (tag: string) => create(tag === 'input' ? 'no such tag' : tag);
+    return () => void (document.createElement = create);
+  });
+  await app.tap('set-arrows', 'slot-4');
+  await page.getByText('Something went wrong', { exact: true }).waitFor();
+  await inspect(page, 'Crash');
+
+  await mend.evaluate((restore) => restore());
+  await page.getByRole('button', { name: 'Back to the Library' }).click();
+  await expect(app.get('set-arrows')).toBeVisible();
+});
