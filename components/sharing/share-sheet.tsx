@@ -11,6 +11,7 @@ import { useApp, useAppState, useViewing } from '@/hooks/use-app';
 import { cellsToShare, fileNameFor } from '@/rules/sharing';
 import type { Story } from '@/types/story';
 
+import { capturePng } from './capture';
 import { StoryPoster } from './story-poster';
 
 /** Draws the story out of sight, takes its picture and hands that to the system's share sheet. */
@@ -28,10 +29,9 @@ export function ShareSheet({ story }: { story: Story }) {
 
   const share = useEffectEvent(async () => {
     if (cells.length === 0) return overlays.warn(t('share.nothing'));
-    const { captureRef } = await import('react-native-view-shot');
-    const image = await captureRef(poster, { format: 'png', result: 'base64', useRenderInContext: true });
+    const image = poster.current && (await capturePng(poster.current));
     // Closing the dialog, or locking, calls the sharing off.
-    if (!poster.current) return;
+    if (!image || !poster.current) return;
     await services.sharing.shareImage(fileNameFor(story.title, 'png'), image);
     if (everyCell.length > cells.length) overlays.notify(t('share.cut', { count: cells.length }));
   });

@@ -27,6 +27,4 @@ export const useSteadyTouch = (onTap: (pageX: number) => void) => ({
 export const unreachableProps = (unreachable: boolean) => ({
   'aria-hidden': unreachable || undefined,
   inert: unreachable,
-  // Taking a story's picture would otherwise copy every covered screen first.
-  dataSet: { html2canvasIgnore: unreachable || undefined },
 });
