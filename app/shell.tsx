@@ -8,7 +8,7 @@ import { Fill } from '@/components/ui/layout';
 import { unreachableProps } from '@/components/ui/platform-props';
 import { COLORS } from '@/constants/theme';
 import { EditingContext, ViewingContext, useApp, useAppState } from '@/hooks/use-app';
-import { viewingOf } from '@/rules/visibility';
+import { viewingOf } from '@/rules/visibility/visibility';
 import { isCovered } from '@/store/app-state';
 import type { CurrentScreen } from '@/types/navigation';
 

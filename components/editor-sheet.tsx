@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useApp, useAppState } from '@/hooks/use-app';
-import { liveStory } from '@/rules/story';
+import { liveStory } from '@/rules/story/story';
 import type { Sheet } from '@/types/overlay';
 
 import { RenameDialog } from './home-grid/rename-dialog';

@@ -1,5 +1,5 @@
 import { makeContent, makeStory } from '@/__tests__/support/stories';
-import { FORMAT } from '@/rules/envelope';
+import { FORMAT } from '@/rules/storage/envelope';
 
 import { Driver } from './support/driver';
 import { storedUnder } from './support/local-storage';

@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { DEFAULT_SETTINGS } from '@/constants/default-settings';
-import { slotsOf } from '@/rules/story';
-import { viewingOf } from '@/rules/visibility';
+import { slotsOf } from '@/rules/story/story';
+import { viewingOf } from '@/rules/visibility/visibility';
 import type { AppState } from '@/store/app-state';
 import type { App } from '@/store/create-app';
 import type { Style } from '@/types/story';

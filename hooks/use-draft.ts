@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { patched, without } from '@/rules/story-edits';
+import { patched, without } from '@/rules/story/story-edits';
 
 import { useApp, useAppState } from './use-app';
 

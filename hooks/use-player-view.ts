@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
-import { linkTarget } from '@/rules/links';
-import { viewAt, type PlayerView, type Stage } from '@/rules/player-view';
-import { appearanceOf } from '@/rules/visibility';
+import { linkTarget } from '@/rules/story/links';
+import { viewAt, type PlayerView, type Stage } from '@/rules/player/player-view';
+import { appearanceOf } from '@/rules/visibility/visibility';
 
 import { useApp, useAppState, useEditing, useViewing } from './use-app';
 

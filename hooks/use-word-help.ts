@@ -5,7 +5,7 @@ import type { WordStats } from '@/types/words';
 import { useApp, useAppState } from './use-app';
 import { lazyModule, useLazy } from './use-lazy';
 
-const prediction = lazyModule(() => import('@/rules/prediction'));
+const prediction = lazyModule(() => import('@/rules/words/prediction'));
 const NOTHING_LEARNED: WordStats = {};
 
 export function useSuggestions(prefix: string): string[] {

@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 
-import { seal, unseal, unsealOr } from '@/rules/envelope';
-import { localDay } from '@/rules/lam';
+import { seal, unseal, unsealOr } from '@/rules/storage/envelope';
+import { localDay } from '@/rules/activity/lam';
 import type { ActivityEvent, LogStretch } from '@/types/activity';
 
-import type { Store } from './interfaces';
+import type { Store } from './interfaces/storage';
 import { createQueue } from './queue';
 
 // Events lie in small parts, at `log/<number>/<local day>`, so that one more never rewrites much and a

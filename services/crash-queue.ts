@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-import { seal, unseal } from '@/rules/envelope';
+import { seal, unseal } from '@/rules/storage/envelope';
 
-import type { Store } from './interfaces';
+import type { Store } from './interfaces/storage';
 import { createQueue } from './queue';
 
 const KEY = 'crashes';

@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 
-import { seal, unseal } from '@/rules/envelope';
-import { recordSchema, type StoredRecord } from '@/rules/record-schema';
-import type { RecordChanges } from '@/rules/records';
+import { seal, unseal } from '@/rules/storage/envelope';
+import { recordSchema, type StoredRecord } from '@/rules/storage/record-schema';
+import type { RecordChanges } from '@/rules/storage/records';
 
-import type { Store } from './interfaces';
+import type { Store } from './interfaces/storage';
 
 // A record lives at `record/<name>/<revision>`. One pointer holds the revision that is committed, so a
 // change is its new keys and then the pointer. See docs/formats.md.

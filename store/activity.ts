@@ -2,14 +2,18 @@ import { subDays } from 'date-fns/subDays';
 
 import { LOG_DAYS } from '@/constants/limits';
 import { t } from '@/locales';
-import { localDay, toLam } from '@/rules/lam';
+import { localDay, toLam } from '@/rules/activity/lam';
 import { createActivityLog } from '@/services/activity-log';
 import type { AccessMethod, ActivityEvent } from '@/types/activity';
 
 import type { Core } from './app-state';
 import type { Overlays } from './overlays';
 
-export function createActivity({ state, services }: Core, overlays: Overlays) {
+interface Needs extends Core {
+  overlays: Overlays;
+}
+
+export function createActivity({ state, services, overlays }: Needs) {
   const { clock } = services;
   const log = createActivityLog(services.logStore);
   const moment = () => ({ timestamp: clock.now(), utcOffset: clock.utcOffset() });

@@ -2,16 +2,18 @@ import type { ImageSource } from 'expo-image';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { DEFAULT_SETTINGS } from '@/constants/default-settings';
-import { NO_CODE, type LockRecord } from '@/rules/lock';
-import type { PlayerState } from '@/rules/player';
-import type { Stage } from '@/rules/player-view';
-import type { UndoStep } from '@/rules/undo';
-import { viewingOf } from '@/rules/visibility';
-import type { Services } from '@/services/interfaces';
+import { NO_CODE, type LockRecord } from '@/rules/lock/lock';
+import type { PlayerState } from '@/rules/player/player';
+import type { Stage } from '@/rules/player/player-view';
+import type { UndoStep } from '@/rules/story/undo';
+import { viewingOf } from '@/rules/visibility/visibility';
+import type { Services } from '@/services/interfaces/services';
 import type { Content } from '@/types/content';
-import type { CurrentScreen } from '@/types/navigation';
+import type { CurrentScreen, Navigator } from '@/types/navigation';
 import type { Notice, Question, Sheet } from '@/types/overlay';
 import type { WordStats } from '@/types/words';
+
+import { HEALTHY_STORAGE, type StorageHealth } from './storage-health';
 
 /** A picture that is ready to draw. */
 export interface LoadedPicture {
@@ -21,10 +23,8 @@ export interface LoadedPicture {
 }
 
 /** Beside `Content`, `lock` and `words`, all of this lasts only until the app closes. */
-export interface AppState extends Content {
+export interface AppState extends Content, StorageHealth {
   status: 'loading' | 'ready' | 'open-elsewhere' | 'failed';
-  unreadableRecords: number;
-  isNewerFormat: boolean;
   undoSteps: UndoStep[];
   lock: LockRecord;
   words: WordStats;
@@ -55,6 +55,7 @@ export type StateStore = StoreApi<AppState>;
 export interface Core {
   state: StateStore;
   services: Services;
+  navigator: Navigator;
 }
 
 export const createStateStore = (): StateStore =>
@@ -63,8 +64,7 @@ export const createStateStore = (): StateStore =>
     images: {},
     settings: DEFAULT_SETTINGS,
     status: 'loading',
-    unreadableRecords: 0,
-    isNewerFormat: false,
+    ...HEALTHY_STORAGE,
     undoSteps: [],
     lock: NO_CODE,
     words: {},

@@ -1,37 +1,17 @@
 import { TIMING } from '@/constants/timing';
 import { t } from '@/locales';
 import { queueCrashReport } from '@/services/crash-queue';
-import type { Services } from '@/services/interfaces';
+import type { Services } from '@/services/interfaces/services';
 import type { CurrentScreen, Navigator } from '@/types/navigation';
 
-import { createActivity } from './activity';
 import { createStateStore } from './app-state';
-import { createEdits } from './edits';
-import { createKeys } from './keys';
-import { createLock } from './lock';
-import { createMedia } from './media';
-import { createOverlays } from './overlays';
-import { createPlayer } from './player';
-import { createSaving } from './saving';
-import { createScanner } from './scanner';
-import { createVoice } from './voice';
-import { createWords } from './words';
+import { createParts } from './parts';
 
 /** The whole app but for its screens, on whatever services it is handed. */
 export function createApp(services: Services, navigator: Navigator) {
   const state = createStateStore();
-  const core = { state, services };
-  const overlays = createOverlays(core);
-  const media = createMedia(core);
-  const saving = createSaving(core, overlays, media);
-  const edits = createEdits(core, saving, overlays);
-  const activity = createActivity(core, overlays);
-  const voice = createVoice(core, overlays, media);
-  const player = createPlayer(core, voice, activity, navigator);
-  const scanner = createScanner(core, voice, player, navigator);
-  const keys = createKeys(core, overlays, scanner, player);
-  const lock = createLock(core, overlays, activity);
-  const words = createWords(core, overlays);
+  const parts = createParts({ state, services, navigator });
+  const { overlays, saving, activity, voice, edits, player, keys, lock } = parts;
   let leftAt = 0;
 
   /** None of this may hold up the first screen, and each part may fail without the others. */
@@ -62,18 +42,7 @@ export function createApp(services: Services, navigator: Navigator) {
   }
 
   return {
-    state,
-    services,
-    navigator,
-    overlays,
-    media,
-    edits,
-    activity,
-    voice,
-    player,
-    keys,
-    lock,
-    words,
+    ...parts,
     start,
 
     setScreen(screen: CurrentScreen) {

@@ -1,5 +1,5 @@
 import { t } from '@/locales';
-import { mediaInStories, mediaOf } from '@/rules/media';
+import { mediaInStories, mediaOf } from '@/rules/story/media';
 import {
   addLinkedPage,
   deletePage,
@@ -7,9 +7,9 @@ import {
   moveCell,
   movePage,
   restorePage,
-} from '@/rules/page-edits';
-import { Refusal } from '@/rules/refusal';
-import { everyPage } from '@/rules/story';
+} from '@/rules/story/page-edits';
+import { Refusal } from '@/rules/story/refusal';
+import { everyPage } from '@/rules/story/story';
 import {
   applyStoryForm,
   duplicateStory,
@@ -22,8 +22,15 @@ import {
   withStory,
   without,
   type StoryFormValues,
-} from '@/rules/story-edits';
-import { forgetSteps, pushStep, stepBetween, undoStep, type UndoAction, type UndoStep } from '@/rules/undo';
+} from '@/rules/story/story-edits';
+import {
+  forgetSteps,
+  pushStep,
+  stepBetween,
+  undoStep,
+  type UndoAction,
+  type UndoStep,
+} from '@/rules/story/undo';
 import type { Content, EditContext } from '@/types/content';
 import type { Dimming, Settings } from '@/types/settings';
 import type { Cell, Mask, SlotAddress, Story } from '@/types/story';
@@ -32,8 +39,13 @@ import type { Core } from './app-state';
 import type { Overlays } from './overlays';
 import type { Saving } from './saving';
 
+interface Needs extends Core {
+  saving: Saving;
+  overlays: Overlays;
+}
+
 /** Everything an editor can change. Each resolves to whether it was saved. */
-export function createEdits({ services }: Core, { save }: Saving, overlays: Overlays) {
+export function createEdits({ services, saving: { save }, overlays }: Needs) {
   const undoable = (action: UndoStep['action'], edit: (content: Content, context: EditContext) => Content) =>
     save((before, context) => {
       const edited = edit(before.content, context);

@@ -1,7 +1,7 @@
 import { TIMING } from '@/constants/timing';
-import { HOME_COLUMN } from '@/rules/links';
-import { BURST_PREFIX, createKeyNamer } from '@/rules/switch-keys';
-import type { KeyPress } from '@/services/interfaces';
+import { HOME_COLUMN } from '@/rules/story/links';
+import { BURST_PREFIX, createKeyNamer } from '@/rules/scanning/switch-keys';
+import type { KeyPress } from '@/services/interfaces/switches';
 
 import { isCovered, isScanning, type Core } from './app-state';
 import type { Overlays } from './overlays';
@@ -11,8 +11,14 @@ import { createTimer } from './timer';
 
 const TURNS: Record<string, 1 | -1> = { ArrowRight: 1, ArrowDown: 1, ArrowLeft: -1, ArrowUp: -1 };
 
+interface Needs extends Core {
+  overlays: Overlays;
+  scanner: Scanner;
+  player: Player;
+}
+
 /** Sends each key to the switch being mapped, the scanner or the player. */
-export function createKeys({ state, services }: Core, overlays: Overlays, scanner: Scanner, player: Player) {
+export function createKeys({ state, services, overlays, scanner, player }: Needs) {
   const { clock, switchInput } = services;
   const nameKey = createKeyNamer();
   const burstTimer = createTimer(clock);

@@ -1,7 +1,7 @@
 import { TIMING } from '@/constants/timing';
 import { t } from '@/locales';
-import { seal, unseal } from '@/rules/envelope';
-import { NO_CODE, afterWrongCode, lockAt, lockOutLeft, lockSchema, type LockRecord } from '@/rules/lock';
+import { seal, unseal } from '@/rules/storage/envelope';
+import { NO_CODE, afterWrongCode, lockAt, lockOutLeft, lockSchema, type LockRecord } from '@/rules/lock/lock';
 
 import type { Activity } from './activity';
 import type { Core } from './app-state';
@@ -10,7 +10,12 @@ import { createTimer } from './timer';
 
 const KEY = 'edit-lock';
 
-export function createLock({ state, services }: Core, overlays: Overlays, activity: Activity) {
+interface Needs extends Core {
+  overlays: Overlays;
+  activity: Activity;
+}
+
+export function createLock({ state, services, overlays, activity }: Needs) {
   const { vault, device, clock } = services;
   const lockOutTimer = createTimer(clock);
   let isNewer = false;

@@ -1,5 +1,5 @@
-import { libraryPictureId, mediaInStories } from '@/rules/media';
-import type { TemporaryFile } from '@/services/interfaces';
+import { libraryPictureId, mediaInStories } from '@/rules/story/media';
+import type { TemporaryFile } from '@/services/interfaces/media';
 import { UnsettledCommit } from '@/services/record-store';
 import type { Content } from '@/types/content';
 import type { AudioAsset, ImageAsset } from '@/types/story';

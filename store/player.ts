@@ -1,10 +1,9 @@
 import { t } from '@/locales';
-import { placeOf, type Place } from '@/rules/links';
-import { startPlayer, stepPlayer, turn, type PlayerEvent } from '@/rules/player';
-import { viewAt } from '@/rules/player-view';
-import { findCell, spokenTextOf } from '@/rules/story';
+import { placeOf, type Place } from '@/rules/story/links';
+import { startPlayer, stepPlayer, turn, type PlayerEvent } from '@/rules/player/player';
+import { viewAt } from '@/rules/player/player-view';
+import { findCell, spokenTextOf } from '@/rules/story/story';
 import type { AccessMethod } from '@/types/activity';
-import type { Navigator } from '@/types/navigation';
 import type { Cell, Story } from '@/types/story';
 
 import type { Activity } from './activity';
@@ -13,13 +12,13 @@ import type { MessageOutcome, Voice } from './voice';
 
 const startOf = (story: Story): Place => ({ storyId: story.id, extraPageId: null, position: 1 });
 
+interface Needs extends Core {
+  voice: Voice;
+  activity: Activity;
+}
+
 /** Runs the player rule and carries out what it asks: speak, move, log. */
-export function createPlayer(
-  { state, services }: Core,
-  voice: Voice,
-  activity: Activity,
-  navigator: Navigator,
-) {
+export function createPlayer({ state, services, navigator, voice, activity }: Needs) {
   const { clock } = services;
 
   function currentView() {

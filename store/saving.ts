@@ -1,9 +1,9 @@
 import { t } from '@/locales';
-import { masksChanged } from '@/rules/masking';
-import { unusedFiles } from '@/rules/media';
-import { changedRecords, contentFrom } from '@/rules/records';
-import { Refusal } from '@/rules/refusal';
-import type { UndoStep } from '@/rules/undo';
+import { masksChanged } from '@/rules/visibility/masking';
+import { unusedFiles } from '@/rules/story/media';
+import { changedRecords, contentFrom } from '@/rules/storage/records';
+import { Refusal } from '@/rules/story/refusal';
+import type { UndoStep } from '@/rules/story/undo';
 import { createQueue } from '@/services/queue';
 import { openRecordStore, type RecordStore } from '@/services/record-store';
 import type { Content, EditContext } from '@/types/content';
@@ -17,8 +17,13 @@ export interface Change {
   undoSteps: UndoStep[];
 }
 
+interface Needs extends Core {
+  overlays: Overlays;
+  media: Media;
+}
+
 /** The one way that content changes: a pure function, then storage, and only then the screen. */
-export function createSaving({ state, services }: Core, overlays: Overlays, media: Media) {
+export function createSaving({ state, services, overlays, media }: Needs) {
   const inTurn = createQueue();
   let records: RecordStore | undefined;
 

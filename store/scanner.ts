@@ -1,8 +1,8 @@
 import { TIMING } from '@/constants/timing';
 import { t } from '@/locales';
 import { isWithin } from '@/rules/numbers';
-import { viewAt } from '@/rules/player-view';
-import { gridTargets, libraryTargets, playerTargets, type ScanTarget } from '@/rules/scan-targets';
+import { viewAt } from '@/rules/player/player-view';
+import { gridTargets, libraryTargets, playerTargets, type ScanTarget } from '@/rules/scanning/scan-targets';
 import {
   startScan,
   stepScan,
@@ -10,8 +10,7 @@ import {
   type ScanEvent,
   type ScanState,
   type ScanWorld,
-} from '@/rules/scanning';
-import type { Navigator } from '@/types/navigation';
+} from '@/rules/scanning/scanning';
 
 import { isCovered, isScanning, stageOf, type AppState, type Core } from './app-state';
 import type { Player } from './player';
@@ -58,8 +57,13 @@ function nameOf(target: ScanTarget): string {
   return target.kind === 'row' ? t('scan.row', { row: target.row + 1 }) : t(`scan.${target.kind}`);
 }
 
+interface Needs extends Core {
+  voice: Voice;
+  player: Player;
+}
+
 /** Runs the scanning rule on the clock, over whatever screen is showing. */
-export function createScanner({ state, services }: Core, voice: Voice, player: Player, navigator: Navigator) {
+export function createScanner({ state, services, navigator, voice, player }: Needs) {
   const { clock } = services;
   const timer = createTimer(clock);
   let session: { board: Board; scan: ScanState } | null = null;

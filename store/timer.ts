@@ -1,4 +1,4 @@
-import type { Clock } from '@/services/interfaces';
+import type { Clock } from '@/services/interfaces/system';
 
 /** A timer that can never run twice at once. */
 export function createTimer(clock: Clock) {

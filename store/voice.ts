@@ -1,5 +1,5 @@
 import { t } from '@/locales';
-import type { SoundOptions, SoundOutcome } from '@/services/interfaces';
+import type { SoundOptions, SoundOutcome } from '@/services/interfaces/sound';
 import type { AudioAsset } from '@/types/story';
 
 import type { Core } from './app-state';
@@ -15,8 +15,13 @@ export type MessageOutcome = 'finished' | 'stopped' | 'failed';
 
 const PREVIEW_VOLUME = 0.4;
 
+interface Needs extends Core {
+  overlays: Overlays;
+  media: Media;
+}
+
 /** One sound at a time, never a queue. */
-export function createVoice({ state, services }: Core, overlays: Overlays, media: Media) {
+export function createVoice({ state, services, overlays, media }: Needs) {
   const { speaker, recordingPlayer, clock } = services;
   let endCurrent: ((outcome: MessageOutcome) => void) | null = null;
   let failureNotice: string | null = null;

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
 import { t } from '@/locales';
-import { seal, unseal } from '@/rules/envelope';
-import { foldText } from '@/rules/text';
-import { countWords, newlyUsedWords } from '@/rules/typed-words';
+import { seal, unseal } from '@/rules/storage/envelope';
+import { foldText } from '@/rules/words/text';
+import { countWords, newlyUsedWords } from '@/rules/words/typed-words';
 import { createQueue } from '@/services/queue';
 import type { WordStats } from '@/types/words';
 
@@ -16,8 +16,12 @@ const statsSchema = v.array(v.object({ word: v.string(), count: v.number(), last
 // Spread by first letter, so that a pick rewrites little and no value grows large.
 const keyFor = (foldedWord: string) => PREFIX + (foldedWord.charCodeAt(0) % 32);
 
+interface Needs extends Core {
+  overlays: Overlays;
+}
+
 /** How often each word was used. Read when an editor first needs it. */
-export function createWords({ state, services }: Core, overlays: Overlays) {
+export function createWords({ state, services, overlays }: Needs) {
   const { store, clock } = services;
   const inTurn = createQueue();
   /** Parts that could not be read, which are left as they are. Null until the first read. */

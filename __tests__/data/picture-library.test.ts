@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { CORE_WORDS } from '@/data/core-words';
 import { PICTURE_ALIASES } from '@/data/picture-aliases';
 import { PICTURE_LIBRARY } from '@/data/picture-library';
-import { searchPictures } from '@/rules/picture-search';
+import { searchPictures } from '@/rules/words/picture-search';
 
 const IDS = PICTURE_LIBRARY.map(({ id }) => id);
 

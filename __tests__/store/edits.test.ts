@@ -1,5 +1,5 @@
 import { countTo } from '@/rules/numbers';
-import { baseCells, binOf, everyPage, liveCells, slotsOf } from '@/rules/story';
+import { baseCells, binOf, everyPage, liveCells, slotsOf } from '@/rules/story/story';
 import type { Style } from '@/types/story';
 
 import { LABELS, makeStory, type StoryPlan } from '../support/stories';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { cellsInScope, type Scope } from '@/rules/masking';
-import { baseCells, liveCells } from '@/rules/story';
+import { cellsInScope, type Scope } from '@/rules/visibility/masking';
+import { baseCells, liveCells } from '@/rules/story/story';
 import type { Content } from '@/types/content';
 import { STYLES } from '@/types/story';
 

@@ -1,4 +1,4 @@
-import { needsNextButton } from '@/rules/player';
+import { needsNextButton } from '@/rules/player/player';
 import { stageOf } from '@/store/app-state';
 import type { Settings } from '@/types/settings';
 import { STYLES, type Cell, type Story, type Style } from '@/types/story';

@@ -2,8 +2,8 @@ import { isDeepStrictEqual } from 'node:util';
 
 import fc from 'fast-check';
 
-import { mediaInStories } from '@/rules/media';
-import { baseCells, liveStories } from '@/rules/story';
+import { mediaInStories } from '@/rules/story/media';
+import { baseCells, liveStories } from '@/rules/story/story';
 import type { Content } from '@/types/content';
 import type { Stories } from '@/types/story';
 

@@ -1,5 +1,5 @@
 import { countTo } from '@/rules/numbers';
-import { liveCells } from '@/rules/story';
+import { liveCells } from '@/rules/story/story';
 
 import { FULL_DEVICE, copyOf, type Disk } from '../support/fake-storage';
 import { settled } from '../support/manual-clock';

@@ -1,7 +1,10 @@
 import { createHash } from 'node:crypto';
 
-import type { KeyPress, Services } from '@/services/interfaces';
+import type { Services } from '@/services/interfaces/services';
+import type { KeyPress } from '@/services/interfaces/switches';
 
+import { createFakeExchange } from './fake-exchange';
+import { createFakePhotos } from './fake-photos';
 import { createFakeSound } from './fake-sound';
 import { createFakeStorage, type Disk } from './fake-storage';
 import { createManualClock, settled } from './manual-clock';
@@ -15,26 +18,16 @@ export function createFakeDevice(disk: Disk, now?: number) {
   const storage = createFakeStorage(disk);
   const sound = createFakeSound();
   const keyListeners = new Set<(press: KeyPress) => boolean>();
-  const shared: { fileName: string; contents: string }[] = [];
-  const share = async (fileName: string, contents: string) => void shared.push({ fileName, contents });
+  const photos = createFakePhotos();
+  const exchange = createFakeExchange();
   const haptics = { ticks: 0 };
 
   const services: Services = {
     ...storage.services,
     ...sound.services,
     clock,
-    recorder: {
-      isDenied: async () => false,
-      start: async () => 'recording',
-      stop: async () => ({ uri: 'file:///tmp/recording', extension: 'm4a', durationMs: 1200 }),
-      cancel: async () => undefined,
-    },
-    photos: {
-      pick: async () => null,
-      prepare: async (uri) => ({ uri, extension: 'jpg', width: 1024, height: 768 }),
-    },
-    sharing: { shareText: share, shareImage: share },
-    backup: { unavailable: null, setEnabled: async () => undefined, isTooLarge: async () => false },
+    ...photos.services,
+    ...exchange.services,
     switchInput: {
       listen(listener) {
         keyListeners.add(listener);
@@ -56,5 +49,16 @@ export function createFakeDevice(disk: Disk, now?: number) {
     await settled();
   }
 
-  return { services, disk, clock, storage, sound, shared, haptics, pressKey };
+  return {
+    services,
+    disk,
+    clock,
+    storage,
+    sound,
+    photos,
+    exchange,
+    shared: exchange.shared,
+    haptics,
+    pressKey,
+  };
 }

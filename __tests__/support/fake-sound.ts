@@ -1,4 +1,10 @@
-import type { RecordingPlayer, SoundOptions, SoundOutcome, Speaker } from '@/services/interfaces';
+import type {
+  Recorder,
+  RecordingPlayer,
+  SoundOptions,
+  SoundOutcome,
+  Speaker,
+} from '@/services/interfaces/sound';
 
 import { settled } from './manual-clock';
 
@@ -44,8 +50,14 @@ export function createFakeSound() {
     play: (uri, _durationMs, options) => recordings.begin(uri, options),
     stop: () => recordings.end('stopped'),
   };
+  const recorder: Recorder = {
+    isDenied: async () => false,
+    start: async () => 'recording',
+    stop: async () => ({ uri: 'file:///tmp/recording', extension: 'm4a', durationMs: 1200 }),
+    cancel: async () => undefined,
+  };
   return {
-    services: { speaker, recordingPlayer },
+    services: { speaker, recordingPlayer, recorder },
     speech,
     recordings,
     said: () => speech.calls.filter(({ volume }) => volume === 1).map(({ what }) => what),

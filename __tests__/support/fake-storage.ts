@@ -1,4 +1,5 @@
-import type { MediaFiles, Store, Vault } from '@/services/interfaces';
+import type { MediaFiles } from '@/services/interfaces/media';
+import type { Backup, Store, Vault } from '@/services/interfaces/storage';
 
 /** What outlives a relaunch. */
 export type Disk = Record<'store' | 'log' | 'vault' | 'media', Map<string, string>>;
@@ -61,9 +62,14 @@ export function createFakeStorage(disk: Disk) {
     discard: () => undefined,
     clearTemporary: async () => undefined,
   };
+  const backup: Backup = {
+    unavailable: null,
+    setEnabled: async () => undefined,
+    isTooLarge: async () => false,
+  };
 
   return {
-    services: { store: storeOn('store'), logStore: storeOn('log'), vault, media },
+    services: { store: storeOn('store'), logStore: storeOn('log'), vault, media, backup },
     /** Writes tried since launch, or since the last `setFault`. */
     writes: () => writes,
     setFault(next: Fault | null) {

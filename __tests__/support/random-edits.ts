@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { binOf, liveCells, livePages, liveStories } from '@/rules/story';
+import { binOf, liveCells, livePages, liveStories } from '@/rules/story/story';
 import { STYLES, VISIBILITIES, type Mask, type Story } from '@/types/story';
 
 import { LABELS } from './stories';

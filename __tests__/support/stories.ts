@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS } from '@/constants/default-settings';
-import { blankPage, blankStory } from '@/rules/story';
+import { blankPage, blankStory } from '@/rules/story/story';
 import type { Content, EditContext } from '@/types/content';
 import type { Settings } from '@/types/settings';
 import type { Cell, Page, Story, Style } from '@/types/story';

@@ -1,5 +1,5 @@
-import { changedRecords } from '@/rules/records';
-import { baseCells } from '@/rules/story';
+import { changedRecords } from '@/rules/storage/records';
+import { baseCells } from '@/rules/story/story';
 import { openRecordStore } from '@/services/record-store';
 import { contentOf } from '@/store/app-state';
 import { createApp, type App } from '@/store/create-app';

@@ -9,7 +9,7 @@ import { List, listStyles } from '@/components/ui/list';
 import { useApp } from '@/hooks/use-app';
 import { useAsync } from '@/hooks/use-async';
 import { dayLabel } from '@/rules/dates';
-import { localDay, localTime } from '@/rules/lam';
+import { localDay, localTime } from '@/rules/activity/lam';
 import type { ActivityEvent, LogStretch } from '@/types/activity';
 
 const KIND_ICONS: Record<ActivityEvent['kind'], IconName> = {

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { Ring, ScanRing } from '@/components/ui/ring';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import { useAppState, useEditing, useScanFocus, useViewing } from '@/hooks/use-app';
-import { magnify } from '@/rules/magnify';
-import { appearanceOf } from '@/rules/visibility';
+import { magnify } from '@/rules/layout/magnify';
+import { appearanceOf } from '@/rules/visibility/visibility';
 import type { Rect, Size } from '@/types/geometry';
 import type { Cell, Story } from '@/types/story';
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '@/constants/theme';
 import { useViewing } from '@/hooks/use-app';
-import { faceOf } from '@/rules/face';
-import { appearanceOf, asSaved } from '@/rules/visibility';
+import { faceOf } from '@/rules/story/face';
+import { appearanceOf, asSaved } from '@/rules/visibility/visibility';
 import type { Size } from '@/types/geometry';
 import type { Cell, Story } from '@/types/story';
 

@@ -6,9 +6,9 @@ import { Icon } from '@/components/ui/icon';
 import { stylesBy } from '@/components/ui/styles-by';
 import { COLORS, LARGE_CARD, RADIUS, WEIGHT } from '@/constants/theme';
 import { usePicture } from '@/hooks/use-picture';
-import { layOutCard } from '@/rules/card-layout';
-import { markCoreWords } from '@/rules/core-words';
-import type { Face } from '@/rules/face';
+import { layOutCard } from '@/rules/layout/card-layout';
+import { markCoreWords } from '@/rules/words/core-words';
+import type { Face } from '@/rules/story/face';
 import { clamp } from '@/rules/numbers';
 import type { Size } from '@/types/geometry';
 

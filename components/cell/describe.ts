@@ -1,6 +1,6 @@
 import { t } from '@/locales';
 import { toPercent } from '@/rules/numbers';
-import { appearanceOf, asSaved, type Viewing } from '@/rules/visibility';
+import { appearanceOf, asSaved, type Viewing } from '@/rules/visibility/visibility';
 import type { Cell, Story } from '@/types/story';
 
 export function nameOf(item: Cell | Story): string {

@@ -5,7 +5,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { COLORS, LARGE_CARD, RADIUS, SPACE } from '@/constants/theme';
 import { t } from '@/locales';
 import { toPercent } from '@/rules/numbers';
-import type { Appearance } from '@/rules/visibility';
+import type { Appearance } from '@/rules/visibility/visibility';
 import type { Size } from '@/types/geometry';
 
 import { cardRadius } from './cell-face';

@@ -14,10 +14,10 @@ import { useDraft } from '@/hooks/use-draft';
 import { useRecorder } from '@/hooks/use-recorder';
 import { useRoutes, type ScreenProps } from '@/hooks/use-routes';
 import { useWordCounting } from '@/hooks/use-word-help';
-import { faceOf } from '@/rules/face';
-import { looksNonEnglish } from '@/rules/non-english';
-import { findCell, liveStory, positionOf, spokenTextOf } from '@/rules/story';
-import { tidyText } from '@/rules/text';
+import { faceOf } from '@/rules/story/face';
+import { looksNonEnglish } from '@/rules/words/non-english';
+import { findCell, liveStory, positionOf, spokenTextOf } from '@/rules/story/story';
+import { tidyText } from '@/rules/words/text';
 import type { Cell } from '@/types/story';
 
 import { ColourChoice } from './colour-choice';

@@ -5,7 +5,7 @@ import { AppText, Hint } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Fill, Row } from '@/components/ui/layout';
 import { useApp, useAppState } from '@/hooks/use-app';
-import { findPage, pageNumber } from '@/rules/story';
+import { findPage, pageNumber } from '@/rules/story/story';
 
 interface Props {
   storyId: string;

@@ -12,10 +12,10 @@ import { useApp, useAppState } from '@/hooks/use-app';
 import { useDraft } from '@/hooks/use-draft';
 import type { ScreenProps } from '@/hooks/use-routes';
 import { useWordCounting } from '@/hooks/use-word-help';
-import { looksNonEnglish } from '@/rules/non-english';
+import { looksNonEnglish } from '@/rules/words/non-english';
 import { countTo } from '@/rules/numbers';
-import { baseCells, slotsOf } from '@/rules/story';
-import { tidyText } from '@/rules/text';
+import { baseCells, slotsOf } from '@/rules/story/story';
+import { tidyText } from '@/rules/words/text';
 import type { Story } from '@/types/story';
 
 import { SaveButton } from './save-button';

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
 import type { FieldProps } from '@/components/ui/field';
-import { completeWord, wordAtCursor } from '@/rules/typed-words';
+import { completeWord, wordAtCursor } from '@/rules/words/typed-words';
 
 interface Caret<Name> {
   field: Name;

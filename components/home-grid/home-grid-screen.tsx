@@ -12,11 +12,11 @@ import { useAppState, useEditing, useScanFocus, useSlots, useViewing } from '@/h
 import { useMetrics } from '@/hooks/use-metrics';
 import { useRoutes, type ScreenProps } from '@/hooks/use-routes';
 import { t } from '@/locales';
-import { gridLayout } from '@/rules/grid-layout';
-import { magnify } from '@/rules/magnify';
+import { gridLayout } from '@/rules/layout/grid-layout';
+import { magnify } from '@/rules/layout/magnify';
 import { countTo } from '@/rules/numbers';
-import { scanId } from '@/rules/scan-targets';
-import { appearanceOf } from '@/rules/visibility';
+import { scanId } from '@/rules/scanning/scan-targets';
+import { appearanceOf } from '@/rules/visibility/visibility';
 import type { Size } from '@/types/geometry';
 import type { Story, Style } from '@/types/story';
 

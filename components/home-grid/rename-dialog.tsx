@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { Dialog } from '@/components/ui/overlay-frame';
 import { useApp } from '@/hooks/use-app';
-import { tidyText } from '@/rules/text';
+import { tidyText } from '@/rules/words/text';
 import type { Story } from '@/types/story';
 
 export function RenameDialog({ story }: { story: Story }) {

@@ -11,7 +11,7 @@ import { maskNotes } from '@/components/visibility/mask-notes';
 import { StateChoice } from '@/components/visibility/mask-choices';
 import { useApp, useViewing } from '@/hooks/use-app';
 import { useRoutes } from '@/hooks/use-routes';
-import { previewing } from '@/rules/masking';
+import { previewing } from '@/rules/visibility/masking';
 import type { Story } from '@/types/story';
 
 export function SlotMenu({ story }: { story: Story }) {

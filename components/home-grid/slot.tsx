@@ -12,7 +12,7 @@ import { useApp, useEditing, useViewing } from '@/hooks/use-app';
 import { useRoutes } from '@/hooks/use-routes';
 import { t } from '@/locales';
 import { clamp } from '@/rules/numbers';
-import { scanId } from '@/rules/scan-targets';
+import { scanId } from '@/rules/scanning/scan-targets';
 import type { Rect } from '@/types/geometry';
 import type { SlotAddress, Story } from '@/types/story';
 

@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/layout';
 import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { useAppState, useEditing } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
-import { liveStories } from '@/rules/story';
+import { liveStories } from '@/rules/story/story';
 
 export const BANNER_HEIGHT = 72;
 

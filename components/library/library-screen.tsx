@@ -11,7 +11,7 @@ import { TIMING } from '@/constants/timing';
 import { useApp, useAppState, useEditing } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
 import { useRoutes } from '@/hooks/use-routes';
-import { scanId } from '@/rules/scan-targets';
+import { scanId } from '@/rules/scanning/scan-targets';
 import { isScanning } from '@/store/app-state';
 import { STYLES } from '@/types/story';
 

@@ -11,9 +11,9 @@ import { OPACITY } from '@/constants/theme';
 import { useApp, useAppState, useEditing, useViewing } from '@/hooks/use-app';
 import { useStage } from '@/hooks/use-player-view';
 import { t } from '@/locales';
-import { search } from '@/rules/search';
-import { pageNumber, positionOf } from '@/rules/story';
-import { appearanceOf, asSaved } from '@/rules/visibility';
+import { search } from '@/rules/visibility/search';
+import { pageNumber, positionOf } from '@/rules/story/story';
+import { appearanceOf, asSaved } from '@/rules/visibility/visibility';
 import type { Cell, Page, Story } from '@/types/story';
 
 export function SearchResults() {

@@ -11,9 +11,9 @@ import { GRID_SIDE } from '@/constants/limits';
 import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { useApp, useScanFocus, useSlots, useViewing } from '@/hooks/use-app';
 import { t } from '@/locales';
-import { faceOf } from '@/rules/face';
-import { scanId } from '@/rules/scan-targets';
-import { appearanceOf, type Viewing } from '@/rules/visibility';
+import { faceOf } from '@/rules/story/face';
+import { scanId } from '@/rules/scanning/scan-targets';
+import { appearanceOf, type Viewing } from '@/rules/visibility/visibility';
 import type { Size } from '@/types/geometry';
 import type { Story, Style } from '@/types/story';
 

@@ -12,7 +12,7 @@ import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { useApp, useAppState } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
 import { useNow } from '@/hooks/use-now';
-import { lockOutLeft } from '@/rules/lock';
+import { lockOutLeft } from '@/rules/lock/lock';
 import { countTo } from '@/rules/numbers';
 
 import { Keypad } from './keypad';

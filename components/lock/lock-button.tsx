@@ -7,7 +7,7 @@ import { TIMING } from '@/constants/timing';
 import { useApp, useAppState, useEditing } from '@/hooks/use-app';
 import { useNow } from '@/hooks/use-now';
 import { t } from '@/locales';
-import { forgottenWaitLeft } from '@/rules/lock';
+import { forgottenWaitLeft } from '@/rules/lock/lock';
 
 export function LockButton() {
   const { lock, overlays } = useApp();

@@ -9,7 +9,7 @@ import { Fill, Form, Row } from '@/components/ui/layout';
 import { BottomSheet } from '@/components/ui/overlay-frame';
 import { RoundButton } from '@/components/ui/round-button';
 import { useApp } from '@/hooks/use-app';
-import { pageIn } from '@/rules/story';
+import { pageIn } from '@/rules/story/story';
 import type { Story } from '@/types/story';
 
 export function CellOrderSheet({ story, pageId }: { story: Story; pageId: string }) {

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { BottomSheet, useSheetWidth } from '@/components/ui/overlay-frame';
 import { SPACE } from '@/constants/theme';
 import { useApp, useAppState } from '@/hooks/use-app';
-import { findPage, liveStories } from '@/rules/story';
+import { findPage, liveStories } from '@/rules/story/story';
 import type { Story } from '@/types/story';
 
 import { PageGrid } from './page-grid';

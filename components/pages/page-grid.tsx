@@ -9,7 +9,7 @@ import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { useViewing } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
 import { t } from '@/locales';
-import { livePages, pageNumber } from '@/rules/story';
+import { livePages, pageNumber } from '@/rules/story/story';
 import type { Size } from '@/types/geometry';
 import type { Page, Story } from '@/types/story';
 

@@ -11,10 +11,10 @@ import { useApp, useAppState } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
 import { useStage } from '@/hooks/use-player-view';
 import { useRoutes, type ScreenProps } from '@/hooks/use-routes';
-import { unreachablePages } from '@/rules/links';
-import { isBlankPage } from '@/rules/page-edits';
-import { findCell, liveStory, pageIn } from '@/rules/story';
-import { asSaved } from '@/rules/visibility';
+import { unreachablePages } from '@/rules/story/links';
+import { isBlankPage } from '@/rules/story/page-edits';
+import { findCell, liveStory, pageIn } from '@/rules/story/story';
+import { asSaved } from '@/rules/visibility/visibility';
 import type { Story } from '@/types/story';
 
 import { PageGrid } from './page-grid';

@@ -10,7 +10,7 @@ import { List, listStyles } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { useApp, useAppState } from '@/hooks/use-app';
 import { dateAndTime } from '@/rules/dates';
-import { binOf, isBlank, type BinItem } from '@/rules/story';
+import { binOf, isBlank, type BinItem } from '@/rules/story/story';
 
 import { PagePreview } from './page-preview';
 

@@ -10,7 +10,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { SPACE } from '@/constants/theme';
 import { useLazy } from '@/hooks/use-lazy';
 import { useMetrics } from '@/hooks/use-metrics';
-import { libraryImageId } from '@/rules/media';
+import { libraryImageId } from '@/rules/story/media';
 import type { PictureRequest } from '@/types/overlay';
 
 import { pictureSearch } from './lazy-search';

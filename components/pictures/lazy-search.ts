@@ -1,3 +1,3 @@
 import { lazyModule } from '@/hooks/use-lazy';
 
-export const pictureSearch = lazyModule(() => import('@/rules/picture-search'));
+export const pictureSearch = lazyModule(() => import('@/rules/words/picture-search'));

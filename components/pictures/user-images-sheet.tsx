@@ -9,7 +9,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { COLORS } from '@/constants/theme';
 import { useApp, useAppState } from '@/hooks/use-app';
 import { dateAndTime } from '@/rules/dates';
-import { mediaInStories } from '@/rules/media';
+import { mediaInStories } from '@/rules/story/media';
 import type { PictureRequest } from '@/types/overlay';
 
 import { PictureTile } from './picture-tile';

@@ -9,7 +9,7 @@ import { useApp, useAppState } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
 import { t } from '@/locales';
 import { clamp } from '@/rules/numbers';
-import { neighbourStop, type PlayerView } from '@/rules/player-view';
+import { neighbourStop, type PlayerView } from '@/rules/player/player-view';
 import type { Rect, Size } from '@/types/geometry';
 
 import { RING_ROOM, cardInColumn } from './card-area';

@@ -11,10 +11,10 @@ import { useMetrics } from '@/hooks/use-metrics';
 import { useStage } from '@/hooks/use-player-view';
 import { useRoutes } from '@/hooks/use-routes';
 import { t } from '@/locales';
-import { unreachablePages } from '@/rules/links';
-import { cellsInScope, type Scope } from '@/rules/masking';
-import { pageIn, pageNumber } from '@/rules/story';
-import { asSaved } from '@/rules/visibility';
+import { unreachablePages } from '@/rules/story/links';
+import { cellsInScope, type Scope } from '@/rules/visibility/masking';
+import { pageIn, pageNumber } from '@/rules/story/story';
+import { asSaved } from '@/rules/visibility/visibility';
 import type { Visibility } from '@/types/story';
 
 import { CellStrip } from './cell-strip';

@@ -9,8 +9,8 @@ import { Touchable } from '@/components/ui/touchable';
 import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { useApp, useAppState, useScanFocus } from '@/hooks/use-app';
 import { t } from '@/locales';
-import { magnify } from '@/rules/magnify';
-import { scanId } from '@/rules/scan-targets';
+import { magnify } from '@/rules/layout/magnify';
+import { scanId } from '@/rules/scanning/scan-targets';
 import type { Rect } from '@/types/geometry';
 
 export function HomeButton() {

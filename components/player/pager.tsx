@@ -7,7 +7,7 @@ import { WIDE_SCREEN } from '@/constants/theme';
 import { useApp, useAppState } from '@/hooks/use-app';
 import { useLazy } from '@/hooks/use-lazy';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
-import { swipeTarget } from '@/rules/player-view';
+import { swipeTarget } from '@/rules/player/player-view';
 import { isScanning } from '@/store/app-state';
 
 import { RING_ROOM, insideRing } from './card-area';

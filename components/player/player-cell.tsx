@@ -8,10 +8,10 @@ import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { useApp, useAppState } from '@/hooks/use-app';
 import { useRoutes } from '@/hooks/use-routes';
 import { t } from '@/locales';
-import { linkTarget } from '@/rules/links';
-import { scanId } from '@/rules/scan-targets';
-import { isBlank } from '@/rules/story';
-import { viewingOf } from '@/rules/visibility';
+import { linkTarget } from '@/rules/story/links';
+import { scanId } from '@/rules/scanning/scan-targets';
+import { isBlank } from '@/rules/story/story';
+import { viewingOf } from '@/rules/visibility/visibility';
 import type { Rect } from '@/types/geometry';
 import type { Cell, Story } from '@/types/story';
 

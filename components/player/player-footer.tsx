@@ -6,8 +6,8 @@ import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { useApp, useAppState } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
 import { t } from '@/locales';
-import { needsNextButton } from '@/rules/player';
-import { scanId } from '@/rules/scan-targets';
+import { needsNextButton } from '@/rules/player/player';
+import { scanId } from '@/rules/scanning/scan-targets';
 import { isScanning, stageOf } from '@/store/app-state';
 
 import { useShowing } from './showing';

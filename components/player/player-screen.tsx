@@ -12,8 +12,8 @@ import { useLazy } from '@/hooks/use-lazy';
 import { useMetrics } from '@/hooks/use-metrics';
 import { usePlayerView, usePreparedMedia } from '@/hooks/use-player-view';
 import { t } from '@/locales';
-import { HOME_COLUMN } from '@/rules/links';
-import { screensOf, type PlayerView } from '@/rules/player-view';
+import { HOME_COLUMN } from '@/rules/story/links';
+import { screensOf, type PlayerView } from '@/rules/player/player-view';
 
 import { ArrowsLayout } from './arrows-layout';
 import { HomeButton } from './home-controls';

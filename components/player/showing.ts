@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-import type { PlayerView } from '@/rules/player-view';
+import type { PlayerView } from '@/rules/player/player-view';
 import type { Size } from '@/types/geometry';
 
 /** What the player shows, and the room that it has for cells. */

@@ -1,5 +1,5 @@
 import { SPACE, WIDE_SCREEN } from '@/constants/theme';
-import { HOME_COLUMN } from '@/rules/links';
+import { HOME_COLUMN } from '@/rules/story/links';
 import type { Size } from '@/types/geometry';
 
 import { cardInColumn, insideRing } from './card-area';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { useApp, useSettings } from '@/hooks/use-app';
-import { describeKey, mapSwitch } from '@/rules/switch-keys';
+import { describeKey, mapSwitch } from '@/rules/scanning/switch-keys';
 
 const SWITCHES = ['A', 'B'] as const;
 

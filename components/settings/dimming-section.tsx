@@ -9,9 +9,9 @@ import { DimControl } from '@/components/visibility/dim-control';
 import { ShowEverythingToggle } from '@/components/visibility/show-everything-toggle';
 import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { useApp, useSettings } from '@/hooks/use-app';
-import { faceOf } from '@/rules/face';
-import { blankCell } from '@/rules/story';
-import { appearanceOf, viewingOf } from '@/rules/visibility';
+import { faceOf } from '@/rules/story/face';
+import { blankCell } from '@/rules/story/story';
+import { appearanceOf, viewingOf } from '@/rules/visibility/visibility';
 
 export function DimmingSection() {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export function DimmingSection() {
     label: t(`states.${visibility}`),
   }));
   return (
-    <Section title={t('settings.dimmedCells')}>
+    <Section title={t('visibility.dimmedCells')}>
       <Row aria-hidden style={styles.samples}>
         {samples.map((cell) => (
           <CellFace
@@ -43,7 +43,7 @@ export function DimmingSection() {
         onPreview={setPreview}
         onChange={edits.changeAppDimming}
       />
-      <Hint>{t('settings.dimmedCellsHint')}</Hint>
+      <Hint>{t('visibility.dimmedCellsHint')}</Hint>
       <ShowEverythingToggle />
     </Section>
   );

@@ -17,12 +17,12 @@ export function VoiceSection() {
   const voices = useAsync(services.speaker, (speaker) => speaker.voices());
   const lacksVoice = voices.status === 'ready' && !voices.value[settings.voice];
   return (
-    <Section title={t('settings.voice')}>
+    <Section title={t('voiceSettings.voice')}>
       <Choice
-        label={t('settings.voice')}
+        label={t('voiceSettings.voice')}
         options={(['female', 'male'] as const).map((value) => ({
           value,
-          label: t(`settings.${value}`),
+          label: t(`voiceSettings.${value}`),
           testID: `voice-${value}`,
         }))}
         value={settings.voice}
@@ -30,12 +30,12 @@ export function VoiceSection() {
       />
       {lacksVoice && (
         <Hint testID="voice-missing" color="warningText">
-          {t(voices.value.any ? `settings.missingVoice.${settings.voice}` : 'speech.noVoice')}
+          {t(voices.value.any ? `voiceSettings.missingVoice.${settings.voice}` : 'speech.noVoice')}
         </Hint>
       )}
       <StepSlider
         name="rate"
-        label={t('settings.rate')}
+        label={t('voiceSettings.rate')}
         range={SPEECH_RATE}
         value={settings.rate}
         format={(rate) => `${rate.toFixed(1)}×`}
@@ -43,14 +43,14 @@ export function VoiceSection() {
       />
       <Button
         icon="volume-high"
-        label={t('settings.tryVoice')}
+        label={t('voiceSettings.tryVoice')}
         testID="try-voice"
-        onPress={() => void voice.say({ text: t('settings.sampleSentence') })}
+        onPress={() => void voice.say({ text: t('voiceSettings.sampleSentence') })}
       />
       <Toggle
         testID="finish-sentences"
-        label={t('settings.finishSentences')}
-        hint={t('settings.finishSentencesHint')}
+        label={t('voiceSettings.finishSentences')}
+        hint={t('voiceSettings.finishSentencesHint')}
         value={settings.finishSentences}
         onChange={(finishSentences) => void edits.changeSettings({ finishSentences })}
       />

@@ -8,7 +8,7 @@ import { Loading } from '@/components/ui/layout';
 import { Dialog } from '@/components/ui/overlay-frame';
 import { MAX_SHARED_CELLS } from '@/constants/limits';
 import { useApp, useAppState, useViewing } from '@/hooks/use-app';
-import { cellsToShare, fileNameFor } from '@/rules/sharing';
+import { cellsToShare, fileNameFor } from '@/rules/exchange/sharing';
 import type { Story } from '@/types/story';
 
 import { capturePng } from './capture';

@@ -6,8 +6,8 @@ import { AppText } from '@/components/ui/app-text';
 import { CELLS_PER_STORY } from '@/constants/limits';
 import { COLORS, SPACE } from '@/constants/theme';
 import { useViewing } from '@/hooks/use-app';
-import { faceOf } from '@/rules/face';
-import { appearanceOf, asSaved } from '@/rules/visibility';
+import { faceOf } from '@/rules/story/face';
+import { appearanceOf, asSaved } from '@/rules/visibility/visibility';
 import type { Cell } from '@/types/story';
 
 interface Props {

@@ -7,7 +7,7 @@ import { useApp, useAppState, useEditing } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
 import { useRoutes } from '@/hooks/use-routes';
 import { t } from '@/locales';
-import { scanId } from '@/rules/scan-targets';
+import { scanId } from '@/rules/scanning/scan-targets';
 
 import { AppText } from './app-text';
 import { Icon } from './icon';

@@ -4,7 +4,7 @@ import { Toggle } from '@/components/ui/toggle';
 import { DIM_OPACITY } from '@/constants/limits';
 import { useSettings } from '@/hooks/use-app';
 import { t } from '@/locales';
-import { APP_DIMMING, hasOwnDimming } from '@/rules/masking';
+import { APP_DIMMING, hasOwnDimming } from '@/rules/visibility/masking';
 import { toPercent } from '@/rules/numbers';
 import type { Dimming } from '@/types/settings';
 import type { Mask } from '@/types/story';

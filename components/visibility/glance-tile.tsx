@@ -12,10 +12,10 @@ import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { useApp, useViewing } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
 import { t } from '@/locales';
-import { APP_DIMMING, hasOwnDimming, previewing } from '@/rules/masking';
+import { APP_DIMMING, hasOwnDimming, previewing } from '@/rules/visibility/masking';
 import { toPercent } from '@/rules/numbers';
-import { pageNumber, positionOf } from '@/rules/story';
-import { appearanceOf, asSaved } from '@/rules/visibility';
+import { pageNumber, positionOf } from '@/rules/story/story';
+import { appearanceOf, asSaved } from '@/rules/visibility/visibility';
 import type { Size } from '@/types/geometry';
 import type { Cell, Page, Story } from '@/types/story';
 

@@ -1,7 +1,7 @@
 import { STATE_ICONS } from '@/components/cell/editor-mark';
 import { Choice } from '@/components/ui/choice';
 import { t } from '@/locales';
-import type { Scope } from '@/rules/masking';
+import type { Scope } from '@/rules/visibility/masking';
 import { VISIBILITIES, type Mask, type Visibility } from '@/types/story';
 
 const SCOPES: Scope[] = ['this', 'from', 'upto', 'all'];

@@ -1,6 +1,6 @@
 import { t } from '@/locales';
-import { summarizeMasks } from '@/rules/masking';
-import type { Viewing } from '@/rules/visibility';
+import { summarizeMasks } from '@/rules/visibility/masking';
+import type { Viewing } from '@/rules/visibility/visibility';
 import type { Story } from '@/types/story';
 
 /** What an editor is reminded of about a story: "2 dimmed · 1 hidden", and whether it can speak at all. */

@@ -7,9 +7,9 @@ import { BottomSheet, useSheetWidth } from '@/components/ui/overlay-frame';
 import { COLORS, SPACE } from '@/constants/theme';
 import { useApp } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
-import { cellsInScope, type Scope } from '@/rules/masking';
+import { cellsInScope, type Scope } from '@/rules/visibility/masking';
 import { clamp } from '@/rules/numbers';
-import { livePages } from '@/rules/story';
+import { livePages } from '@/rules/story/story';
 import type { Mask, Story } from '@/types/story';
 
 import { OwnDimControl } from './dim-control';

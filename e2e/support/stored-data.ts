@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 
 import { makeContent } from '@/__tests__/support/stories';
-import { seal } from '@/rules/envelope';
-import { NO_CODE } from '@/rules/lock';
-import { changedRecords } from '@/rules/records';
+import { seal } from '@/rules/storage/envelope';
+import { NO_CODE } from '@/rules/lock/lock';
+import { changedRecords } from '@/rules/storage/records';
 import { openRecordStore } from '@/services/record-store';
 import type { Content } from '@/types/content';
 

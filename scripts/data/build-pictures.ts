@@ -1,7 +1,7 @@
 import { rmSync } from 'node:fs';
 import sharp from 'sharp';
 
-import { foldText } from '../../rules/text';
+import { foldText } from '../../rules/words/text';
 import { drawnPictures } from './drawn-pictures';
 import { openMojiPictures, type Picture } from './openmoji';
 import { projectPath, writeProjectFile, writeProjectJson } from './project-files';

@@ -1,10 +1,10 @@
-import { foldText } from '../../rules/text';
+import { foldText } from '../../rules/words/text';
 import { isBlocked } from './blocked-words';
 import { writeProjectJson } from './project-files';
 import { readSpellings } from './scowl';
 import { orderByCommonness } from './word-order';
 
-// rules/word-lookup.ts describes the format written here.
+// rules/words/word-lookup.ts describes the format written here.
 const WORD_COUNT = 150_000;
 const SHORTLIST_LENGTH = 5;
 /** A prefix with more matches than this gets a shortlist, so the app never reads further. */

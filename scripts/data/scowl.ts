@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { foldText } from '../../rules/text';
+import { foldText } from '../../rules/words/text';
 import { CONTRACTIONS_WITH_S, FRAGMENTS, PREFERRED_SPELLINGS, SHORT_WORDS } from './word-corrections';
 
 export interface Spelling {

@@ -1,4 +1,4 @@
-import { foldText } from '../../rules/text';
+import { foldText } from '../../rules/words/text';
 import { readPackageFile } from './project-files';
 import type { Spelling } from './scowl';
 import { ESTIMATED_PLACES, SOUND_CAPTIONS } from './word-corrections';

@@ -1,4 +1,4 @@
-import type { MediaFiles } from '@/services/interfaces';
+import type { MediaFiles } from '@/services/interfaces/media';
 
 import { loadFileSystem, SCRATCH_FOLDER, scratchFile } from './file-system';
 

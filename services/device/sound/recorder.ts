@@ -1,6 +1,7 @@
 import type { AudioRecorder } from 'expo-audio';
 
-import type { MediaFiles, Recorder } from '@/services/interfaces';
+import type { MediaFiles } from '@/services/interfaces/media';
+import type { Recorder } from '@/services/interfaces/sound';
 import { createQueue } from '@/services/queue';
 
 import { setAudioSession } from './audio-session';

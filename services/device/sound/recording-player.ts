@@ -1,4 +1,5 @@
-import type { Clock, RecordingPlayer } from '@/services/interfaces';
+import type { RecordingPlayer } from '@/services/interfaces/sound';
+import type { Clock } from '@/services/interfaces/system';
 
 import { createSoundChannel, type SoundEvents } from './sound-channel';
 

@@ -1,4 +1,5 @@
-import type { Clock, SoundOutcome } from '@/services/interfaces';
+import type { SoundOutcome } from '@/services/interfaces/sound';
+import type { Clock } from '@/services/interfaces/system';
 
 const START_LIMIT_MS = 3000;
 

@@ -1,4 +1,5 @@
-import type { Clock, Speaker } from '@/services/interfaces';
+import type { Speaker } from '@/services/interfaces/sound';
+import type { Clock } from '@/services/interfaces/system';
 import type { VoiceGender } from '@/types/settings';
 
 import { createSoundChannel } from './sound-channel';

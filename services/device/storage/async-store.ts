@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { Store } from '@/services/interfaces';
+import type { Store } from '@/services/interfaces/storage';
 
 /** `multiGet` takes time by the square of its keys, and merges calls that are made together. */
 const BATCH_SIZE = 250;

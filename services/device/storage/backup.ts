@@ -1,7 +1,7 @@
 import { requireOptionalNativeModule } from 'expo';
 import { Platform } from 'react-native';
 
-import type { Backup } from '@/services/interfaces';
+import type { Backup } from '@/services/interfaces/storage';
 
 /** From modules/device-backup, which neither the web nor Expo Go contains. */
 const deviceBackup = requireOptionalNativeModule<Omit<Backup, 'unavailable'>>('DeviceBackup');

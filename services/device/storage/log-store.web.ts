@@ -1,4 +1,4 @@
-import type { Store } from '@/services/interfaces';
+import type { Store } from '@/services/interfaces/storage';
 
 import { openBrowserDatabase } from './browser-database';
 

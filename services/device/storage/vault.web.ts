@@ -1,4 +1,4 @@
-import type { Vault } from '@/services/interfaces';
+import type { Vault } from '@/services/interfaces/storage';
 
 /** A browser has no keychain. The prefix keeps these apart from the records beside them. */
 const PREFIX = 'vault/';

@@ -1,4 +1,4 @@
-import type { KeyPress, SwitchInput } from '@/services/interfaces';
+import type { KeyPress, SwitchInput } from '@/services/interfaces/switches';
 
 const MODIFIER = /^(Shift|Control|Alt|Meta|OS)(Left|Right)$|^(Caps|Num|Scroll)Lock$|^Fn$/;
 

@@ -1,4 +1,4 @@
-import type { Clock } from '@/services/interfaces';
+import type { Clock } from '@/services/interfaces/system';
 
 import { onForeground } from './on-foreground';
 

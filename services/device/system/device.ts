@@ -1,4 +1,4 @@
-import type { Device } from '@/services/interfaces';
+import type { Device } from '@/services/interfaces/system';
 
 import { claimData, openSettings } from './host';
 

@@ -1,0 +1,123 @@
+import { DEFAULT_SETTINGS } from '@/constants/default-settings';
+import { HOME_COLUMN } from '@/rules/story/links';
+import { countTo } from '@/rules/numbers';
+import {
+  needsNextButton,
+  startPlayer,
+  stepPlayer,
+  type PlayerEvent,
+  type PlayerWorld,
+} from '@/rules/player/player';
+import { screensOf, swipeTarget, viewAt } from '@/rules/player/player-view';
+import { playerTargets } from '@/rules/scanning/scan-targets';
+import { viewingOf } from '@/rules/visibility/visibility';
+import { VISIBILITIES, type Story, type Style, type Visibility } from '@/types/story';
+
+import { LABELS, makeStory } from '../../support/stories';
+import { present } from '../../support/test-app';
+
+const POSITIONS = [1, 2, 3, 4, 5, 6, 7, 8];
+const MIXES = countTo(3 ** 8).map((mix) =>
+  countTo(8).map((digit) => present(VISIBILITIES[Math.floor(mix / 3 ** digit) % 3])),
+);
+
+const masked = (story: Story, mix: Visibility[]): Story => ({
+  ...story,
+  basePages: story.basePages.map((page) => ({
+    ...page,
+    cells: page.cells.map((cell, index) => ({ ...cell, visibility: present(mix[page.order + index]) })),
+  })),
+});
+
+/** Taps all that is drawn, and moves on only by the means that the style gives the communicator. */
+function retell(story: Story, dimmedActive: boolean, wide: boolean) {
+  const world: PlayerWorld = {
+    stories: { [story.id]: story },
+    viewing: viewingOf({ ...DEFAULT_SETTINGS, dimmedActive }),
+    editing: false,
+    scanning: false,
+    mustWait: false,
+    now: 0,
+  };
+  let state = startPlayer({ storyId: story.id, extraPageId: null, position: 1 }, world.now);
+  const view = () => present(viewAt(state.place, world));
+  function send(event: PlayerEvent) {
+    world.now += 1000;
+    const step = stepPlayer(state, event, world);
+    state = step.state;
+    return step.say;
+  }
+
+  const opening = view();
+  const screens = screensOf(opening, wide);
+  const screenIndex = () => {
+    const { position } = view().place;
+    return screens.findIndex((screen) => screen.includes(position));
+  };
+  const drawn: number[] = [];
+  const spoken: string[] = [];
+  const firstIndex = screenIndex();
+  for (let index = firstIndex, last = -1; index > last; last = index, index = screenIndex()) {
+    for (const position of present(screens[index]).filter((each) => opening.stops.includes(each))) {
+      drawn.push(position);
+      const said = send({ type: 'tap', position, method: 'touch' });
+      if (!said) continue;
+      spoken.push(said.label);
+      send({ type: 'sound-ended', cellId: said.id, outcome: 'finished' });
+    }
+    const swipeTo = story.style === 'swipe' ? swipeTarget(view(), wide, 1) : undefined;
+    const hasNext =
+      story.style === 'arrows' ||
+      (story.style === 'pages' && screenIndex() === index && needsNextButton(state, view(), world));
+    if (hasNext) send({ type: 'turn', direction: 1 });
+    else if (swipeTo !== undefined)
+      send({
+        type: 'show',
+        position: swipeTo,
+        by: 'swipe',
+      });
+  }
+
+  const scanned = playerTargets(opening, world.viewing, false);
+  return {
+    drawn,
+    spoken,
+    // A stale or stray tap may name any position, drawn or not.
+    answering: POSITIONS.filter((position) => send({ type: 'tap', position, method: 'touch' })),
+    scanned: scanned.map((target) => (target.kind === 'cell' ? target.position : target.kind)),
+    hasHomeColumn: screens[0]?.[0] === HOME_COLUMN,
+    hasEmptyScreen: screens.slice(1).some((screen) => !screen.some((each) => opening.stops.includes(each))),
+  };
+}
+
+const LAYOUTS: [string, Style, boolean][] = [
+  ['Arrows', 'arrows', false],
+  ['Pages', 'pages', false],
+  ['narrow Swipe', 'swipe', false],
+  ['wide Swipe', 'swipe', true],
+];
+
+describe.each(LAYOUTS)('every mix of shown, dimmed and hidden cells in %s', (_name, style, wide) => {
+  it.each([
+    ['active', true],
+    ['disabled', false],
+  ])('draws, speaks and scans just what it should, in order, with dimmed cells %s', (_state, active) => {
+    const story = makeStory(style);
+    for (const mix of MIXES) {
+      const drawn = POSITIONS.filter((position) => mix[position - 1] !== 'hidden');
+      const responding = drawn.filter((position) => active || mix[position - 1] === 'shown');
+      const expected = {
+        drawn,
+        spoken: responding.map((position) => LABELS[position - 1]),
+        answering: responding,
+        scanned: [...responding, 'home'],
+        hasHomeColumn: style === 'swipe',
+        hasEmptyScreen: false,
+      };
+      // As text, which Jest compares many times faster.
+      expect(JSON.stringify([mix, retell(masked(story, mix), active, wide)])).toBe(
+        JSON.stringify([mix, expected]),
+      );
+    }
+  });
+});

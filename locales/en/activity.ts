@@ -1,0 +1,25 @@
+export const activityText = {
+  log: {
+    title: 'Activity Log',
+    export: 'Export LAM',
+    exportDay: 'Export LAM for this day',
+    allDays: 'All days',
+    empty: 'Nothing logged',
+    emptyDetail: 'With data tracking on, what is said is listed here for 30 days.',
+    unreadable: 'The log could not be read.',
+    gaps: 'Some events could not be logged, because the device was full.',
+    clearTitle: 'Clear the whole log?',
+    clearFailed: 'The log could not be cleared.',
+    exportFailed: 'The log could not be exported. Try again.',
+  },
+  logged: {
+    open: 'Open {{title}}',
+    home: 'Home',
+    page: 'Go to cell {{position}}',
+    link: 'Follow link',
+    back: 'Back from link',
+    editModeOn: 'Edit mode on',
+    editModeOff: 'Edit mode off',
+    recording: '[recording]',
+  },
+};

@@ -1,0 +1,25 @@
+export const lockText = {
+  lock: {
+    holdToEdit: 'Edit lock. Hold to unlock',
+    unlock: 'Unlock',
+    finishEditing: 'Lock and finish editing',
+    holdHint: 'Hold the lock for a second to edit.',
+    enter: 'Enter the edit code',
+    enterHint: 'For parents, teachers and therapists.',
+    choose: 'Choose a 4-digit code',
+    chooseHint: 'It keeps stories from being changed by accident.',
+    repeat: 'Enter it once more',
+    changed: 'The edit code is changed.',
+    wrong: 'That is not the code. Try again.',
+    mismatch: 'The two codes differed. Choose one again.',
+    lockedOut: 'Too many wrong tries. Try again in {{count}} s.',
+    digits: '{{count}} of 4 digits entered',
+    erase: 'Erase a digit',
+    forgot: 'Forgot the code',
+    forgotDetail:
+      'The stories are safe, and can be told as usual. After a 24-hour wait the code is cleared, and you can choose a new one. The right code cancels the wait. Do not reinstall the app: that would erase the stories.',
+    startWait: 'Start the 24-hour wait',
+    waiting: 'The code will be cleared in {{count}} h. The right code cancels that.',
+    hoursLeft: '{{hours}} h',
+  },
+};

@@ -1,0 +1,15 @@
+import { mediaFiles } from '@/services/device/media/media-files';
+import { clock } from '@/services/device/system/clock';
+import type { SoundServices } from '@/services/interfaces/sound';
+
+import { openClip } from './open-clip';
+import { createRecorder } from './recorder';
+import { createRecordingPlayer } from './recording-player';
+import { createSpeaker } from './speaker';
+import { speechEngine } from './speech-engine';
+
+export const soundServices: SoundServices = {
+  speaker: createSpeaker(speechEngine, clock),
+  recordingPlayer: createRecordingPlayer(openClip, clock),
+  recorder: createRecorder(mediaFiles.discard),
+};

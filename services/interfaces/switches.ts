@@ -1,0 +1,16 @@
+export interface KeyPress {
+  /** Named as `KeyboardEvent.code` on every platform: `Space`, `Enter`, `Digit1`, `Backquote`, `ArrowLeft`. */
+  key: string;
+  /** The key is being held down. */
+  repeat: boolean;
+  /** A button or field has the keyboard's focus and would act on this key itself. */
+  onControl: boolean;
+}
+
+/** Keyboards, and the Bluetooth switches that act as one. */
+export interface SwitchInput {
+  /** Reports key-downs, except of modifiers. A listener returns true to keep the key from the page. */
+  listen(listener: (press: KeyPress) => boolean): () => void;
+  /** Takes the keyboard's focus back from a field or button. */
+  reclaimFocus(): void;
+}

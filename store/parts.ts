@@ -1,0 +1,32 @@
+import { createActivity } from './activity';
+import type { Core } from './app-state';
+import { createEdits } from './edits';
+import { createKeys } from './keys';
+import { createLock } from './lock';
+import { createMedia } from './media';
+import { createOverlays } from './overlays';
+import { createPlayer } from './player';
+import { createSaving } from './saving';
+import { createScanner } from './scanner';
+import { createVoice } from './voice';
+import { createWords } from './words';
+
+/** The store's parts, in tiers. Each part is handed the tiers below it, and takes what it needs. */
+export function createParts(core: Core) {
+  const ground = { ...core, overlays: createOverlays(core), media: createMedia(core) };
+  const keeping = {
+    ...ground,
+    saving: createSaving(ground),
+    activity: createActivity(ground),
+    voice: createVoice(ground),
+    words: createWords(ground),
+  };
+  const acting = {
+    ...keeping,
+    edits: createEdits(keeping),
+    player: createPlayer(keeping),
+    lock: createLock(keeping),
+  };
+  const scanning = { ...acting, scanner: createScanner(acting) };
+  return { ...scanning, keys: createKeys(scanning) };
+}
