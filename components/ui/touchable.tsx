@@ -15,6 +15,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   steady?: boolean;
   /** It lies on a page that swipes, and a swipe is no tap. */
   swipeable?: boolean;
+  /** Quick presses of it, or of its like beside it, all count: keypad digits, − and +, Earlier and Later. */
+  repeatable?: boolean;
   /** It shows a press in its own way. */
   ownPressEffect?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -26,6 +28,7 @@ export function Touchable({
   hold,
   steady,
   swipeable,
+  repeatable: _repeatable,
   ownPressEffect,
   style,
   ...rest
