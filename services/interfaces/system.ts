@@ -12,6 +12,8 @@ export interface Device {
   sha256(text: string): Promise<string>;
   /** A light haptic tick. Never throws. */
   tick(): void;
+  /** Keeps the screen from sleeping until it is turned off again. Never throws. */
+  keepAwake(on: boolean): void;
   /** Opens this app's page of the system settings. False where there is none. */
   openSettings(): Promise<boolean>;
   /** False when another copy of the app, such as a second tab, already holds the data. */

@@ -1,11 +1,13 @@
 import type { Device } from '@/services/interfaces/system';
 
 import { claimData, openSettings } from './host';
+import { keepAwake } from './keep-awake';
 
 const ID_LENGTH = 12;
 
 export const device: Device = {
   claimData,
+  keepAwake,
   openSettings,
 
   newId: () => Array.from({ length: ID_LENGTH }, () => Math.floor(Math.random() * 36).toString(36)).join(''),
