@@ -1,3 +1,4 @@
+import { PREVIEW_VOLUME, VOICE_PATIENCE } from '@/constants/voice';
 import { t } from '@/locales';
 import type { SoundOptions, SoundOutcome } from '@/services/interfaces/sound';
 import type { AudioAsset } from '@/types/story';
@@ -5,6 +6,7 @@ import type { AudioAsset } from '@/types/story';
 import type { Core } from './app-state';
 import type { Media } from './media';
 import type { Overlays } from './overlays';
+import { createTimer } from './timer';
 
 export interface Message {
   text: string;
@@ -12,8 +14,6 @@ export interface Message {
 }
 
 export type MessageOutcome = 'finished' | 'stopped' | 'failed';
-
-const PREVIEW_VOLUME = 0.4;
 
 interface Needs extends Core {
   overlays: Overlays;
@@ -23,81 +23,137 @@ interface Needs extends Core {
 /** One sound at a time, never a queue. */
 export function createVoice({ state, services, overlays, media }: Needs) {
   const { speaker, recordingPlayer, clock } = services;
-  let endCurrent: ((outcome: MessageOutcome) => void) | null = null;
-  let failureNotice: string | null = null;
+  const slowTimer = createTimer(clock);
+  const endListeners = new Set<(outcome: MessageOutcome) => void>();
+  /** Settles the message that is being said. */
+  let current: ((outcome: MessageOutcome) => void) | null = null;
+  let ownNotice: string | null = null;
+
+  function warn(problem: 'slow' | 'failed' | 'noVoice') {
+    ownNotice = t(`speech.${problem}`);
+    overlays.warn(ownNotice);
+  }
+
+  function withdraw(notice: string | null) {
+    if (state.getState().notice?.text === notice) overlays.clearNotice();
+  }
 
   function speak(text: string, options: SoundOptions) {
     const { voice, rate } = state.getState().settings;
     return speaker.speak(text, voice, rate, options);
   }
 
-  async function sound(
-    { text, audio }: Message,
+  /** Finding the file counts towards the limit, because storage can hang. */
+  function playRecording(
+    audio: AudioAsset,
+    limitMs: number,
     options: SoundOptions,
     isCurrent: () => boolean,
-  ): Promise<SoundOutcome> {
+  ) {
+    return new Promise<SoundOutcome>((resolve) => {
+      let isLate = false;
+      const cancelLimit = clock.after(limitMs, () => {
+        isLate = true;
+        resolve('failed');
+        if (isCurrent()) recordingPlayer.stop();
+      });
+      function onStart() {
+        cancelLimit();
+        options.onStart();
+      }
+      void media.locate(audio.localUri).then(async (uri) => {
+        const canPlay = uri !== null && !isLate && isCurrent();
+        resolve(
+          canPlay ? await recordingPlayer.play(uri, audio.durationMs, { ...options, onStart }) : 'failed',
+        );
+        cancelLimit();
+      });
+    });
+  }
+
+  async function sound({ text, audio }: Message, options: SoundOptions, isCurrent: () => boolean) {
     recordingPlayer.stop();
     if (!audio) return speak(text, options);
     speaker.stop();
-    const uri = await media.locate(audio.localUri);
-    const outcome =
-      uri && isCurrent() ? await recordingPlayer.play(uri, audio.durationMs, options) : 'failed';
+    const limitMs = text ? VOICE_PATIENCE.recording : VOICE_PATIENCE.start;
+    const outcome = await playRecording(audio, limitMs, options, isCurrent);
     return outcome === 'failed' && text && isCurrent() ? speak(text, options) : outcome;
   }
 
+  function endMessage(outcome: MessageOutcome) {
+    if (!current) return;
+    current(outcome);
+    current = null;
+    slowTimer.stop();
+    state.setState({ messageSince: null });
+    withdraw(t('speech.slow'));
+    endListeners.forEach((listener) => listener(outcome));
+  }
+
   function silence(outcome: MessageOutcome) {
-    endCurrent?.(outcome);
     speaker.stop();
     recordingPlayer.stop();
+    endMessage(outcome);
   }
 
   function say(message: Message, onBegun?: () => void): Promise<MessageOutcome> {
     return new Promise((resolve) => {
-      const interrupted = endCurrent;
-      const isCurrent = () => endCurrent === end;
-      function end(outcome: MessageOutcome) {
-        if (isCurrent()) {
-          endCurrent = null;
-          state.setState({ messageSince: null });
-        }
-        resolve(outcome);
-      }
-      let begun = false;
+      const isCurrent = () => current === resolve;
+      let hasBegun = false;
       function onStart() {
-        if (begun) return;
-        begun = true;
-        if (failureNotice === state.getState().notice?.text) overlays.clearNotice();
+        if (hasBegun) return;
+        hasBegun = true;
+        if (isCurrent()) slowTimer.stop();
+        withdraw(ownNotice);
         onBegun?.();
       }
 
-      endCurrent = end;
+      current?.('stopped');
+      current = resolve;
+      slowTimer.start(VOICE_PATIENCE.notice, () => warn('slow'));
       // The engine is called before anything is drawn or logged.
       void sound(message, { volume: 1, onStart }, isCurrent).then((outcome) => {
-        if (outcome === 'finished' || outcome === 'stopped') return end(outcome);
         if (!isCurrent()) return;
-        failureNotice = t(outcome === 'no-voice' ? 'speech.noVoice' : 'speech.failed');
-        overlays.warn(failureNotice);
-        end('failed');
+        if (outcome === 'finished' || outcome === 'stopped') return endMessage(outcome);
+        warn(outcome === 'no-voice' ? 'noVoice' : 'failed');
+        endMessage('failed');
       });
-      interrupted?.('stopped');
       state.setState({ messageSince: clock.now() });
     });
   }
 
+  /**
+   * Quiet, never logged, and never over a message. Resolves when the preview has ended or was stopped, or
+   * when a slow engine has held it up for longer than a scan can wait.
+   */
+  function preview(text: string): Promise<void> {
+    return new Promise((resolve) => {
+      if (current) return resolve();
+      if (!text) return resolve(speaker.stop());
+      const cancelLimit = clock.after(VOICE_PATIENCE.notice, resolve);
+      void speak(text, { volume: PREVIEW_VOLUME, onStart: cancelLimit }).then(() => resolve(cancelLimit()));
+    });
+  }
+
+  let wanted: AudioAsset[] = [];
+  /** Keeps exactly these recordings loaded, so that they start without delay. */
+  async function prepare(recordings: AudioAsset[]) {
+    wanted = recordings;
+    const uris = await Promise.all(recordings.map(({ localUri }) => media.locate(localUri)));
+    if (wanted === recordings) recordingPlayer.prepare(uris.filter((uri) => uri !== null));
+  }
+
   return {
     say,
+    preview,
+    prepare,
     stop: () => silence('stopped'),
     /** Ends the message as if it had run its course. */
     skip: () => silence('finished'),
-    /** Quiet, never logged, and never over a message. */
-    preview(text: string) {
-      if (endCurrent) return;
-      if (text) void speak(text, { volume: PREVIEW_VOLUME, onStart: () => undefined });
-      else speaker.stop();
-    },
-    async prepare(recordings: AudioAsset[]) {
-      const uris = await Promise.all(recordings.map(({ localUri }) => media.locate(localUri)));
-      recordingPlayer.prepare(uris.filter((uri) => uri !== null));
+    /** Told whenever a message has ended and no other has taken its place. Gives a way to stop listening. */
+    onMessageEnded(listener: (outcome: MessageOutcome) => void) {
+      endListeners.add(listener);
+      return () => void endListeners.delete(listener);
     },
   };
 }

@@ -1,5 +1,6 @@
 import type {
   Recorder,
+  RecorderListener,
   RecordingPlayer,
   SoundOptions,
   SoundOutcome,
@@ -36,6 +37,41 @@ function createChannel() {
   };
 }
 
+function createFakeRecorder() {
+  let listener: RecorderListener = {};
+  let hasTake = false;
+  let takes = 0;
+  const microphone = {
+    isDenied: false,
+    isOpen: false,
+    hear: (level: number) => listener.onLevel?.(level),
+    interrupt() {
+      microphone.isOpen = false;
+      listener.onInterrupted?.();
+    },
+  };
+
+  function handOver(goesOn: boolean) {
+    const take = hasTake ? { uri: `file:///tmp/take-${++takes}`, extension: 'm4a', durationMs: 1200 } : null;
+    hasTake = microphone.isOpen &&= goesOn;
+    return take;
+  }
+
+  const recorder: Recorder = {
+    isDenied: async () => microphone.isDenied,
+    async start(given = {}) {
+      if (microphone.isDenied) return 'denied';
+      listener = given;
+      hasTake = microphone.isOpen = true;
+      return 'recording';
+    },
+    next: async () => handOver(true),
+    stop: async () => handOver(false),
+    cancel: async () => void handOver(false),
+  };
+  return { recorder, microphone };
+}
+
 export function createFakeSound() {
   const speech = createChannel();
   const recordings = createChannel();
@@ -50,16 +86,12 @@ export function createFakeSound() {
     play: (uri, _durationMs, options) => recordings.begin(uri, options),
     stop: () => recordings.end('stopped'),
   };
-  const recorder: Recorder = {
-    isDenied: async () => false,
-    start: async () => 'recording',
-    stop: async () => ({ uri: 'file:///tmp/recording', extension: 'm4a', durationMs: 1200 }),
-    cancel: async () => undefined,
-  };
+  const { recorder, microphone } = createFakeRecorder();
   return {
     services: { speaker, recordingPlayer, recorder },
     speech,
     recordings,
+    microphone,
     said: () => speech.calls.filter(({ volume }) => volume === 1).map(({ what }) => what),
     previewed: () => speech.calls.filter(({ volume }) => volume < 1).map(({ what }) => what),
     async finish() {

@@ -1,5 +1,6 @@
 export const voiceText = {
   speech: {
+    slow: 'The voice is slow to start. Please wait.',
     failed: 'The voice did not speak. Tap to try again.',
     noVoice:
       'This device has no offline voice. Add an English voice in the device’s speech settings, or record the cells.',

@@ -34,13 +34,26 @@ export interface RecordingPlayer {
   stop(): void;
 }
 
+export interface Recording extends TemporaryFile {
+  durationMs: number;
+}
+
+export interface RecorderListener {
+  /** How loud the microphone is, from 0 to 1, about ten times a second. */
+  onLevel?(level: number): void;
+  /** A call or a lost microphone ended the take. `stop` still hands over what was recorded until then. */
+  onInterrupted?(): void;
+}
+
 export interface Recorder {
-  /** Never prompts. */
+  /** Never prompts. Android also says this of a prompt that was only dismissed, and `start` then asks again. */
   isDenied(): Promise<boolean>;
   /** Prompts if it must. Rejects when the microphone is allowed but cannot be used. */
-  start(): Promise<'recording' | 'denied'>;
+  start(listener?: RecorderListener): Promise<'recording' | 'denied'>;
+  /** Hands over this take and begins another at once. One that cannot begin counts as interrupted. */
+  next(): Promise<Recording | null>;
   /** Releases the microphone. Null when nothing was recorded. */
-  stop(): Promise<(TemporaryFile & { durationMs: number }) | null>;
+  stop(): Promise<Recording | null>;
   /** Releases the microphone and keeps nothing, even while `start` is still under way. */
   cancel(): Promise<void>;
 }

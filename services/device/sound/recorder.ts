@@ -1,84 +1,120 @@
-import type { AudioRecorder } from 'expo-audio';
-
+import { clamp } from '@/rules/numbers';
 import type { MediaFiles } from '@/services/interfaces/media';
-import type { Recorder } from '@/services/interfaces/sound';
+import type { Recorder, RecorderListener, Recording } from '@/services/interfaces/sound';
+import type { Clock } from '@/services/interfaces/system';
 import { createQueue } from '@/services/queue';
 
-import { setAudioSession } from './audio-session';
-import { loadAudio } from './load-audio';
-import { microphonePermission, openMicrophone, RECORDING_EXTENSION } from './microphone';
+import type { Microphone, OpenMicrophone, Take } from './microphone-types';
 
 /** Anything shorter holds no word, and Android leaves it unplayable. */
 const SHORTEST_MS = 200;
+const WATCH_INTERVAL_MS = 100;
+/** A quiet room, where the meter shows nothing. */
+const QUIET_DECIBELS = -60;
 
-async function askForMicrophone() {
-  if ((await microphonePermission()) === 'granted') return true;
-  const { requestRecordingPermissionsAsync } = await loadAudio();
-  return (await requestRecordingPermissionsAsync()).granted;
-}
-
-export function createRecorder(discard: MediaFiles['discard']): Recorder {
-  let microphone: AudioRecorder | undefined;
+export function createRecorder(
+  microphone: Microphone,
+  discard: MediaFiles['discard'],
+  clock: Clock,
+): Recorder {
+  let open: OpenMicrophone | undefined;
+  let take: Take | undefined;
+  /** A take that has ended and has not been handed over yet. */
+  let finished: Recording | null = null;
+  let listener: RecorderListener = {};
+  let stopWatching = () => {};
   let latestCall = 0;
 
   // Opening and closing the microphone both take time, and must not overlap.
   const inTurn = createQueue();
 
-  /** Releases the microphone, and deletes the file unless it is wanted and sound. */
-  async function close(isWanted: boolean) {
-    const closing = microphone;
-    microphone = undefined;
-    let recording: Awaited<ReturnType<Recorder['stop']>> = null;
-    try {
-      if (!closing) return null;
-      // The duration is reset by `stop`, and on the web `stop` never returns if nothing is running.
-      const { durationMillis: durationMs, isRecording } = closing.getStatus();
-      if (isRecording || durationMs > 0) await closing.stop();
-      if (isWanted && closing.uri && durationMs >= SHORTEST_MS) {
-        recording = { uri: closing.uri, extension: RECORDING_EXTENSION, durationMs: Math.round(durationMs) };
-      }
-      return recording;
-    } finally {
-      if (!recording && closing?.uri) discard(closing.uri);
-      closing?.release();
-      // A session that will not switch back is no reason to lose the recording.
-      await setAudioSession('playback').catch(() => {});
-    }
+  // No event tells of a call: the phone pauses the take, and would resume it unasked afterwards.
+  function watch(watched: Take) {
+    stopWatching = clock.after(WATCH_INTERVAL_MS, () => {
+      const { isRecording, decibels } = watched.status();
+      if (!isRecording) return void inTurn(async () => take === watched && interrupt());
+      watch(watched);
+      listener.onLevel?.(clamp(1 - decibels / QUIET_DECIBELS, 0, 1));
+    });
   }
 
-  const abandon = () => close(false).catch(() => null);
+  async function beginTake() {
+    take = await open?.beginTake();
+    if (take) watch(take);
+  }
 
-  async function open() {
-    if (microphone) await abandon();
-    try {
-      await setAudioSession('recording');
-      microphone = await openMicrophone();
-      await microphone.prepareToRecordAsync();
-      microphone.record();
-    } catch (error) {
-      await abandon();
-      throw error;
-    }
+  async function finishTake() {
+    const ending = take;
+    if (!ending) return;
+    take = undefined;
+    stopWatching();
+    const durationMs = Math.round(ending.status().durationMs);
+    const file = await ending.finish();
+    if (!file) return;
+    if (file.isPlayable && durationMs >= SHORTEST_MS) {
+      finished = { uri: file.uri, extension: file.extension, durationMs };
+    } else discard(file.uri);
+  }
+
+  async function release() {
+    await finishTake();
+    await open?.close();
+    open = undefined;
+  }
+
+  async function interrupt() {
+    await release();
+    listener.onInterrupted?.();
+  }
+
+  function handOver() {
+    const recording = finished;
+    finished = null;
+    return recording;
+  }
+
+  async function abandon() {
+    await release();
+    const unwanted = handOver();
+    if (unwanted) discard(unwanted.uri);
   }
 
   return {
-    isDenied: async () => (await microphonePermission()) === 'denied',
+    isDenied: async () => (await microphone.permission()) === 'denied',
 
-    async start() {
+    async start(given = {}) {
       const call = ++latestCall;
-      if (!(await askForMicrophone())) return 'denied';
-      if (call === latestCall) await inTurn(open);
+      if ((await microphone.permission()) !== 'granted' && !(await microphone.ask())) return 'denied';
+      if (call !== latestCall) return 'recording';
+      await inTurn(async () => {
+        await abandon();
+        listener = given;
+        try {
+          open = await microphone.open();
+          await beginTake();
+        } catch (error) {
+          await release();
+          throw error;
+        }
+      });
       return 'recording';
     },
 
+    next: () =>
+      inTurn(async () => {
+        await finishTake();
+        await beginTake().catch(interrupt);
+        return handOver();
+      }),
+
     stop() {
       latestCall++;
-      return inTurn(() => close(true));
+      return inTurn(() => release().then(handOver));
     },
 
-    async cancel() {
+    cancel() {
       latestCall++;
-      await inTurn(abandon);
+      return inTurn(abandon);
     },
   };
 }

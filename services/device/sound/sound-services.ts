@@ -2,6 +2,7 @@ import { mediaFiles } from '@/services/device/media/media-files';
 import { clock } from '@/services/device/system/clock';
 import type { SoundServices } from '@/services/interfaces/sound';
 
+import { microphone } from './microphone';
 import { openClip } from './open-clip';
 import { createRecorder } from './recorder';
 import { createRecordingPlayer } from './recording-player';
@@ -11,5 +12,5 @@ import { speechEngine } from './speech-engine';
 export const soundServices: SoundServices = {
   speaker: createSpeaker(speechEngine, clock),
   recordingPlayer: createRecordingPlayer(openClip, clock),
-  recorder: createRecorder(mediaFiles.discard),
+  recorder: createRecorder(microphone, mediaFiles.discard, clock),
 };

@@ -1,3 +1,5 @@
+import { createManualClock } from '@/__tests__/support/manual-clock';
+import { microphone as phoneMicrophone } from '@/services/device/sound/microphone';
 import { createRecorder } from '@/services/device/sound/recorder';
 
 const URI = 'file:///cache/take.m4a';
@@ -9,12 +11,15 @@ function createAudio() {
     getStatus: () => ({ ...status }),
     prepareToRecordAsync: jest.fn(async () => {}),
     record: jest.fn(() => Object.assign(status, { durationMillis: 1500, isRecording: true })),
-    stop: jest.fn(async () => Object.assign(status, { durationMillis: 0, isRecording: false })),
+    addListener: jest.fn(),
+    stop: jest.fn(async () => void Object.assign(status, { durationMillis: 0, isRecording: false })),
     release: jest.fn(),
   };
   return {
     status,
     microphone,
+    AudioQuality: {},
+    IOSOutputFormat: { MPEG4AAC: 'aac ' },
     AudioModule: { AudioRecorder: jest.fn(() => microphone) },
     getRecordingPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
     requestRecordingPermissionsAsync: jest.fn(async () => ({ granted: true })),
@@ -26,7 +31,7 @@ let mockAudio = createAudio();
 jest.mock('@/services/device/sound/load-audio', () => ({ loadAudio: async () => mockAudio }));
 
 const discard = jest.fn();
-let recorder = createRecorder(discard);
+let recorder = createRecorder(phoneMicrophone, discard, createManualClock());
 
 function expectReleased() {
   expect(mockAudio.status.isRecording).toBe(false);
@@ -37,7 +42,7 @@ function expectReleased() {
 beforeEach(() => {
   mockAudio = createAudio();
   discard.mockClear();
-  recorder = createRecorder(discard);
+  recorder = createRecorder(phoneMicrophone, discard, createManualClock());
 });
 
 it('hands over a mono recording with its length, and releases the microphone', async () => {
