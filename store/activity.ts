@@ -2,9 +2,11 @@ import { subDays } from 'date-fns/subDays';
 
 import { LOG_DAYS } from '@/constants/limits';
 import { t } from '@/locales';
-import { localDay, toLam } from '@/rules/activity/lam';
+import { detailsOf } from '@/rules/activity/facts';
+import { toLam } from '@/rules/activity/lam';
+import { localDay } from '@/rules/activity/local-time';
 import { createActivityLog } from '@/services/activity-log';
-import type { AccessMethod, ActivityEvent } from '@/types/activity';
+import type { AccessMethod, Fact } from '@/types/activity';
 
 import type { Core } from './app-state';
 import type { Overlays } from './overlays';
@@ -15,26 +17,36 @@ interface Needs extends Core {
 
 export function createActivity({ state, services, overlays }: Needs) {
   const { clock } = services;
-  const log = createActivityLog(services.logStore);
+  const log = createActivityLog(services.logStore, () => subDays(clock.now(), LOG_DAYS).getTime());
   const moment = () => ({ timestamp: clock.now(), utcOffset: clock.utcOffset() });
-  let missedAnEvent = false;
+
+  /** `by` is how a person did it, or `app` for what the app did by itself. The lock tells which person. */
+  function record(fact: Fact, by?: AccessMethod | 'app'): void;
+  function record(
+    kind: 'speak' | 'word' | 'navigate',
+    text: string,
+    by?: AccessMethod,
+    cellId?: string,
+  ): void;
+  function record(fact: Fact | 'speak' | 'word' | 'navigate', by: string = 'touch') {
+    const { settings, isNewerFormat, editing } = state.getState();
+    if (!settings.tracking || isNewerFormat) return;
+    const actor = editing ? 'editor' : 'communicator';
+    if (typeof fact === 'string') {
+      const type = ({ speak: 'cell', word: 'word', navigate: 'worded' } as const)[fact];
+      return void log.append({ ...moment(), type, text: by });
+    }
+    const who = by === 'app' ? ({ actor: by } as const) : ({ actor, method: by as AccessMethod } as const);
+    void log.append({ ...moment(), ...who, ...detailsOf(fact) });
+  }
 
   return {
-    days: log.days,
+    record,
+    outline: log.outline,
     readBack: log.readBack,
     read: log.read,
     clear: log.clear,
-    purge: () => log.purgeBefore(subDays(clock.now(), LOG_DAYS).getTime()),
-    /** Told to the editor in the log rather than to the communicator in mid-story. */
-    hasGaps: () => missedAnEvent,
-
-    record(kind: ActivityEvent['kind'], text: string, method: AccessMethod = 'touch', cellId = '') {
-      const { settings, isNewerFormat } = state.getState();
-      if (!settings.tracking || isNewerFormat) return;
-      log.append({ ...moment(), kind, text, method, cellId }).catch(() => {
-        missedAnEvent = true;
-      });
-    },
+    purge: log.purge,
 
     /** One day, or every day. */
     async exportLam(day: string | null) {

@@ -68,7 +68,7 @@ it('keeps events in order, in their own local time, across midnight and changes 
     '*[YY-MM-DD=27-01-07]*',
     '05:00:01 CAA "Abroad"',
   ]);
-  expect(await later.app.activity.days()).toEqual(['2027-01-07', '2027-01-06']);
+  expect((await later.app.activity.outline()).days).toEqual(['2027-01-07', '2027-01-06']);
   expect(await exported(later, '2027-01-07')).toEqual([
     '*[YY-MM-DD=27-01-07]*',
     '00:00:01 CAA "After midnight"',

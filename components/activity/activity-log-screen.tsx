@@ -22,8 +22,8 @@ export function ActivityLogScreen() {
   const { target } = useMetrics();
   const [clearings, setClearings] = useState(0);
   const [day, setDay] = useState<string | null>(null);
-  const listed = useAsync(clearings, activity.days);
-  const days = listed.status === 'ready' ? listed.value : [];
+  const outline = useAsync(clearings, activity.outline);
+  const { days, hasGaps } = outline.status === 'ready' ? outline.value : { days: [], hasGaps: false };
 
   async function clear() {
     await activity.clear().catch(() => overlays.warn(t('log.clearFailed')));
@@ -64,7 +64,7 @@ export function ActivityLogScreen() {
         <View style={atLeastAsTall(target)}>
           {days.length > 0 && <DayChoice days={days} value={day} onChange={setDay} />}
         </View>
-        {activity.hasGaps() && <Hint color="warningText">{t('log.gaps')}</Hint>}
+        {hasGaps && <Hint color="warningText">{t('log.gaps')}</Hint>}
       </View>
       <EventList key={clearings} day={day} />
     </Screen>

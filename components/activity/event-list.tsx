@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, Hint } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
@@ -9,14 +9,12 @@ import { List, listStyles } from '@/components/ui/list';
 import { useApp } from '@/hooks/use-app';
 import { useAsync } from '@/hooks/use-async';
 import { dayLabel } from '@/rules/dates';
-import { localDay, localTime } from '@/rules/activity/lam';
+import { localDay, localTime } from '@/rules/activity/local-time';
+import { circumstancesOf, isSpeech, wordsOf } from '@/rules/activity/wording';
 import type { ActivityEvent, LogStretch } from '@/types/activity';
 
-const KIND_ICONS: Record<ActivityEvent['kind'], IconName> = {
-  speak: 'volume-high',
-  word: 'text',
-  navigate: 'navigate',
-};
+const iconOf = (event: ActivityEvent): IconName =>
+  isSpeech(event) ? 'volume-high' : event.type === 'word' ? 'text' : 'navigate';
 
 /** One day's events or all of them, latest first. */
 export function EventList({ day }: { day: string | null }) {
@@ -59,17 +57,19 @@ function Rows({ latest }: { latest: LogStretch }) {
 }
 
 const EventRow = memo(function EventRow({ event }: { event: ActivityEvent }) {
-  const spoken = event.kind === 'speak';
+  const spoken = isSpeech(event);
+  const circumstances = circumstancesOf(event);
   return (
     <Row testID="log-event" accessible style={listStyles.row}>
       <Hint
         size="caption"
         style={styles.time}
       >{`${dayLabel(localDay(event), 'MMM d')}\n${localTime(event)}`}</Hint>
-      <Icon name={KIND_ICONS[event.kind]} size={18} color={spoken ? 'accent' : 'softText'} />
-      <AppText color={spoken ? 'text' : 'softText'} style={styles.text}>
-        {event.text}
-      </AppText>
+      <Icon name={iconOf(event)} size={18} color={spoken ? 'accent' : 'softText'} />
+      <View style={styles.text}>
+        <AppText color={spoken ? 'text' : 'softText'}>{wordsOf(event)}</AppText>
+        {circumstances !== '' && <Hint size="caption">{circumstances}</Hint>}
+      </View>
     </Row>
   );
 });
