@@ -7,6 +7,8 @@ export const TIMING = {
   forgottenCodeWait: 24 * 3_600_000,
   backgroundLock: 5 * 60_000,
   idleDialog: 20_000,
+  /** The longest that a dialog covers the locked app: under 30 s even if its timer runs late. */
+  lockedDialog: 29_000,
   ignoreTaps: 400,
   messageGuard: 1000,
   keyBurst: 250,

@@ -7,29 +7,40 @@ import { createTimer } from './timer';
 export function createOverlays({ state, services }: Core) {
   const noticeTimer = createTimer(services.clock);
   const idleTimer = createTimer(services.clock);
+  const limitTimer = createTimer(services.clock);
   const closeSheet = () => state.setState({ sheet: null });
+  const clearNotice = () => state.setState({ notice: null });
+  /** What the notice on show says has failed. */
+  let failedTask: string | undefined;
 
-  function notify(text: string, tone: Notice['tone'] = 'info') {
-    state.setState({ notice: { text, tone } });
-    noticeTimer.start(tone === 'info' ? TIMING.infoNotice : TIMING.problemNotice, () =>
-      state.setState({ notice: null }),
-    );
+  function show(notice: Notice, task?: string) {
+    failedTask = task;
+    state.setState({ notice });
+    noticeTimer.start(notice.tone === 'info' ? TIMING.infoNotice : TIMING.problemNotice, clearNotice);
   }
 
   /** A sheet in use mode closes by itself, so that a communicator who opened it is not trapped. */
-  function keepSheetAwake() {
-    idleTimer.start(TIMING.idleDialog, () => {
-      if (!state.getState().editing) closeSheet();
-    });
+  function closeIfLocked() {
+    const { editing, sheet } = state.getState();
+    if (sheet && !editing) state.setState({ sheet: null, question: null });
   }
 
+  const keepSheetAwake = () => idleTimer.start(TIMING.idleDialog, closeIfLocked);
+
   return {
-    notify,
-    warn: (text: string) => notify(text, 'problem'),
-    clearNotice: () => state.setState({ notice: null }),
+    notify: (text: string, tone: Notice['tone'] = 'info') => show({ text, tone }),
+    /** `task` names what failed, for `succeeded`. */
+    warn: (text: string, task?: string) => show({ text, tone: 'problem' }, task),
+    /** Takes down the notice that this task had failed, if that is the one on show. */
+    succeeded(task: string) {
+      if (failedTask === task && state.getState().notice) clearNotice();
+    },
+    clearNotice,
+    /** Puts off closing an idle sheet, but never past its time limit. */
     keepSheetAwake,
     closeSheet,
     openSheet(sheet: Sheet) {
+      if (!state.getState().sheet) limitTimer.start(TIMING.lockedDialog, closeIfLocked);
       state.setState({ sheet });
       keepSheetAwake();
     },
