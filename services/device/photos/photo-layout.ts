@@ -1,10 +1,15 @@
+import type { PreparedPhoto } from '@/services/interfaces/photos';
+
 export const LONGEST_SIDE = 1024;
 /** Photos are saved as WebP, the one format that is both small and able to stay transparent. */
 export const PHOTO_QUALITY = 0.8;
 
 export type Crop = 'square' | 'none';
 
-interface Size {
+/** `quarterTurns` are clockwise, from 0 to 3. */
+export type Redraw = (uri: string, crop: Crop, quarterTurns: number) => Promise<PreparedPhoto>;
+
+export interface Size {
   width: number;
   height: number;
 }
@@ -24,3 +29,6 @@ export function layOutPhoto({ width, height }: Size, crop: Crop) {
     size: { width: scaled(kept.width), height: scaled(kept.height) },
   };
 }
+
+export const turnedSize = ({ width, height }: Size, quarterTurns: number): Size =>
+  quarterTurns % 2 === 0 ? { width, height } : { width: height, height: width };
