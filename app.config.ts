@@ -9,6 +9,8 @@ const cameraPermission = 'Story Voice uses the camera to take photos for your st
 const microphonePermission = 'Story Voice uses the microphone to record a voice for your stories.';
 // Never shown, as the system's picker needs no permission, but the App Store expects it of expo-image-picker.
 const photosPermission = 'Story Voice adds the photos that you choose to your stories.';
+// Without it, Save Image in the share sheet ends the app.
+const savePhotoPermission = 'Story Voice saves the picture of a story to your photos when you ask it to.';
 
 /** Asked for by Expo's template, or by a library or its dependencies, and never used. */
 const UNUSED_PERMISSIONS = [
@@ -33,6 +35,7 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: { NSPhotoLibraryAddUsageDescription: savePhotoPermission },
   },
   android: {
     package: APP_ID,
@@ -49,6 +52,8 @@ const config: ExpoConfig = {
   // Only the web archive sets a base URL, since Expo would also put it in the phones' asset paths.
   experiments: { reactCompiler: true, baseUrl: process.env.WEB_BASE_URL },
   plugins: [
+    // iOS 27 ends an app at launch unless it has a scene manifest.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './assets/app/splash.png', imageWidth: 180, backgroundColor: GROUND }],
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
     ['expo-camera', { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
@@ -58,6 +63,7 @@ const config: ExpoConfig = {
     ['./plugins/with-database-size.ts', { megabytes: 256 }],
     './plugins/with-device-backup.ts',
     './plugins/with-offline-release.ts',
+    './plugins/without-focus-tint.ts',
   ],
 };
 

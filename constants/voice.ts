@@ -8,6 +8,8 @@ export const VOICE_PATIENCE = {
   notice: 3000,
   /** Before a sound that has not begun is cancelled. */
   start: 10_000,
+  /** The same for the second try of a message. The engine is awake by then, or dead. */
+  secondStart: 4000,
 } as const;
 
 export const PREVIEW_VOLUME = 0.4;

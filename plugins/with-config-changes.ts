@@ -8,11 +8,17 @@ const CHANGES = [
   'density',
   'locale',
   'layoutDirection',
+  'fontWeightAdjustment',
+  'grammaticalGender',
+  'colorMode',
+  'touchscreen',
+  'mcc',
+  'mnc',
 ];
 
 /**
- * A switch that connects, or a change of text size or language, would otherwise recreate the Android
- * activity, which shuts expo-speech's engine for good.
+ * A switch that connects, or a change of text, language, display or SIM card, would otherwise recreate the
+ * Android activity. That shuts expo-speech's engine, and the app has to restart to get another.
  */
 const withConfigChanges: ConfigPlugin = (config) =>
   withAndroidManifest(config, (manifest) => {

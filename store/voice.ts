@@ -29,7 +29,7 @@ export function createVoice({ state, services, overlays, media }: Needs) {
   let current: ((outcome: MessageOutcome) => void) | null = null;
   let ownNotice: string | null = null;
 
-  function warn(problem: 'slow' | 'failed' | 'noVoice') {
+  function warn(problem: 'slow' | 'failed' | 'no-voice' | 'shut-down') {
     ownNotice = t(`speech.${problem}`);
     overlays.warn(ownNotice);
   }
@@ -115,7 +115,7 @@ export function createVoice({ state, services, overlays, media }: Needs) {
       void sound(message, { volume: 1, onStart }, isCurrent).then((outcome) => {
         if (!isCurrent()) return;
         if (outcome === 'finished' || outcome === 'stopped') return endMessage(outcome);
-        warn(outcome === 'no-voice' ? 'noVoice' : 'failed');
+        warn(outcome);
         endMessage('failed');
       });
       state.setState({ messageSince: clock.now() });
@@ -142,6 +142,11 @@ export function createVoice({ state, services, overlays, media }: Needs) {
     const uris = await Promise.all(recordings.map(({ localUri }) => media.locate(localUri)));
     if (wanted === recordings) recordingPlayer.prepare(uris.filter((uri) => uri !== null));
   }
+
+  state.subscribe(({ screen }, before) => {
+    const isPlayerClosed = screen.name === 'Library' || screen.name === 'HomeGrid';
+    if (isPlayerClosed && screen !== before.screen) void prepare([]);
+  });
 
   return {
     say,

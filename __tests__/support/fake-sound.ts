@@ -5,9 +5,12 @@ import type {
   SoundOptions,
   SoundOutcome,
   Speaker,
+  VoiceReport,
 } from '@/services/interfaces/sound';
 
 import { settled } from './manual-clock';
+
+const ALL_WELL: VoiceReport = { any: true, female: true, male: true, replaced: null, isShutDown: false };
 
 /** Records what it is asked to sound. Each sound lasts until the test finishes it. */
 function createChannel() {
@@ -75,9 +78,18 @@ function createFakeRecorder() {
 export function createFakeSound() {
   const speech = createChannel();
   const recordings = createChannel();
+  const watchers = new Set<(report: VoiceReport) => void>();
+  const engine = {
+    restarts: 0,
+    report: (change: Partial<VoiceReport>) => watchers.forEach((watcher) => watcher({ ...ALL_WELL, ...change })),
+  };
   const speaker: Speaker = {
     warmUp: async () => undefined,
-    voices: async () => ({ any: true, female: true, male: true }),
+    watchVoices(listener) {
+      watchers.add(listener);
+      return () => void watchers.delete(listener);
+    },
+    restart: () => void (engine.restarts += 1),
     speak: (text, _voice, _rate, options) => speech.begin(text, options),
     stop: () => speech.end('stopped'),
   };
@@ -92,6 +104,7 @@ export function createFakeSound() {
     speech,
     recordings,
     microphone,
+    engine,
     said: () => speech.calls.filter(({ volume }) => volume === 1).map(({ what }) => what),
     previewed: () => speech.calls.filter(({ volume }) => volume < 1).map(({ what }) => what),
     async finish() {

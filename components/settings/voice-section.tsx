@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Hint } from '@/components/ui/app-text';
@@ -8,14 +9,24 @@ import { StepSlider } from '@/components/ui/step-slider';
 import { Toggle } from '@/components/ui/toggle';
 import { SPEECH_RATE } from '@/constants/limits';
 import { useApp, useSettings } from '@/hooks/use-app';
-import { useAsync } from '@/hooks/use-async';
+import type { VoiceReport } from '@/services/interfaces/sound';
+import type { VoiceGender } from '@/types/settings';
+
+/** Why the voice in use is not the one asked for. */
+function problemOf(voices: VoiceReport, wanted: VoiceGender) {
+  if (voices.isShutDown) return 'speech.shut-down';
+  if (!voices.any) return 'speech.no-voice';
+  if (!voices[wanted]) return `voiceSettings.missingVoice.${wanted}` as const;
+  return voices.replaced === wanted ? (`voiceSettings.replacedVoice.${wanted}` as const) : null;
+}
 
 export function VoiceSection() {
   const { t } = useTranslation();
   const { edits, voice, services } = useApp();
   const settings = useSettings();
-  const voices = useAsync(services.speaker, (speaker) => speaker.voices());
-  const lacksVoice = voices.status === 'ready' && !voices.value[settings.voice];
+  const [voices, setVoices] = useState<VoiceReport>();
+  useEffect(() => services.speaker.watchVoices(setVoices), [services]);
+  const problem = voices && problemOf(voices, settings.voice);
   return (
     <Section title={t('voiceSettings.voice')}>
       <Choice
@@ -28,9 +39,9 @@ export function VoiceSection() {
         value={settings.voice}
         onChange={(value) => void edits.changeSettings({ voice: value })}
       />
-      {lacksVoice && (
+      {problem && (
         <Hint testID="voice-missing" color="warningText">
-          {t(voices.value.any ? `voiceSettings.missingVoice.${settings.voice}` : 'speech.noVoice')}
+          {t(problem)}
         </Hint>
       )}
       <StepSlider

@@ -2,7 +2,7 @@ import type { VoiceGender } from '@/types/settings';
 
 import type { TemporaryFile } from './media';
 
-export type SoundOutcome = 'finished' | 'stopped' | 'failed' | 'no-voice';
+export type SoundOutcome = 'finished' | 'stopped' | 'failed' | 'no-voice' | 'shut-down';
 
 export interface SoundOptions {
   /** From 0 to 1. */
@@ -16,14 +16,24 @@ export interface VoiceReport {
   any: boolean;
   female: boolean;
   male: boolean;
+  /** The voice that failed at the last message, so that another one said it. */
+  replaced: VoiceGender | null;
+  /** The engine has shut down for good, as Android's does, and only `restart` brings it back. */
+  isShutDown: boolean;
 }
 
 export interface Speaker {
   warmUp(): Promise<void>;
-  voices(): Promise<VoiceReport>;
-  /** Stops what is being said and says this. Always resolves, even if the engine never answers. */
+  /** Reports once the voices are known, and after every change. Gives a way to stop. */
+  watchVoices(listener: (report: VoiceReport) => void): () => void;
+  /**
+   * Stops what is being said and says this, with the next best voice if the chosen one fails. Always
+   * resolves, even if the engine never answers.
+   */
   speak(text: string, voice: VoiceGender, rate: number, options: SoundOptions): Promise<SoundOutcome>;
   stop(): void;
+  /** Makes a new engine by starting the whole app afresh, which loses whatever is not saved. */
+  restart(): void;
 }
 
 export interface RecordingPlayer {

@@ -9,6 +9,8 @@ export interface KeyPress {
 
 /** Keyboards, and the Bluetooth switches that act as one. */
 export interface SwitchInput {
+  /** Why no key can be heard: Expo Go lacks the native half, and so does a build that went wrong. */
+  problem?(): 'expo-go' | 'missing' | null;
   /** Reports key-downs, except of modifiers. A listener returns true to keep the key from the page. */
   listen(listener: (press: KeyPress) => boolean): () => void;
   /** Takes the keyboard's focus back from a field or button. */

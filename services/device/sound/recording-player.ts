@@ -1,3 +1,4 @@
+import { VOICE_PATIENCE } from '@/constants/voice';
 import type { RecordingPlayer } from '@/services/interfaces/sound';
 import type { Clock } from '@/services/interfaces/system';
 
@@ -35,6 +36,7 @@ export function createRecordingPlayer(openClip: (uri: string) => Clip, clock: Cl
       const clip = ready.get(uri) ?? openClip(uri);
       ready.delete(uri);
       const outcome = await channel.play({
+        startLimitMs: VOICE_PATIENCE.start,
         limitMs: durationMs + END_MARGIN_MS,
         onStart,
         begin: (events) => clip.play(volume, events),

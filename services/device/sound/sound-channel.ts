@@ -1,14 +1,14 @@
 import type { SoundOutcome } from '@/services/interfaces/sound';
 import type { Clock } from '@/services/interfaces/system';
 
-const START_LIMIT_MS = 3000;
-
 export interface SoundEvents {
   started(): void;
-  ended(outcome: Exclude<SoundOutcome, 'no-voice'>): void;
+  ended(outcome: SoundOutcome): void;
 }
 
 interface Sound {
+  /** How long it may take to begin, before it is cancelled and counts as failed. */
+  startLimitMs: number;
   /** How long after its start the sound counts as finished, should no end be reported. */
   limitMs: number;
   onStart(): void;
@@ -26,7 +26,7 @@ export function createSoundChannel(clock: Clock) {
     stop();
     return new Promise((resolve) => {
       let hasStarted = false;
-      let cancelWatchdog = clock.after(START_LIMIT_MS, () => end('failed'));
+      let cancelWatchdog = clock.after(sound.startLimitMs, () => end('failed'));
       const stopThis = () => end('stopped');
       const isCurrent = () => stopSounding === stopThis;
 

@@ -1,87 +1,106 @@
-import type { Speaker } from '@/services/interfaces/sound';
+import { VOICE_PATIENCE } from '@/constants/voice';
+import type { Speaker, VoiceReport } from '@/services/interfaces/sound';
 import type { Clock } from '@/services/interfaces/system';
 import type { VoiceGender } from '@/types/settings';
 
-import { createSoundChannel } from './sound-channel';
+import { createSoundChannel, type SoundEvents } from './sound-channel';
+import { longestSpeakingTime } from './speaking-time';
 import type { SpeechEngine } from './speech-types';
-import { rankVoices } from './voice-ranking';
-
-const VOICE_LIST_LIMIT_MS = 3000;
-// About twice what ordinary speech takes.
-const END_MARGIN_MS = 2000;
-const MS_PER_CHARACTER = 130;
+import { createVoiceList } from './voice-list';
+import { nextBestVoice, type RatedVoice } from './voice-ranking';
 
 export function createSpeaker(engine: SpeechEngine, clock: Clock): Speaker {
   const channel = createSoundChannel(clock);
-  const failedVoiceIds = new Set<string>();
-  let ranked = rankVoices([]);
-  let hasVoiceList = false;
-  let defaultVoiceWorks = false;
+  const list = createVoiceList(engine, clock, tellWatchers);
+  const watchers = new Set<(report: VoiceReport) => void>();
   let preparation: Promise<void> | undefined;
-  let announceVoiceList = () => {};
-  const voiceListArrival = new Promise<void>((resolve) => (announceVoiceList = resolve));
+  let replaced: VoiceGender | null = null;
+  let defaultVoiceWorks = false;
+  /** Where no list ever comes, only the first message waits for it. */
+  let hasAwaitedList = false;
+  let latestCall = 0;
 
-  async function refreshVoices() {
-    const voices = await engine.listVoices().catch(() => []);
-    ranked = rankVoices(voices);
-    hasVoiceList = voices.length > 0;
-    if (hasVoiceList) announceVoiceList();
+  function tellWatchers() {
+    const { ranked, hasArrived, isShutDown } = list;
+    const has = (gender: VoiceGender) => ranked[gender][0]?.gender === gender;
+    const any = hasArrived ? ranked.female.length > 0 : defaultVoiceWorks;
+    const report = { any, female: has('female'), male: has('male'), replaced, isShutDown };
+    watchers.forEach((watcher) => watcher(report));
   }
 
-  function onVoicesChanged() {
-    failedVoiceIds.clear();
-    void refreshVoices();
-  }
-
-  /** An engine may deliver its list late or never, so the wait has a limit. */
-  function warmUp() {
-    // An engine that could not be readied may still speak.
-    preparation ??= engine.prepare(onVoicesChanged).catch(() => {});
-    return new Promise<void>((resolve) => {
-      const cancelLimit = clock.after(VOICE_LIST_LIMIT_MS, resolve);
-      void Promise.all([preparation, refreshVoices(), voiceListArrival]).then(() => {
-        cancelLimit();
-        resolve();
-      });
-    });
-  }
-
-  function chooseVoice(gender: VoiceGender) {
-    const untroubled = ranked[gender].find(({ id }) => !failedVoiceIds.has(id));
-    if (!untroubled) failedVoiceIds.clear();
-    return untroubled ?? ranked[gender][0];
+  /**
+   * Nothing is handed to an engine that has not listed its voices. It might pick one that needs the network,
+   * and Android's would queue every early tap, out of the reach of `stop`.
+   */
+  function onceListed(utter: (events: SoundEvents) => void) {
+    let isSilenced = false;
+    return {
+      begin(events: SoundEvents) {
+        if (list.hasArrived || hasAwaitedList) return utter(events);
+        list
+          .awaitArrival()
+          .then(() => {
+            hasAwaitedList = true;
+            if (!isSilenced) utter(events);
+          })
+          .catch(() => events.ended('failed'));
+      },
+      silence() {
+        isSilenced = true;
+        engine.stop();
+      },
+    };
   }
 
   return {
-    warmUp,
-    stop: channel.stop,
+    async warmUp() {
+      // An engine that could not be readied may still speak.
+      preparation ??= engine.prepare(list.refresh).catch(() => {});
+      await Promise.all([preparation, list.refresh()]);
+    },
 
-    async voices() {
-      await warmUp();
-      const has = (gender: VoiceGender) => ranked[gender][0]?.gender === gender;
-      const any = hasVoiceList ? ranked.female.length > 0 : defaultVoiceWorks;
-      return { any, female: has('female'), male: has('male') };
+    watchVoices(listener) {
+      watchers.add(listener);
+      void list.awaitArrival().then(tellWatchers);
+      return () => void watchers.delete(listener);
     },
 
     async speak(text, gender, rate, { volume, onStart }) {
-      const voice = chooseVoice(gender);
-      if (!voice && hasVoiceList) {
-        channel.stop();
-        void refreshVoices();
-        return 'no-voice';
-      }
-      const outcome = await channel.play({
-        limitMs: END_MARGIN_MS + (text.length * MS_PER_CHARACTER) / rate,
-        onStart,
-        begin: (events) => engine.speak({ text, voice, rate, volume }, events),
-        silence: () => engine.stop(),
-      });
-      if (!voice && outcome !== 'stopped') defaultVoiceWorks = outcome === 'finished';
-      if (outcome !== 'failed') return outcome;
+      const call = ++latestCall;
+      let voice: RatedVoice | undefined;
+      let hasStarted = false;
 
-      if (voice) failedVoiceIds.add(voice.id);
-      void refreshVoices();
-      return hasVoiceList ? 'failed' : 'no-voice';
+      const attempt = (startLimitMs: number) =>
+        channel.play({
+          startLimitMs,
+          limitMs: longestSpeakingTime(text, rate),
+          onStart() {
+            if (!hasStarted) onStart();
+            hasStarted = true;
+            replaced = voice?.id === list.ranked[gender][0]?.id ? null : gender;
+          },
+          ...onceListed((events) => {
+            voice = nextBestVoice(list.ranked[gender], voice);
+            if (list.isShutDown) events.ended('shut-down');
+            else if (!voice && list.hasArrived) events.ended('no-voice');
+            else engine.speak({ text, voice, rate, volume }, events);
+          }),
+        });
+
+      let outcome = await attempt(VOICE_PATIENCE.start);
+      if (outcome === 'failed' && call === latestCall) outcome = await attempt(VOICE_PATIENCE.secondStart);
+      if (!voice && outcome !== 'stopped') defaultVoiceWorks = outcome === 'finished';
+      tellWatchers();
+      if (outcome === 'finished' || outcome === 'stopped') return outcome;
+      void list.refresh();
+      return outcome === 'failed' && !voice ? 'no-voice' : outcome;
     },
+
+    stop() {
+      latestCall++;
+      channel.stop();
+    },
+
+    restart: () => engine.restartApp?.(),
   };
 }

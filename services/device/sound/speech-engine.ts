@@ -1,7 +1,9 @@
+import { reloadAppAsync } from 'expo';
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 
 import { onForeground } from '../system/on-foreground';
+import { appleRate } from './apple-rate';
 import { setAudioSession } from './audio-session';
 import type { SpeechEngine } from './speech-types';
 
@@ -37,7 +39,7 @@ export const speechEngine: SpeechEngine = {
       // Android keeps the last pitch and rate and resets the voice, so all three go every time.
       voice: voice?.id,
       pitch: 1,
-      rate,
+      rate: Platform.OS === 'ios' ? appleRate(rate) : rate,
       volume,
       language: defaultLanguage(),
       onStart: events.started,
@@ -50,4 +52,7 @@ export const speechEngine: SpeechEngine = {
   stop() {
     Speech.stop().catch(() => {});
   },
+
+  // expo-speech shuts Android's engine with the activity, and makes one only when the module is loaded.
+  restartApp: () => void reloadAppAsync('The speech engine has shut down'),
 };

@@ -1,3 +1,4 @@
+import { appleRate } from './apple-rate';
 import type { SpeechEngine } from './speech-types';
 
 // expo-speech is passed over here: before each utterance it waits for the voice list, which may never come.
@@ -32,11 +33,15 @@ export const speechEngine: SpeechEngine = {
     utterance.text = text;
     utterance.lang = voice?.language ?? 'en-US';
     utterance.voice = browserVoices.find((candidate) => idOf(candidate) === voice?.id) ?? null;
-    utterance.rate = rate;
+    // Every browser on an iPad or iPhone is WebKit, and names Apple as its vendor.
+    utterance.rate = navigator.vendor.startsWith('Apple') ? appleRate(rate) : rate;
     utterance.volume = volume;
     utterance.onstart = events.started;
     utterance.onend = () => events.ended('finished');
     utterance.onerror = (event) => events.ended(INTERRUPTIONS.includes(event?.error) ? 'stopped' : 'failed');
+    // The app never pauses, but another tab or the system can, and `cancel` does not undo that.
+    utterance.onpause = () => window.speechSynthesis.resume();
+    if (window.speechSynthesis.paused) window.speechSynthesis.resume();
     window.speechSynthesis.speak(utterance);
   },
 

@@ -19,7 +19,10 @@ export interface Utterance {
 export interface SpeechEngine {
   /** Readies the engine, which from then on reports whenever its voices may have changed. */
   prepare(onVoicesChanged: () => void): Promise<void>;
+  /** Answers only once the engine has started, and rejects once it has shut down. */
   listVoices(): Promise<Voice[]>;
   speak(utterance: Utterance, events: SoundEvents): void;
   stop(): void;
+  /** Only an engine that can shut down for good has this. */
+  restartApp?(): void;
 }

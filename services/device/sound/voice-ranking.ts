@@ -54,3 +54,11 @@ export function rankVoices(voices: Voice[]): Record<VoiceGender, RatedVoice[]> {
     );
   return { female: bestFirst('female'), male: bestFirst('male') };
 }
+
+/**
+ * The best voice but for the one that has just failed. That one is tried again where no other speaks English,
+ * since a voice of another language could not be understood.
+ */
+export function nextBestVoice(ranked: RatedVoice[], failed: RatedVoice | undefined): RatedVoice | undefined {
+  return ranked.find(({ id, language }) => id !== failed?.id && ENGLISH.test(language)) ?? ranked[0];
+}

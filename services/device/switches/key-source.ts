@@ -1,4 +1,4 @@
-import { requireOptionalNativeModule } from 'expo';
+import { isRunningInExpoGo, requireOptionalNativeModule } from 'expo';
 import type { KeyPressEvent } from 'expo-key-event';
 import { Keyboard, Platform, TextInput } from 'react-native';
 
@@ -19,6 +19,7 @@ interface KeyEventModule {
 let openModule: KeyEventModule | null = null;
 let owesFocus = false;
 
+const findModule = () => requireOptionalNativeModule<KeyEventModule>('ExpoKeyEvent');
 const isTyping = () => Boolean(TextInput.State.currentlyFocusedInput());
 
 function takeFocus() {
@@ -30,9 +31,10 @@ function takeFocus() {
 }
 
 export const keySource: KeySource = {
+  problem: () => (findModule() ? null : isRunningInExpoGo() ? 'expo-go' : 'missing'),
+
   open(report) {
-    const keyEvents = requireOptionalNativeModule<KeyEventModule>('ExpoKeyEvent');
-    // Expo Go does not contain it.
+    const keyEvents = findModule();
     if (!keyEvents) return () => {};
     openModule = keyEvents;
     const namer = loadKeyNamer();

@@ -2,10 +2,9 @@ import type { KeyPress, SwitchInput } from '@/services/interfaces/switches';
 
 const MODIFIER = /^(Shift|Control|Alt|Meta|OS)(Left|Right)$|^(Caps|Num|Scroll)Lock$|^Fn$/;
 
-export interface KeySource {
+export interface KeySource extends Omit<SwitchInput, 'listen'> {
   /** `report` answers whether the key was taken. Returns a way to stop. */
   open(report: (press: KeyPress) => boolean): () => void;
-  reclaimFocus(): void;
 }
 
 /** Shares one subscription to the keyboard among any number of listeners. */
@@ -20,6 +19,7 @@ export function createSwitchInput(source: KeySource): SwitchInput {
   }
 
   return {
+    problem: source.problem,
     reclaimFocus: source.reclaimFocus,
 
     listen(hear) {

@@ -1,14 +1,7 @@
+import { voiceNamed as voice } from '@/__tests__/support/fake-speech-engine';
 import type { Voice } from '@/services/device/sound/speech-types';
 import { rankVoices } from '@/services/device/sound/voice-ranking';
 
-const voice = (id: string, rest: Partial<Voice> = {}): Voice => ({
-  id,
-  name: id,
-  language: 'en-US',
-  onDevice: true,
-  enhanced: false,
-  ...rest,
-});
 const ids = (voices: Voice[]) => voices.map(({ id }) => id);
 
 it.each([

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import { Hint } from '@/components/ui/app-text';
+import { useApp } from '@/hooks/use-app';
+
+/** Says why Bluetooth switches cannot be heard, where they cannot. */
+export function SwitchProblem() {
+  const { t } = useTranslation();
+  const problem = useApp().services.switchInput.problem?.();
+  if (!problem) return null;
+  return (
+    <Hint testID="switch-problem" color="warningText">
+      {t(`switchProblem.${problem}`)}
+    </Hint>
+  );
+}
