@@ -15,6 +15,41 @@ const LAYERS = [
   'types',
 ];
 
+// Node and browsers have all of these, so no test would notice that a phone does not.
+const NOT_IN_HERMES = 'Hermes, which runs the app on phones, lacks this.';
+const MISSING_FROM_INTL = [
+  'DisplayNames',
+  'DurationFormat',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+];
+const ITERATOR_HELPER = '/^(drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray)$/';
+const ITERATOR_CALL =
+  'CallExpression.object[callee.property.name=/^(entries|keys|matchAll|values)$/][callee.object.name!=Object]';
+const HERMES_RULES = {
+  'no-restricted-globals': ['error', { name: 'Iterator', message: NOT_IN_HERMES }],
+  'no-restricted-properties': [
+    'error',
+    ...[
+      { property: 'toSorted' },
+      { object: 'Array', property: 'fromAsync' },
+      { object: 'Map', property: 'groupBy' },
+      { object: 'Object', property: 'groupBy' },
+      ...MISSING_FROM_INTL.map((property) => ({ object: 'Intl', property })),
+    ].map((banned) => ({ ...banned, message: NOT_IN_HERMES })),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector: `MemberExpression[property.name=${ITERATOR_HELPER}] > ${ITERATOR_CALL}`,
+      message: `${NOT_IN_HERMES} Spread the iterator into an array first.`,
+    },
+  ],
+};
+
 module.exports = defineConfig([
   { ignores: ['dist', 'release', 'ios', 'android', '.expo', 'test-results'] },
   expoConfig,
@@ -35,6 +70,7 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  { files: LAYERS.map((layer) => `${layer}/**`), ignores: ['**/*.web.*'], rules: HERMES_RULES },
   {
     files: ['rules/**'],
     rules: {

@@ -81,7 +81,8 @@ export function createFakeSound() {
   const watchers = new Set<(report: VoiceReport) => void>();
   const engine = {
     restarts: 0,
-    report: (change: Partial<VoiceReport>) => watchers.forEach((watcher) => watcher({ ...ALL_WELL, ...change })),
+    report: (change: Partial<VoiceReport>) =>
+      watchers.forEach((watcher) => watcher({ ...ALL_WELL, ...change })),
   };
   const speaker: Speaker = {
     warmUp: async () => undefined,

@@ -23,7 +23,9 @@ export function createFakeSpeechEngine(initialVoices = [JAPANESE_VOICE, ...US_VO
   const engine = {
     prepare: async (listener) => void (onVoicesChanged = listener),
     listVoices: jest.fn(async () => (voices === 'shut-down' ? Promise.reject(new Error(voices)) : voices)),
-    speak: jest.fn((utterance: Utterance, events: SoundEvents) => void utterances.push({ ...utterance, ...events })),
+    speak: jest.fn(
+      (utterance: Utterance, events: SoundEvents) => void utterances.push({ ...utterance, ...events }),
+    ),
     stop: jest.fn(),
     restartApp: jest.fn(),
   } satisfies SpeechEngine;

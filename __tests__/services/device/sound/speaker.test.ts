@@ -31,7 +31,9 @@ async function setUp(voices?: Voice[]) {
 it('reaches the engine in the same tick, without a needless stop', async () => {
   const { engine, say } = await setUp();
   say('I went', 1.5);
-  expect(engine.utterances).toMatchObject([{ text: 'I went', voice: { id: 'Alex' }, rate: 1.5, volume: 0.4 }]);
+  expect(engine.utterances).toMatchObject([
+    { text: 'I went', voice: { id: 'Alex' }, rate: 1.5, volume: 0.4 },
+  ]);
   await engine.report('finished');
   say();
   expect(engine.stop).not.toHaveBeenCalled();
