@@ -11,8 +11,8 @@ const LAYERS = [
   'rules',
   'data',
   'locales',
-  'constants',
   'types',
+  'constants',
 ];
 
 // Node and browsers have all of these, so no test would notice that a phone does not.

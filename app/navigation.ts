@@ -19,4 +19,6 @@ export const navigator: Navigator = {
   toLibrary: () => goTo('Library'),
   toGrid: (style) => goTo('HomeGrid', { style }),
   toPlayer: () => goTo('Player'),
+  push: ({ name, params }) => navigation.dispatch(StackActions.push(name, params)),
+  back: () => navigation.goBack(),
 };

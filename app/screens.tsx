@@ -41,6 +41,9 @@ export function Screens() {
     <Stack.Navigator
       screenOptions={{
         headerShown: false,
+        // From iOS 26 a rightward drag anywhere would go back, and an unsteady press is such a drag.
+        gestureEnabled: false,
+        fullScreenGestureEnabled: false,
         animation: reducedMotion ? 'none' : 'fade',
         animationDuration: 150,
         contentStyle: { backgroundColor: COLORS.ground },
@@ -48,7 +51,7 @@ export function Screens() {
     >
       <Stack.Screen name="Library" component={LibraryScreen} />
       <Stack.Screen name="HomeGrid" component={HomeGridScreen} />
-      <Stack.Screen name="Player" component={PlayerScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="Player" component={PlayerScreen} />
       {/* These exist only while unlocked, so Back cannot reopen them. */}
       {editing &&
         EDITOR_SCREENS.map((name) => <Stack.Screen key={name} name={name} component={EditorScreen} />)}

@@ -7,8 +7,8 @@ import { TouchSwitches } from '@/components/scanning/touch-switches';
 import { Fill } from '@/components/ui/layout';
 import { unreachableProps } from '@/components/ui/platform-props';
 import { COLORS } from '@/constants/theme';
-import { EditingContext, ViewingContext, useApp, useAppState } from '@/hooks/use-app';
-import { viewingOf } from '@/rules/visibility/visibility';
+import { EditingContext, MaskSettingsContext, useApp, useAppState } from '@/hooks/use-app';
+import { maskSettingsOf } from '@/rules/visibility/visibility';
 import { isCovered } from '@/store/app-state';
 import type { CurrentScreen } from '@/types/navigation';
 
@@ -23,7 +23,9 @@ const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: COLORS.
 export function Shell() {
   const app = useApp();
   const editing = useAppState((state) => state.editing);
-  const viewing = useAppState(useShallow((state) => viewingOf(state.settings, state.showEverything)));
+  const maskSettings = useAppState(
+    useShallow((state) => maskSettingsOf(state.settings, state.showEverything)),
+  );
   const reportScreen = () => app.setScreen(navigation.getCurrentRoute() as CurrentScreen);
 
   useEffect(() => {
@@ -36,7 +38,7 @@ export function Shell() {
 
   return (
     <EditingContext value={editing}>
-      <ViewingContext value={viewing}>
+      <MaskSettingsContext value={maskSettings}>
         <NavigationContainer
           ref={navigation}
           theme={THEME}
@@ -50,7 +52,7 @@ export function Shell() {
           </BelowOverlays>
           <OverlayHost />
         </NavigationContainer>
-      </ViewingContext>
+      </MaskSettingsContext>
     </EditingContext>
   );
 }

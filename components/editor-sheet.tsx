@@ -4,6 +4,7 @@ import { useApp, useAppState } from '@/hooks/use-app';
 import { liveStory } from '@/rules/story/story';
 import type { Sheet } from '@/types/overlay';
 
+import { MoveSheet } from './home-grid/move-sheet';
 import { RenameDialog } from './home-grid/rename-dialog';
 import { SlotMenu } from './home-grid/slot-menu';
 import { CellOrderSheet } from './pages/cell-order-sheet';
@@ -42,12 +43,14 @@ function StorySheet({ sheet }: { sheet: Extract<Sheet, { storyId: string }> }) {
       return <SlotMenu story={story} />;
     case 'rename':
       return <RenameDialog story={story} />;
+    case 'move':
+      return <MoveSheet story={story} />;
     case 'visibility':
       return <VisibilitySheet story={story} cellId={sheet.cellId} />;
     case 'cell-order':
-      return <CellOrderSheet story={story} pageId={sheet.pageId} />;
+      return <CellOrderSheet story={story} cellId={sheet.cellId} />;
     case 'link':
-      return <LinkSheet story={story} pageId={sheet.pageId} onPick={sheet.onPick} />;
+      return <LinkSheet story={story} request={sheet} />;
     case 'share':
       return <ShareSheet story={story} />;
   }

@@ -21,6 +21,10 @@ export interface Range {
 export const DIM_OPACITY: Range = { min: 0.05, max: 0.95, step: 0.05 };
 export const SPEECH_RATE: Range = { min: 0.5, max: 1.5, step: 0.1 };
 export const SCAN_INTERVAL_MS: Range = { min: 500, max: 5000, step: 250 };
+/** In these three, 0 is off. */
+export const HOLD_TO_PRESS_MS: Range = { min: 0, max: 2000, step: 250 };
+export const REPEAT_GUARDS_MS = [0, 350, 1000, 2000] as const;
+export const SCAN_PAUSES_MS = [0, 5000, 15_000, 30_000, 60_000] as const;
 export const MAGNIFICATIONS = [1, 1.5, 2, 2.5, 3] as const;
 
 /** Sideways travel, in points, past which a touch is a swipe and no longer an unsteady tap. */

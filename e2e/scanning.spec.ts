@@ -97,8 +97,8 @@ test('the highlight is at full strength on a cell dimmed to 5%', async ({ app })
 
 test('after a link the scan offers Back, then Home', async ({ app }) => {
   const story = makeStory('arrows', {
-    cells: { 1: { linkPageId: 'more' } },
-    extras: { more: [{ label: 'Tell me yours' }] },
+    cells: { 1: { linkCellId: 'more' } },
+    sides: { more: [{ label: 'Tell me yours' }] },
   });
   const user = await SwitchUser.launch(app, [story]);
   await user.openStory('arrows');

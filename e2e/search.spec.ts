@@ -29,7 +29,7 @@ test('a result opens the player at its cell, in every style', async ({ app }) =>
 });
 
 test('a result on a linked page has a way back to its story', async ({ app }) => {
-  await app.launch([makeStory('arrows', { extras: { a: [{ label: 'Ice cream' }] } })]);
+  await app.launch([makeStory('arrows', { sides: { a: [{ label: 'Ice cream' }] } })]);
   await app.get('search').fill('cream');
   await app.tap('search-result');
   await expect(app.get('cell-1')).toHaveAccessibleName('Ice cream');

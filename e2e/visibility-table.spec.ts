@@ -9,7 +9,7 @@ import { expect, test } from './support/test';
 
 // Cell 2 takes each state in turn, and is looked for on every surface.
 const WORD = 'Zebra';
-const CONTENT: Partial<Cell> = { label: WORD, bgColor: CARD_COLORS.yellow, linkPageId: 'more' };
+const CONTENT: Partial<Cell> = { label: WORD, bgColor: CARD_COLORS.yellow, linkCellId: 'more' };
 const DIMMED = { ...CONTENT, visibility: 'dimmed', dimOpacity: 0.6 } as const;
 
 const TABLE: { state: string; cell: Partial<Cell>; opacity: number; responds: boolean; name?: string }[] = [
@@ -27,7 +27,7 @@ const TABLE: { state: string; cell: Partial<Cell>; opacity: number; responds: bo
 ];
 
 const storyWith = (style: Style, cell: Partial<Cell>) =>
-  makeStory(style, { cells: { 2: cell }, extras: { more: [{ label: 'Stripes' }] } });
+  makeStory(style, { cells: { 2: cell }, sides: { more: [{ label: 'Stripes' }] } });
 
 /** Whether the cell's colour is in this picture at the table's opacity, and at no other. */
 function expectDrawnIn(picture: Buffer | string, opacity: number) {

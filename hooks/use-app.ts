@@ -2,9 +2,9 @@ import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { DEFAULT_SETTINGS } from '@/constants/default-settings';
+import { DEFAULT_SETTINGS } from '@/types/settings';
 import { slotsOf } from '@/rules/story/story';
-import { viewingOf } from '@/rules/visibility/visibility';
+import { maskSettingsOf } from '@/rules/visibility/visibility';
 import type { AppState } from '@/store/app-state';
 import type { App } from '@/store/create-app';
 import type { Style } from '@/types/story';
@@ -23,10 +23,10 @@ export function useAppState<T>(select: (state: AppState) => T): T {
 
 // Every card reads these two, and a context costs it far less than a subscription.
 export const EditingContext = createContext(false);
-export const ViewingContext = createContext(viewingOf(DEFAULT_SETTINGS));
+export const MaskSettingsContext = createContext(maskSettingsOf(DEFAULT_SETTINGS));
 
 export const useEditing = () => use(EditingContext);
-export const useViewing = () => use(ViewingContext);
+export const useMaskSettings = () => use(MaskSettingsContext);
 export const useSettings = () => useAppState((state) => state.settings);
 export const useScanFocus = (id: string | undefined) => useAppState((state) => state.scanFocus === id);
 export const useSlots = (style: Style) => useAppState(useShallow(({ stories }) => slotsOf(stories, style)));

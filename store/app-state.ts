@@ -1,12 +1,13 @@
 import type { ImageSource } from 'expo-image';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
-import { DEFAULT_SETTINGS } from '@/constants/default-settings';
+import { DEFAULT_SETTINGS } from '@/types/settings';
 import { NO_CODE, type LockRecord } from '@/rules/lock/lock';
 import type { PlayerState } from '@/rules/player/player';
-import type { Stage } from '@/rules/player/player-view';
-import type { UndoStep } from '@/rules/story/undo';
-import { viewingOf } from '@/rules/visibility/visibility';
+import type { MaskedStories } from '@/rules/player/player-view';
+import { NO_HISTORY, type History } from '@/rules/story/history';
+import { maskSettingsOf } from '@/rules/visibility/visibility';
 import type { Services } from '@/services/interfaces/services';
 import type { Content } from '@/types/content';
 import type { CurrentScreen, Navigator } from '@/types/navigation';
@@ -25,7 +26,7 @@ export interface LoadedPicture {
 /** Beside `Content`, `lock` and `words`, all of this lasts only until the app closes. */
 export interface AppState extends Content, StorageHealth {
   status: 'loading' | 'ready' | 'open-elsewhere' | 'failed';
-  undoSteps: UndoStep[];
+  history: History;
   lock: LockRecord;
   words: WordStats;
 
@@ -65,7 +66,7 @@ export const createStateStore = (): StateStore =>
     settings: DEFAULT_SETTINGS,
     status: 'loading',
     ...HEALTHY_STORAGE,
-    undoSteps: [],
+    history: NO_HISTORY,
     lock: NO_CODE,
     words: {},
     editing: false,
@@ -83,16 +84,30 @@ export const createStateStore = (): StateStore =>
     scanFocus: null,
   }));
 
+/** Calls `listener` when what `select` picks out has changed. Arrays and objects are compared by their items. */
+export function watch<T>(
+  state: StateStore,
+  select: (now: AppState) => T,
+  listener: (now: T, before: T) => void,
+) {
+  let latest = select(state.getState());
+  return state.subscribe(() => {
+    const before = latest;
+    latest = select(state.getState());
+    if (!shallow(latest, before)) listener(latest, before);
+  });
+}
+
 export const contentOf = ({ stories, images, settings }: AppState): Content => ({
   stories,
   images,
   settings,
 });
 
-export const stageOf = ({ stories, settings, showEverything, editing }: AppState): Stage => ({
+export const maskedStoriesOf = ({ stories, settings, showEverything, editing }: AppState): MaskedStories => ({
   stories,
   editing,
-  viewing: viewingOf(settings, showEverything),
+  maskSettings: maskSettingsOf(settings, showEverything),
 });
 
 export const isScanning = ({ settings, editing }: AppState) => settings.scanning && !editing;

@@ -1,5 +1,6 @@
 import { TIMING } from '@/constants/timing';
 import { t } from '@/locales';
+import { withSettings } from '@/rules/story/story-edits';
 import { queueCrashReport } from '@/services/crash-queue';
 import type { Services } from '@/services/interfaces/services';
 import type { CurrentScreen, Navigator } from '@/types/navigation';
@@ -11,8 +12,9 @@ import { createParts } from './parts';
 export function createApp(services: Services, navigator: Navigator) {
   const state = createStateStore();
   const parts = createParts({ state, services, navigator });
-  const { overlays, saving, activity, voice, edits, player, keys, lock } = parts;
+  const { overlays, saving, activity, voice, player, keys, lock } = parts;
   let leftAt = 0;
+  const setSearchQuery = (searchQuery: string) => state.setState({ searchQuery });
 
   /** None of this may hold up the first screen, and each part may fail without the others. */
   function tidyUp() {
@@ -44,6 +46,7 @@ export function createApp(services: Services, navigator: Navigator) {
   return {
     ...parts,
     start,
+    setSearchQuery,
 
     setScreen(screen: CurrentScreen) {
       const left = state.getState().screen;
@@ -59,12 +62,15 @@ export function createApp(services: Services, navigator: Navigator) {
       if (inBackground) voice.stop();
     },
 
-    async setCloudBackup(cloudBackup: boolean) {
-      if (!(await edits.changeSettings({ cloudBackup }))) return;
+    /** No undo step, since the device's own setting must change with it. */
+    async setCloudBackup(enabled: boolean) {
+      const store = (cloudBackup: boolean) =>
+        saving.save(({ content, history }) => ({ content: withSettings(content, { cloudBackup }), history }));
+      if (!(await store(enabled))) return;
       try {
-        await services.backup.setEnabled(cloudBackup);
+        await services.backup.setEnabled(enabled);
       } catch {
-        await edits.changeSettings({ cloudBackup: !cloudBackup });
+        await store(!enabled);
         overlays.warn(t('settings.backupFailed'));
       }
     },
@@ -72,8 +78,12 @@ export function createApp(services: Services, navigator: Navigator) {
     /** Android's Back. False leaves it to the navigator. */
     handleSystemBack(): boolean {
       if (overlays.closeTop()) return true;
-      if (state.getState().screen.name !== 'Player') return false;
-      player.goBack();
+      const { screen, searchQuery, editing } = state.getState();
+      if (screen.name === 'Player') player.goBack();
+      else if (screen.name !== 'Library') return false;
+      else if (searchQuery !== '') setSearchQuery('');
+      // Leaving would end Android's activity and its speech engine, and a communicator may not get back.
+      else return !editing;
       return true;
     },
 

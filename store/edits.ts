@@ -1,147 +1,155 @@
-import { t } from '@/locales';
+import { deletePage, dropBinnedPage, restorePage } from '@/rules/story/bin';
+import { forgetSteps, stepBetween, withStep, type StepAction } from '@/rules/story/history';
 import { mediaInStories, mediaOf } from '@/rules/story/media';
-import {
-  addLinkedPage,
-  deletePage,
-  dropDeletedPage,
-  moveCell,
-  movePage,
-  restorePage,
-} from '@/rules/story/page-edits';
+import { addPage, addSidePage, joinLine, moveCell, movePage } from '@/rules/story/page-edits';
 import { Refusal } from '@/rules/story/refusal';
-import { everyPage } from '@/rules/story/story';
+import { blankStory, everyCell, liveStory } from '@/rules/story/story';
 import {
-  applyStoryForm,
-  duplicateStory,
+  copyOfStory,
+  moveStory,
   patchCells,
   patched,
   seated,
-  stampChangedStories,
   storyIn,
+  withFirstCover,
   withSettings,
   withStory,
   without,
-  type StoryFormValues,
 } from '@/rules/story/story-edits';
-import {
-  forgetSteps,
-  pushStep,
-  stepBetween,
-  undoStep,
-  type UndoAction,
-  type UndoStep,
-} from '@/rules/story/undo';
 import type { Content, EditContext } from '@/types/content';
-import type { Dimming, Settings } from '@/types/settings';
-import type { Cell, Mask, SlotAddress, Story } from '@/types/story';
+import type { Settings } from '@/types/settings';
+import type { Cell, SlotAddress, Story } from '@/types/story';
 
 import type { Core } from './app-state';
-import type { Overlays } from './overlays';
 import type { Saving } from './saving';
+
+type StoryEdit = (story: Story, context: EditContext) => Story;
 
 interface Needs extends Core {
   saving: Saving;
-  overlays: Overlays;
 }
 
-/** Everything an editor can change. Each resolves to whether it was saved. */
-export function createEdits({ services, saving: { save }, overlays }: Needs) {
-  const undoable = (action: UndoStep['action'], edit: (content: Content, context: EditContext) => Content) =>
+/** What every change to a story brings with it. */
+function completed(before: Story, after: Story, { now }: EditContext): Story {
+  return after === before ? before : { ...withFirstCover(before, after), updatedAt: now };
+}
+
+/** Everything an editor can change. Each resolves to what it saved, or to null after a notice. */
+export function createEdits({ state, services, saving: { save } }: Needs) {
+  /** One undo step, over any stories and settings. */
+  const change = (
+    action: StepAction,
+    edit: (content: Content, context: EditContext) => { content: Content; title?: string },
+  ) =>
     save((before, context) => {
-      const edited = edit(before.content, context);
-      const step = edited !== before.content && stepBetween(action, before.content, edited);
-      if (!step) return before;
+      const { content, title = '' } = edit(before.content, context);
+      if (content === before.content) return before;
       return {
-        content: stampChangedStories(before.content, edited, context.now),
-        undoSteps: pushStep(before.undoSteps, step),
+        content,
+        history: withStep(before.history, stepBetween(action, title, before.content, content)),
       };
     });
 
-  const editStory = (
-    action: UndoAction,
-    storyId: string,
-    edit: (story: Story, content: Content, context: EditContext) => Story,
-  ) =>
-    undoable(action, (content, context) =>
-      withStory(content, edit(storyIn(content, storyId), content, context)),
-    );
-
-  const forever = (edit: (content: Content) => Content, bringsBack: (before: Story) => boolean) =>
-    save(({ content, undoSteps }) => ({
-      content: edit(content),
-      undoSteps: forgetSteps(undoSteps, bringsBack),
-    }));
-
-  async function undo(): Promise<boolean> {
-    let undone: UndoStep | undefined;
-    const saved = await save((before, { now }) => {
-      undone = before.undoSteps.at(-1);
-      return undone
-        ? { content: undoStep(before.content, undone, now), undoSteps: before.undoSteps.slice(0, -1) }
-        : before;
+  async function putStory(action: StepAction, make: (content: Content, context: EditContext) => Story) {
+    let storyId = '';
+    const saved = await change(action, (content, context) => {
+      const story = make(content, context);
+      storyId = story.id;
+      return { content: withStory(content, story), title: story.title };
     });
-    if (saved && undone)
-      overlays.notify(t(`undone.${undone.action}`, { title: 'title' in undone ? undone.title : '' }));
-    return saved;
+    return saved && storyIn(saved, storyId);
   }
 
-  async function deleteImage(imageId: string): Promise<boolean> {
+  const editStory = (action: StepAction, storyId: string, edit: StoryEdit) =>
+    putStory(action, ({ stories }, context) => {
+      const story = liveStory(stories, storyId);
+      if (!story) throw new Refusal(action === 'restorePage' ? 'storyInBin' : 'gone');
+      return completed(story, edit(story, context), context);
+    });
+
+  const forever = (edit: (content: Content) => Content, holdsDeleted: (story: Story) => boolean) =>
+    save(({ content, history }) => ({ content: edit(content), history: forgetSteps(history, holdsDeleted) }));
+
+  async function deleteImage(imageId: string) {
     const saved = await forever(
       (content) => {
         if (mediaInStories(content).has(imageId)) throw new Refusal('imageInUse');
         return { ...content, images: without(content.images, imageId) };
       },
-      (before) => mediaOf(before).includes(imageId),
+      (story) => mediaOf(story).includes(imageId),
     );
     // A file that will not go now is swept at the next launch.
     if (saved) await services.media.remove([imageId]).catch(() => undefined);
     return saved;
   }
 
-  return {
-    undo,
-    deleteImage,
-    changeSettings: (patch: Partial<Settings>) =>
-      save(({ content, undoSteps }) => ({ content: withSettings(content, patch), undoSteps })),
-    changeAppDimming: (patch: Partial<Dimming>) =>
-      undoable('appDimming', (content) => withSettings(content, patch)),
+  function deletePageForever(storyId: string, pageId: string) {
+    const page = state.getState().stories[storyId]?.binnedPages.find(({ id }) => id === pageId);
+    const cellIds = new Set(page?.cells.map(({ id }) => id));
+    return forever(
+      (content) => withStory(content, dropBinnedPage(storyIn(content, storyId), pageId)),
+      (story) => story.id === storyId && everyCell(story).some(({ id }) => cellIds.has(id)),
+    );
+  }
 
-    saveStoryForm: (slot: SlotAddress, form: StoryFormValues) =>
-      undoable('editStory', (content, context) => applyStoryForm(content, slot, form, context)),
+  return {
+    change,
+    editStory,
+    deleteImage,
+    deletePageForever,
+    changeSettings: (patch: Partial<Settings>) =>
+      change(state.getState().screen.name === 'ScanSetup' ? 'scanSetup' : 'settings', (content) => ({
+        content: withSettings(content, patch),
+      })),
+
+    /** `fill` is given a blank story. If the slot has been taken meanwhile, the first free one is used. */
+    addStory: (slot: SlotAddress, fill: StoryEdit) =>
+      putStory('addStory', ({ stories }, context) => {
+        const blank = blankStory(slot, context);
+        return seated(stories, completed(blank, fill(blank, context), context), context);
+      }),
     renameStory: (storyId: string, title: string) =>
       editStory('renameStory', storyId, (story) => patched(story, { title })),
+    moveStory: (storyId: string, to: SlotAddress) =>
+      change('moveStory', (content, context) => ({
+        content: moveStory(content, storyId, to, context),
+        title: storyIn(content, storyId).title,
+      })),
     duplicateStory: (storyId: string) =>
-      undoable('duplicateStory', (content, context) => duplicateStory(content, storyId, context)),
+      putStory('duplicateStory', (content, context) =>
+        seated(content.stories, copyOfStory(storyIn(content, storyId), context), context),
+      ),
     deleteStory: (storyId: string) =>
-      editStory('deleteStory', storyId, (story, _content, { now }) => ({ ...story, deletedAt: now })),
+      editStory('deleteStory', storyId, (story, { now }) => ({ ...story, deletedAt: now })),
     restoreStory: (storyId: string) =>
-      editStory('restoreStory', storyId, (story, { stories }) => seated(stories, story)),
+      putStory('restoreStory', (content, context) =>
+        seated(content.stories, storyIn(content, storyId), context),
+      ),
     deleteStoryForever: (storyId: string) =>
       forever(
         (content) => ({ ...content, stories: without(content.stories, storyId) }),
-        (before) => before.id === storyId,
+        (story) => story.id === storyId,
       ),
 
     saveCell: (storyId: string, cellId: string, patch: Partial<Cell>) =>
       editStory('editCell', storyId, (story) => patchCells(story, [cellId], patch)),
-    maskCells: (storyId: string, cellIds: string[], mask: Partial<Mask>) =>
-      editStory('visibility', storyId, (story) => patchCells(story, cellIds, mask)),
-    maskSlot: (storyId: string, mask: Partial<Mask>) =>
-      editStory('visibility', storyId, (story) => patched<Story>(story, mask)),
+    addPage: (storyId: string, cell: Cell) =>
+      editStory('addPage', storyId, (story, context) => addPage(story, [cell], context)),
+    addSidePage: (storyId: string, cell: Cell) =>
+      editStory('addPage', storyId, (story, context) => addSidePage(story, [cell], context)),
 
-    addPage: (storyId: string) => editStory('addPage', storyId, addLinkedPage),
-    movePage: (storyId: string, pageId: string, direction: 1 | -1) =>
-      editStory('reorder', storyId, (story) => movePage(story, pageId, direction)),
+    // A live page is named by any of its cells, and a binned one by its own id.
+    movePage: (storyId: string, cellId: string, direction: 1 | -1) =>
+      editStory('reorder', storyId, (story, context) => movePage(story, cellId, direction, context)),
     moveCell: (storyId: string, cellId: string, direction: 1 | -1) =>
       editStory('reorder', storyId, (story) => moveCell(story, cellId, direction)),
-    deletePage: (storyId: string, pageId: string) =>
-      editStory('deletePage', storyId, (story, _content, context) => deletePage(story, pageId, context)),
+    joinLine: (storyId: string, cellId: string) =>
+      editStory('reorder', storyId, (story, context) => joinLine(story, cellId, context)),
+    deletePage: (storyId: string, cellId: string) =>
+      editStory('deletePage', storyId, (story, context) => deletePage(story, cellId, context)),
     restorePage: (storyId: string, pageId: string) =>
-      editStory('restorePage', storyId, (story, content) => restorePage(story, pageId, content)),
-    deletePageForever: (storyId: string, pageId: string) =>
-      forever(
-        (content) => withStory(content, dropDeletedPage(storyIn(content, storyId), pageId)),
-        (before) => everyPage(before).some(({ id }) => id === pageId),
-      ),
+      editStory('restorePage', storyId, (story, context) => restorePage(story, pageId, context)),
   };
 }
+
+export type Edits = ReturnType<typeof createEdits>;

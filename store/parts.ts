@@ -1,8 +1,10 @@
 import { createActivity } from './activity';
 import type { Core } from './app-state';
 import { createEdits } from './edits';
+import { createHistory } from './history';
 import { createKeys } from './keys';
 import { createLock } from './lock';
+import { createMasks } from './masks';
 import { createMedia } from './media';
 import { createOverlays } from './overlays';
 import { createPlayer } from './player';
@@ -24,9 +26,10 @@ export function createParts(core: Core) {
   const acting = {
     ...keeping,
     edits: createEdits(keeping),
+    history: createHistory(keeping),
     player: createPlayer(keeping),
     lock: createLock(keeping),
   };
-  const scanning = { ...acting, scanner: createScanner(acting) };
-  return { ...scanning, keys: createKeys(scanning) };
+  const steering = { ...acting, masks: createMasks(acting), scanner: createScanner(acting) };
+  return { ...steering, keys: createKeys(steering) };
 }

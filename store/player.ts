@@ -7,10 +7,10 @@ import type { AccessMethod } from '@/types/activity';
 import type { Cell, Story } from '@/types/story';
 
 import type { Activity } from './activity';
-import { isScanning, stageOf, type Core } from './app-state';
+import { isScanning, maskedStoriesOf, type Core } from './app-state';
 import type { MessageOutcome, Voice } from './voice';
 
-const startOf = (story: Story): Place => ({ storyId: story.id, extraPageId: null, position: 1 });
+const startOf = (story: Story): Place => ({ storyId: story.id, sidePageId: null, position: 1 });
 
 interface Needs extends Core {
   voice: Voice;
@@ -23,14 +23,14 @@ export function createPlayer({ state, services, navigator, voice, activity }: Ne
 
   function currentView() {
     const now = state.getState();
-    return now.player && viewAt(now.player.place, stageOf(now));
+    return now.player && viewAt(now.player.place, maskedStoriesOf(now));
   }
 
   function canTurn(direction: 1 | -1): boolean {
     const now = state.getState();
     const view = currentView();
-    const stage = { ...stageOf(now), scanning: isScanning(now) };
-    return !!now.player && !!view && turn(now.player, view, direction, stage) !== null;
+    const masked = { ...maskedStoriesOf(now), scanning: isScanning(now) };
+    return !!now.player && !!view && turn(now.player, view, direction, masked) !== null;
   }
 
   async function sayCell(cell: Cell, method: AccessMethod): Promise<MessageOutcome> {
@@ -47,7 +47,7 @@ export function createPlayer({ state, services, navigator, voice, activity }: Ne
     const now = state.getState();
     if (!now.player) return Promise.resolve('stopped');
     const step = stepPlayer(now.player, event, {
-      ...stageOf(now),
+      ...maskedStoriesOf(now),
       now: clock.now(),
       scanning: isScanning(now),
       mustWait: now.settings.finishSentences && now.messageSince !== null,
@@ -68,9 +68,9 @@ export function createPlayer({ state, services, navigator, voice, activity }: Ne
     const story = now.stories[storyId];
     if (!story) return false;
     const found = cellId ? findCell(story, cellId) : undefined;
-    const view = viewAt(found ? placeOf(story, found.page, found.cell) : startOf(story), stageOf(now));
+    const view = viewAt(found ? placeOf(found) : startOf(story), maskedStoriesOf(now));
     if (!view) return false;
-    const player = startPlayer(view.place, clock.now(), view.place.extraPageId ? [startOf(story)] : []);
+    const player = startPlayer(view.place, clock.now(), view.place.sidePageId ? [startOf(story)] : []);
     state.setState({ player });
     navigator.toPlayer();
     activity.record('navigate', t('logged.open', { title: story.title }), method);
@@ -98,8 +98,8 @@ export function createPlayer({ state, services, navigator, voice, activity }: Ne
     /** A slot speaks its title and opens its story. */
     async open(story: Story, method: AccessMethod = 'touch'): Promise<void> {
       const now = state.getState();
-      const speaks = viewAt(startOf(story), { ...stageOf(now), editing: false }) !== null;
-      const spoken = speaks ? voice.say({ text: story.title }) : undefined;
+      const speaks = viewAt(startOf(story), { ...maskedStoriesOf(now), editing: false }) !== null;
+      const spoken = speaks ? voice.say({ text: spokenTextOf(story), audio: story.audio }) : undefined;
       show(story.id, undefined, method);
       await spoken;
     },

@@ -3,7 +3,7 @@ import { masksChanged } from '@/rules/visibility/masking';
 import { unusedFiles } from '@/rules/story/media';
 import { changedRecords, contentFrom } from '@/rules/storage/records';
 import { Refusal } from '@/rules/story/refusal';
-import type { UndoStep } from '@/rules/story/undo';
+import type { History } from '@/rules/story/history';
 import { createQueue } from '@/services/queue';
 import { openRecordStore, type RecordStore } from '@/services/record-store';
 import type { Content, EditContext } from '@/types/content';
@@ -14,7 +14,7 @@ import type { Overlays } from './overlays';
 
 export interface Change {
   content: Content;
-  undoSteps: UndoStep[];
+  history: History;
 }
 
 interface Needs extends Core {
@@ -27,18 +27,22 @@ export function createSaving({ state, services, overlays, media }: Needs) {
   const inTurn = createQueue();
   let records: RecordStore | undefined;
 
-  async function apply(change: (before: Change, context: EditContext) => Change): Promise<boolean> {
+  async function apply(change: (before: Change, context: EditContext) => Change): Promise<Content | null> {
     const store = records;
     if (!store || store.isNewer) {
       overlays.warn(t('storage.newerFormat'));
-      return false;
+      return null;
     }
     const before = contentOf(state.getState());
-    const context = { now: new Date(services.clock.now()).toISOString(), newId: services.device.newId };
-    const next = change({ content: before, undoSteps: state.getState().undoSteps }, context);
+    const context = {
+      now: new Date(services.clock.now()).toISOString(),
+      newId: services.device.newId,
+      reservedSlots: [],
+    };
+    const next = change({ content: before, history: state.getState().history }, context);
     if (next.content === before) {
-      state.setState({ undoSteps: next.undoSteps });
-      return true;
+      state.setState({ history: next.history });
+      return before;
     }
     const commit = (content: Content) => store.commit(changedRecords(before, content));
     // An earlier failure is taken back before any file is touched, since it may refer to the same files.
@@ -48,14 +52,14 @@ export function createSaving({ state, services, overlays, media }: Needs) {
       .catch(() => null);
     if (!saved) {
       overlays.warn(t('storage.full'));
-      return false;
+      return null;
     }
     state.setState(({ showEverything }) => ({
       ...saved,
-      undoSteps: next.undoSteps,
+      history: next.history,
       showEverything: showEverything && !masksChanged(before.stories, saved.stories),
     }));
-    return true;
+    return saved;
   }
 
   return {
@@ -69,12 +73,12 @@ export function createSaving({ state, services, overlays, media }: Needs) {
       return records;
     },
 
-    /** False when nothing could be saved, which a notice has then explained. */
-    save: (change: (before: Change, context: EditContext) => Change): Promise<boolean> =>
+    /** Gives the content as it was saved, or null when nothing could be, which a notice has then explained. */
+    save: (change: (before: Change, context: EditContext) => Change): Promise<Content | null> =>
       inTurn(() => apply(change)).catch((error: unknown) => {
         if (!(error instanceof Refusal)) throw error;
         overlays.warn(t(`refusal.${error.reason}`));
-        return false;
+        return null;
       }),
 
     /** Only at launch, when no undo step can refer to a file, and only if every record could be read. */

@@ -12,7 +12,7 @@ import {
   type ScanWorld,
 } from '@/rules/scanning/scanning';
 
-import { isCovered, isScanning, stageOf, type AppState, type Core } from './app-state';
+import { isCovered, isScanning, maskedStoriesOf, type AppState, type Core } from './app-state';
 import type { Player } from './player';
 import { createTimer } from './timer';
 import type { Voice } from './voice';
@@ -27,7 +27,7 @@ interface Board {
 function boardOf(now: AppState): Board | null {
   if (!isScanning(now) || isCovered(now) || now.inBackground || now.status !== 'ready') return null;
   const { screen, player, settings } = now;
-  const stage = stageOf(now);
+  const masked = maskedStoriesOf(now);
   const board = (name: string, targets: ScanTarget[], start = 0) => ({
     key: [name, ...targets.map(({ id }) => id)].join(),
     targets,
@@ -37,12 +37,12 @@ function boardOf(now: AppState): Board | null {
   if (screen.name === 'HomeGrid') {
     return board(
       screen.params.style,
-      gridTargets(now.stories, screen.params.style, stage.viewing, settings.scanPattern),
+      gridTargets(now.stories, screen.params.style, masked.maskSettings, settings.scanPattern),
     );
   }
-  const view = screen.name === 'Player' && player && viewAt(player.place, stage);
+  const view = screen.name === 'Player' && player && viewAt(player.place, masked);
   if (!view) return null;
-  const targets = playerTargets(view, stage.viewing, player.trail.length > 0);
+  const targets = playerTargets(view, masked.maskSettings, player.trail.length > 0);
   const start = targets.findIndex(
     (target) => target.kind === 'cell' && target.position >= view.place.position,
   );

@@ -1,5 +1,5 @@
 import type { Settings } from './settings';
-import type { Images, Stories } from './story';
+import type { Images, SlotAddress, Stories } from './story';
 
 /** Everything that is saved all or nothing. */
 export interface Content {
@@ -12,4 +12,6 @@ export interface Content {
 export interface EditContext {
   now: string;
   newId(): string;
+  /** Slots that look empty but hold a story that could not be read. */
+  reservedSlots: SlotAddress[];
 }

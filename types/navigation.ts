@@ -4,8 +4,10 @@ export type Routes = {
   Library: undefined;
   HomeGrid: { style: Style };
   Player: undefined;
-  StoryForm: SlotAddress;
-  CellEditor: { storyId: string; cellId: string };
+  /** Without a story, it makes one for the slot. */
+  StoryForm: SlotAddress & { storyId?: string };
+  /** Without a cell, it makes a page: at the end of the line, or with `side` a side page. */
+  CellEditor: { storyId: string; cellId?: string; side?: boolean };
   PageManager: { storyId: string };
   RestoreBin: undefined;
   Settings: undefined;
@@ -17,9 +19,12 @@ export type Routes = {
 
 export type CurrentScreen = { [Name in keyof Routes]: { name: Name; params: Routes[Name] } }[keyof Routes];
 
-/** The moves between the communicator's screens, which a switch must be able to make too. */
+/** The moves that the store makes, for a switch or a saved form. */
 export interface Navigator {
   toLibrary(): void;
   toGrid(style: Style): void;
   toPlayer(): void;
+  /** Lays a screen over the current one. */
+  push(screen: CurrentScreen): void;
+  back(): void;
 }

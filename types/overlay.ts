@@ -3,11 +3,20 @@ export type Sheet =
   | { kind: 'change-code' }
   | { kind: 'slot-menu'; storyId: string }
   | { kind: 'rename'; storyId: string }
+  | { kind: 'move'; storyId: string }
   | { kind: 'visibility'; storyId: string; cellId?: string }
-  | { kind: 'cell-order'; storyId: string; pageId: string }
+  | { kind: 'cell-order'; storyId: string; cellId: string }
   | { kind: 'share'; storyId: string }
-  | { kind: 'link'; storyId: string; pageId: string | null; onPick(pageId: string | null): void }
+  | (LinkRequest & { kind: 'link' })
   | (PictureRequest & { kind: 'picture-source' | 'image-library' | 'user-images' | 'camera' });
+
+export interface LinkRequest {
+  storyId: string;
+  /** The cell that the link leads to now. */
+  cellId: string | null;
+  onPick(cellId: string): void;
+  onNewPage(): void;
+}
 
 export interface PictureRequest {
   /** The draft that a new photo belongs to until it is saved. */

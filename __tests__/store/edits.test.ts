@@ -1,14 +1,18 @@
 import { countTo } from '@/rules/numbers';
-import { baseCells, binOf, everyPage, liveCells, slotsOf } from '@/rules/story/story';
+import { binOf } from '@/rules/story/bin';
+import { newCellAt } from '@/rules/story/page-edits';
+import { linePages } from '@/rules/story/pages';
+import { liveCells } from '@/rules/story/story';
 import type { Style } from '@/types/story';
 
-import { LABELS, makeStory, type StoryPlan } from '../support/stories';
-import { cellAt, launchWith, pageIdAt, present, relaunch, type TestApp } from '../support/test-app';
+import { LABELS, makeCell, makeStory, type StoryPlan } from '../support/stories';
+import { cellAt, launchWith, present, relaunch, type TestApp } from '../support/test-app';
 
 const BINNED = { deletedAt: '2027-01-05T00:00:00.000Z' };
 const park = (style: Style, plan?: StoryPlan) => makeStory(style, { id: 'park', ...plan });
 const inSlots = (slots: number[]) => slots.map((slotIndex) => makeStory('arrows', { slotIndex }));
-const labels = (test: TestApp) => baseCells(test.story('park')).map(({ label }) => label);
+const labels = (test: TestApp) => test.story('park').line.map(({ label }) => label);
+const binnedId = (test: TestApp) => present(test.story('park').binnedPages[0]).id;
 
 describe('restoring a story', () => {
   it.each([
@@ -27,9 +31,9 @@ describe('a full grid', () => {
     const stories = inSlots(countTo(25));
     const test = await launchWith([park('arrows', BINNED), ...stories]);
     const before = test.content();
-    expect(await test.app.edits[edit](edit === 'restoreStory' ? 'park' : present(stories[0]).id)).toBe(false);
+    expect(await test.app.edits[edit](edit === 'restoreStory' ? 'park' : present(stories[0]).id)).toBeNull();
     expect(test.notice()).toMatch(/25 slots .* full/);
-    expect([test.content(), test.state().undoSteps, test.storage.writes()]).toEqual([before, [], 0]);
+    expect([test.content(), test.state().history.undo, test.storage.writes()]).toEqual([before, [], 0]);
   });
 });
 
@@ -37,11 +41,11 @@ describe('a deleted base page', () => {
   async function withoutPage3(plan?: StoryPlan) {
     const story = park('arrows', plan);
     const test = await launchWith([story]);
-    await test.app.edits.deletePage('park', pageIdAt(story, 3));
+    await test.app.edits.deletePage('park', cellAt(story, 3).id);
     return {
       ...test,
       original: story,
-      restore: () => test.app.edits.restorePage('park', pageIdAt(story, 3)),
+      restore: () => test.app.edits.restorePage('park', binnedId(test)),
       fillItsPlace: () => test.app.edits.saveCell('park', cellAt(test.story('park'), 3).id, { label: 'New' }),
     };
   }
@@ -67,29 +71,26 @@ describe('a deleted base page', () => {
     expect(labels(test)).toEqual(LABELS.with(2, 'New').with(4, 'I saw a dog').with(6, ''));
   });
 
-  it('becomes a linked extra page when no place is blank', async () => {
+  it('goes to the end of the line when no place is blank', async () => {
     const test = await withoutPage3();
     await test.fillItsPlace();
     await test.restore();
-    const story = (await relaunch(test)).story('park');
-    const id = pageIdAt(test.original, 3);
-    expect(story.extraPages).toMatchObject([{ id, isExtra: true, cells: [cellAt(test.original, 3)] }]);
-    expect(cellAt(story, 8).linkPageId).toBe(id);
+    expect(labels(await relaunch(test))).toEqual([...LABELS.with(2, 'New'), 'I saw a dog']);
   });
 
   it('waits for its story when that is in the bin too', async () => {
     const test = await withoutPage3();
     await test.app.edits.deleteStory('park');
-    expect(await test.restore()).toBe(false);
+    expect(await test.restore()).toBeNull();
     expect(test.notice()).toMatch(/Restore the story first/);
   });
 
   it('goes and returns whole in Swipe', async () => {
     const story = park('swipe');
     const test = await launchWith([story]);
-    await test.app.edits.deletePage('park', pageIdAt(story, 1));
+    await test.app.edits.deletePage('park', cellAt(story, 1).id);
     expect(labels(test)).toEqual(LABELS.map(() => ''));
-    await test.app.edits.restorePage('park', pageIdAt(story, 1));
+    await test.app.edits.restorePage('park', binnedId(test));
     expect(test.story('park')).toEqual(story);
   });
 });
@@ -99,13 +100,24 @@ describe('a new extra page', () => {
     ['arrows', 1],
     ['pages', 1],
     ['swipe', 8],
-  ] as const)('in %s has %i cells and a link from the last responding cell', async (style, cellCount) => {
-    const cells = { 7: { visibility: 'dimmed', dimmedActive: false }, 8: { visibility: 'hidden' } } as const;
-    const test = await launchWith([park(style, { cells })]);
-    await test.app.edits.addPage('park');
-    const page = present(test.story('park').extraPages[0]);
-    expect(page.cells).toHaveLength(cellCount);
-    expect(cellAt(test.story('park'), 6).linkPageId).toBe(page.id);
+  ] as const)('in %s has %i cells, and no link leads to it', async (style, cellCount) => {
+    const test = await launchWith([park(style)]);
+    const story = present(await test.app.edits.addPage('park', makeCell({ label: 'More' })));
+    expect(linePages(story).at(-1)).toMatchObject({ kind: 'extra', cells: { length: cellCount } });
+    expect(story.line.filter(({ linkCellId }) => linkCellId)).toEqual([]);
+  });
+
+  it('is refused while it is blank', async () => {
+    const test = await launchWith([park('arrows')]);
+    expect(await test.app.edits.addPage('park', makeCell())).toBeNull();
+    expect([labels(test), test.notice()]).toEqual([LABELS, expect.stringMatching(/^A new page needs words/)]);
+  });
+
+  it.each([
+    ['hidden', { 7: { visibility: 'hidden' }, 8: { label: '' } }],
+    ['shown', { 7: { visibility: 'hidden' }, 8: { visibility: 'dimmed' } }],
+  ] as const)('starts %s, by the cell before it', (visibility, cells) => {
+    expect(newCellAt(park('arrows', { cells }).line, 8, 'new').visibility).toBe(visibility);
   });
 });
 
@@ -115,28 +127,27 @@ describe('a duplicate', () => {
     const test = await launchWith([
       zoo,
       park('arrows', {
-        cells: { 1: { linkPageId: 'more' }, 2: { linkPageId: pageIdAt(zoo, 1) } },
-        extras: { more: [{ label: 'More', linkPageId: 'more' }] },
+        cells: { 1: { linkCellId: 'more' }, 2: { linkCellId: cellAt(zoo, 1).id } },
+        sides: { more: [{ label: 'More', linkCellId: 'more' }] },
       }),
     ]);
     const { edits, media } = test.app;
     const imageId = await media.attachPhoto('draft', 'file:///tmp/photo', 'user');
     const audio = media.attachRecording('draft', { uri: 'file:///tmp/a', extension: 'm4a', durationMs: 900 });
     await edits.saveCell('park', cellAt(test.story('park'), 3).id, { imageId, audio });
-    await edits.duplicateStory('park');
-    const copy = present(slotsOf(test.state().stories, 'arrows')[1]);
+    const copy = present(await edits.duplicateStory('park'));
     return { ...test, zoo, copy, imageId, audio };
   }
 
   it('links to its own pages, keeps links to other stories, and shares no id', async () => {
     const { copy, zoo, story } = await duplicated();
-    const ownPage = present(copy.extraPages[0]).id;
-    expect(liveCells(copy).flatMap(({ linkPageId }) => linkPageId ?? [])).toEqual([
+    const ownPage = present(copy.sidePages[0]?.cells[0]).id;
+    expect(liveCells(copy).flatMap(({ linkCellId }) => linkCellId ?? [])).toEqual([
       ownPage,
-      pageIdAt(zoo, 1),
+      cellAt(zoo, 1).id,
       ownPage,
     ]);
-    const allIds = [copy, story('park')].flatMap((each) => [...everyPage(each), ...liveCells(each)]);
+    const allIds = [copy, story('park')].flatMap((each) => [...each.sidePages, ...liveCells(each)]);
     expect(new Set(allIds.map(({ id }) => id)).size).toBe(allIds.length);
   });
 
@@ -155,16 +166,18 @@ describe('Delete forever', () => {
     'drops the undo steps that would bring a %s back, and no others',
     async (kind) => {
       const test = await launchWith([
-        park('arrows', { extras: { more: [{ label: 'A secret' }] } }),
+        park('arrows', { sides: { more: [{ label: 'A secret' }] } }),
         makeStory('pages', { id: 'zoo', title: 'The zoo' }),
       ]);
       const { edits } = test.app;
       await edits.renameStory('park', 'Renamed');
       await edits.renameStory('zoo', 'Renamed');
       await (kind === 'story' ? edits.deleteStory('park') : edits.deletePage('park', 'more'));
-      await (kind === 'story' ? edits.deleteStoryForever('park') : edits.deletePageForever('park', 'more'));
-      expect(test.state().undoSteps).toHaveLength(1);
-      await edits.undo();
+      await (kind === 'story'
+        ? edits.deleteStoryForever('park')
+        : edits.deletePageForever('park', binnedId(test)));
+      expect(test.state().history.undo).toHaveLength(1);
+      await test.app.history.undo();
       expect(test.story('zoo').title).toBe('The zoo');
       expect(JSON.stringify([test.content(), [...test.disk.store]])).not.toContain('A secret');
     },
@@ -176,23 +189,23 @@ describe('Delete forever', () => {
     const cellId = cellAt(test.story('park'), 1).id;
     const imageId = await media.attachPhoto('draft', 'file:///tmp/photo', 'user');
     await edits.saveCell('park', cellId, { imageId });
-    expect(await edits.deleteImage(imageId)).toBe(false);
+    expect(await edits.deleteImage(imageId)).toBeNull();
     await edits.saveCell('park', cellId, { imageId: null });
-    expect(await edits.deleteImage(imageId)).toBe(true);
-    expect([test.disk.media.size, test.state().images, test.state().undoSteps]).toEqual([0, {}, []]);
+    expect(await edits.deleteImage(imageId)).not.toBeNull();
+    expect([test.disk.media.size, test.state().images, test.state().history.undo]).toEqual([0, {}, []]);
   });
 });
 
 it('Undo brings back the previous label and says what it undid', async () => {
   const test = await launchWith([park('pages')]);
   await test.app.edits.saveCell('park', cellAt(test.story('park'), 1).id, { label: 'We stayed in' });
-  await test.app.edits.undo();
+  await test.app.history.undo();
   expect([labels(test), test.notice()]).toEqual([LABELS, 'Undid a cell edit in “The park”.']);
 });
 
 it('edits made at once each build on the one before', async () => {
   const story = park('swipe');
   const test = await launchWith([story]);
-  await Promise.all(baseCells(story).map(({ id }) => test.app.edits.saveCell('park', id, { label: id })));
-  expect(labels(await relaunch(test))).toEqual(baseCells(story).map(({ id }) => id));
+  await Promise.all(story.line.map(({ id }) => test.app.edits.saveCell('park', id, { label: id })));
+  expect(labels(await relaunch(test))).toEqual(story.line.map(({ id }) => id));
 });

@@ -26,8 +26,8 @@ it('any run of visibility changes leaves content alone, takes a step each, and c
     const test = await launchWith([
       makeStory(style, {
         id: 'park',
-        cells: { 2: { audio, imageId: 'library:1F415', isCore: true }, 8: { linkPageId: 'more' } },
-        extras: { more: [{ label: 'More', spokenText: 'Tell me more' }] },
+        cells: { 2: { audio, imageId: 'library:1F415', isCore: true }, 8: { linkCellId: 'more' } },
+        sides: { more: [{ label: 'More', spokenText: 'Tell me more' }] },
       }),
     ]);
     const { edits } = test.app;
@@ -37,15 +37,15 @@ it('any run of visibility changes leaves content alone, takes a step each, and c
       const story = test.story('park');
       const before = leavingOut(['updatedAt'], test.content());
       test.clock.shiftDate(1000);
-      if (target === 'app') await edits.changeAppDimming({ dimmedActive: choice % 2 === 0 });
-      else if (target === 'slot') await edits.maskSlot('park', mask);
+      if (target === 'app') await edits.changeSettings({ dimmedActive: choice % 2 === 0 });
+      else if (target === 'slot') await masks.maskSlot('park', mask);
       else {
         const cells = cellsInScope(story, present(pick(liveCells(story), choice)).id, target);
         const cellIds = cells.map(({ id }) => id);
-        await edits.maskCells('park', cellIds, mask);
+        await masks.maskCells('park', cellIds, mask);
       }
       if (leavingOut(['updatedAt'], test.content()) !== before) alterations += 1;
-      expect(test.state().undoSteps).toHaveLength(alterations);
+      expect(test.state().history.undo).toHaveLength(alterations);
     }
 
     const unmasked = (content: Content) => leavingOut([...MASK_FIELDS, 'updatedAt'], content);
@@ -70,7 +70,7 @@ it.each<[Scope, number[]]>([
 it('the undo stack holds the latest 50 steps', async () => {
   const test = await launchWith([makeStory('swipe', { id: 'park' })]);
   for (let step = 1; step <= 60; step += 1) await test.app.edits.renameStory('park', `Title ${step}`);
-  for (let step = 1; step <= 60; step += 1) await test.app.edits.undo();
+  for (let step = 1; step <= 60; step += 1) await test.app.history.undo();
   expect(test.story('park').title).toBe('Title 10');
 });
 
@@ -111,13 +111,13 @@ describe('Show everything for now', () => {
   it.each<[string, (test: TestApp) => Promise<boolean>, boolean]>([
     [
       'ends at a cell’s mask',
-      (t) => t.app.edits.maskCells('park', [firstCell(t)], { dimOpacity: 0.2 }),
+      (t) => t.app.masks.maskCells('park', [firstCell(t)], { dimOpacity: 0.2 }),
       false,
     ],
-    ['ends at a slot’s mask', (t) => t.app.edits.maskSlot('park', { visibility: 'shown' }), false],
+    ['ends at a slot’s mask', (t) => t.app.masks.maskSlot('park', { visibility: 'shown' }), false],
     [
       'outlasts a mask that alters nothing',
-      (t) => t.app.edits.maskSlot('park', { visibility: 'hidden' }),
+      (t) => t.app.masks.maskSlot('park', { visibility: 'hidden' }),
       true,
     ],
     ['outlasts a new label', (t) => t.app.edits.saveCell('park', firstCell(t), { label: 'Hi' }), true],

@@ -1,18 +1,18 @@
 import { needsNextButton } from '@/rules/player/player';
-import { stageOf } from '@/store/app-state';
+import { maskedStoriesOf } from '@/store/app-state';
 import type { Settings } from '@/types/settings';
 import { STYLES, type Cell, type Story, type Style } from '@/types/story';
 
 import { settled } from '../support/manual-clock';
 import { LABELS, makeStory, type StoryPlan } from '../support/stories';
-import { cellAt, launchWith, pageIdAt, present } from '../support/test-app';
+import { cellAt, launchWith, present } from '../support/test-app';
 
 const HIDDEN: Partial<Cell> = { visibility: 'hidden' };
 const DISABLED = { visibility: 'dimmed', dimmedActive: false } as const;
 const RECORDED: Partial<Cell> = { audio: { localUri: 'hello.m4a', durationMs: 900 } };
 const linkFrom = (position: number, extra: Partial<Cell> = {}): StoryPlan => ({
-  cells: { [position]: { linkPageId: 'more' } },
-  extras: { more: [{ label: 'More', ...extra }] },
+  cells: { [position]: { linkCellId: 'more' } },
+  sides: { more: [{ label: 'More', ...extra }] },
 });
 
 /** The player just opened, with the guard against stray taps still up. */
@@ -38,7 +38,7 @@ async function justOpened(
     label: () => view().cell?.label,
     turn: (direction: 1 | -1) => player.dispatch({ type: 'turn', direction }),
     swipeTo: (position: number) => player.dispatch({ type: 'show', position, by: 'swipe' }),
-    hasNextButton: () => needsNextButton(present(test.state().player), view(), stageOf(test.state())),
+    hasNextButton: () => needsNextButton(present(test.state().player), view(), maskedStoriesOf(test.state())),
     logged: async () => (await activity.read(null)).filter(({ kind }) => kind === 'speak').map((e) => e.text),
     async tell(position?: number) {
       await tap(position);
@@ -78,7 +78,7 @@ describe.each(STYLES)('the %s player', (style) => {
   });
 
   it('gives no sound, tick, jump or log line for a disabled cell', async () => {
-    const test = await playing(style, { ...linkFrom(1), cells: { 1: { ...DISABLED, linkPageId: 'more' } } });
+    const test = await playing(style, { ...linkFrom(1), cells: { 1: { ...DISABLED, linkCellId: 'more' } } });
     await test.tell();
     expect([test.sound.said(), test.haptics.ticks, await test.logged()]).toEqual([[], 0, []]);
     expect(test.label()).toBe('We went out');
@@ -96,7 +96,7 @@ describe.each(STYLES)('the %s player', (style) => {
   });
 
   it('neither turns nor jumps in edit mode, where a disabled cell stays silent', async () => {
-    const test = await playing(style, { ...linkFrom(1), cells: { 1: { linkPageId: 'more' }, 2: DISABLED } });
+    const test = await playing(style, { ...linkFrom(1), cells: { 1: { linkCellId: 'more' }, 2: DISABLED } });
     await test.app.lock.chooseCode('1234');
     await test.tell(1);
     expect(test.label()).toBe('We went out');
@@ -126,7 +126,7 @@ describe('Arrows', () => {
     ['follows the link of a last drawn cell that responds', {}, 'More'],
     ['leaves the link of a disabled last cell alone', DISABLED, 'Then we ate'],
   ])('forward %s', async (_name, mask, label) => {
-    const cells = { 7: { ...mask, linkPageId: 'more' }, 8: HIDDEN };
+    const cells = { 7: { ...mask, linkCellId: 'more' }, 8: HIDDEN };
     const test = await playing('arrows', { ...linkFrom(7), cells });
     for (let cell = 1; cell <= 8; cell += 1) await test.turn(1);
     expect(test.label()).toBe(label);
@@ -304,8 +304,8 @@ describe('links', () => {
   });
 
   it('may loop for ever, with a way back that ends at Home', async () => {
-    const extras = { a: [{ label: 'A', linkPageId: 'b' }], b: [{ label: 'B', linkPageId: 'a' }] };
-    const test = await playing('pages', { cells: { 1: { linkPageId: 'a' } }, extras }, { tracking: false });
+    const sides = { a: [{ label: 'A', linkCellId: 'b' }], b: [{ label: 'B', linkCellId: 'a' }] };
+    const test = await playing('pages', { cells: { 1: { linkCellId: 'a' } }, sides }, { tracking: false });
     for (let taps = 0; taps < 150; taps += 1) await test.tell();
     expect(test.sound.said().slice(-3)).toEqual(['A', 'B', 'A']);
     for (let backs = 0; backs <= 150; backs += 1) test.app.handleSystemBack();
@@ -320,7 +320,7 @@ describe('links', () => {
     ['deleted', { deletedAt: '2027-01-05T00:00:00.000Z' }, 'We went out'],
   ])('enter another story only if it is open: %s', async (_name, plan, label) => {
     const zoo = makeStory('swipe', { ...plan, cells: { 1: HIDDEN, 2: { label: 'At the zoo' } } });
-    const test = await playing('arrows', { cells: { 1: { linkPageId: pageIdAt(zoo, 1) } } }, {}, [zoo]);
+    const test = await playing('arrows', { cells: { 1: { linkCellId: cellAt(zoo, 1).id } } }, {}, [zoo]);
     await test.tell();
     expect(test.label()).toBe(label);
     test.app.player.goHome();

@@ -41,7 +41,7 @@ async function saveThroughFailures(test: TestApp, save: Save, failure: Failure) 
     if (saved) return;
     const { stories, images, settings, undoSteps } = test.state();
     expect(stories === before.stories && images === before.images).toBe(true);
-    expect(settings === before.settings && undoSteps === before.undoSteps).toBe(true);
+    expect(settings === before.settings && undoSteps === before.history.undo).toBe(true);
     if (test.storage.writes() === 0) return;
     expect(test.notice()).toBe('Not enough space — nothing was changed.');
   }
@@ -85,7 +85,7 @@ const anyStep = fc.record({
 it('leaves the state before an edit or after it, wherever storage fails or is cut off', async () => {
   const anyRun = fc.array(anyStep, { minLength: EDITS_A_RUN, maxLength: EDITS_A_RUN });
   const property = fc.asyncProperty(fc.constantFrom('pages', 'swipe'), anyRun, async (style, steps) => {
-    let test = await launchWith([makeStory(style, { extras: { more: [{ label: 'More' }] } })]);
+    let test = await launchWith([makeStory(style, { sides: { more: [{ label: 'More' }] } })]);
     let checkUndo = createUndoModel();
     for (const { edit, failure, relaunches } of steps) {
       if (relaunches) [test, checkUndo] = [await relaunch(test), createUndoModel()];

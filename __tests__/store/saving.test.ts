@@ -10,7 +10,7 @@ const NEWER = '{"format":2,"data":{"shape":"unknown"}}';
 
 async function twoStoriesAndAStrayFile() {
   const disk = await diskWith(
-    [makeStory('arrows', { id: 'park', extras: { more: [{}] } }), makeStory('pages', { id: 'zoo' })],
+    [makeStory('arrows', { id: 'park', sides: { more: [{}] } }), makeStory('pages', { id: 'zoo' })],
     { tracking: true, wordLearning: true },
   );
   disk.media.set('stray.jpg', 'photo');
@@ -60,7 +60,7 @@ describe('a record that cannot be read', () => {
     }
     expect([test.disk.store.get(key), test.disk.media.has('stray.jpg')]).toEqual([damage(intact), true]);
     test.disk.store.set(key, intact);
-    expect((await relaunch(test)).story('park').extraPages).toHaveLength(1);
+    expect((await relaunch(test)).story('park').sidePages).toHaveLength(1);
   });
 
   it('loses no story when it is the pointer', async () => {
@@ -126,8 +126,8 @@ it('stories can be told on a device that is full at launch', async () => {
 
 it('no value nears 1 MB with thousands of pages of the longest text', async () => {
   const longest = countTo(8).map(() => ({ label: '🐕'.repeat(80), spokenText: '🐕'.repeat(300) }));
-  const extras = Object.fromEntries(countTo(2000).map((page) => [`page${page}`, longest]));
-  const test = await launchWith([makeStory('swipe', { id: 'park', extras })]);
+  const sides = Object.fromEntries(countTo(2000).map((page) => [`page${page}`, longest]));
+  const test = await launchWith([makeStory('swipe', { id: 'park', sides })]);
   await test.app.edits.addPage('park');
   const sizes = [...test.disk.store.values()].map((value) => Buffer.byteLength(value));
   expect(Math.max(...sizes)).toBeLessThan(1_000_000);

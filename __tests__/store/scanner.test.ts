@@ -87,7 +87,7 @@ describe.each(STYLES)('scanning in %s', (style) => {
   });
 
   it('offers Back after a link, which returns to the linked cell', async () => {
-    const plan = { cells: { 2: { linkPageId: 'more' } }, extras: { more: [{ label: 'More' }] } };
+    const plan = { cells: { 2: { linkCellId: 'more' } }, sides: { more: [{ label: 'More' }] } };
     const test = await inPlayer(style, {}, plan);
     await test.step();
     await test.select();
@@ -102,7 +102,7 @@ describe.each(STYLES)('scanning in %s', (style) => {
     const test = await inPlayer(style, {}, { cells });
     expect(test.focus()).toBe('home');
     await test.select();
-    await test.app.edits.maskSlot('park', { visibility: 'hidden' });
+    await test.app.masks.maskSlot('park', { visibility: 'hidden' });
     expect(await test.watch(1)).toEqual(['back', 'back']);
   });
 });
@@ -175,7 +175,7 @@ describe('the one-switch timer', () => {
     ];
     const anyRun = fc.array(fc.nat(happenings.length - 1), { minLength: 25, maxLength: 25 });
     const property = fc.asyncProperty(fc.constantFrom(...STYLES), anyRun, async (style, run) => {
-      const plan = { cells: { 2: { linkPageId: 'more' } }, extras: { more: [{ label: 'More' }] } };
+      const plan = { cells: { 2: { linkCellId: 'more' } }, sides: { more: [{ label: 'More' }] } };
       const test = await inPlayer(style, { auditoryPreview: true }, plan);
       for (const index of run) {
         await happenings[index]?.(test);

@@ -20,6 +20,7 @@ export function createFakeDevice(disk: Disk, now?: number) {
   const keyListeners = new Set<(press: KeyPress) => boolean>();
   const photos = createFakePhotos();
   const exchange = createFakeExchange();
+  const screen = { keptAwake: false };
   const haptics = { ticks: 0 };
 
   const services: Services = {
@@ -39,6 +40,7 @@ export function createFakeDevice(disk: Disk, now?: number) {
       newId: () => `n${(ids.issued += 1)}`,
       sha256: async (text) => createHash('sha256').update(text).digest('hex'),
       tick: () => void (haptics.ticks += 1),
+      keepAwake: (on) => void (screen.keptAwake = on),
       openSettings: async () => true,
       claimData: async () => true,
     },
@@ -59,6 +61,7 @@ export function createFakeDevice(disk: Disk, now?: number) {
     exchange,
     shared: exchange.shared,
     haptics,
+    screen,
     pressKey,
   };
 }

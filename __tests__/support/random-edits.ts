@@ -88,12 +88,12 @@ export const EDITS = {
   link: ofStory(
     ({ app }, { id, story, pageId }) =>
       () =>
-        app.edits.saveCell(id, present(liveCells(story)[0]).id, { linkPageId: pageId }),
+        app.edits.saveCell(id, present(liveCells(story)[0]).id, { linkCellId: pageId }),
   ),
   mask: ofStory(
     ({ app }, { id, cellId, mask }) =>
       () =>
-        app.edits.maskCells(id, [cellId], mask),
+        app.masks.maskCells(id, [cellId], mask),
   ),
   addPage: ofStory(
     ({ app }, { id }) =>

@@ -1,8 +1,7 @@
-import { DEFAULT_SETTINGS } from '@/constants/default-settings';
-import { blankPage, blankStory } from '@/rules/story/story';
+import { blankCell, blankStory } from '@/rules/story/story';
 import type { Content, EditContext } from '@/types/content';
-import type { Settings } from '@/types/settings';
-import type { Cell, Page, Story, Style } from '@/types/story';
+import { DEFAULT_SETTINGS, type Settings } from '@/types/settings';
+import type { Cell, Story, Style } from '@/types/story';
 
 export const LABELS = [
   'We went out',
@@ -16,31 +15,39 @@ export const LABELS = [
 ];
 
 let ids = 0;
-export const editContext: EditContext = { now: '2027-01-06T12:00:00.000Z', newId: () => `id${(ids += 1)}` };
+export const editContext: EditContext = {
+  now: '2027-01-06T12:00:00.000Z',
+  newId: () => `id${(ids += 1)}`,
+  reservedSlots: [],
+};
 
 export interface StoryPlan extends Partial<Story> {
   /** Changes to the eight labelled cells, by position. */
   cells?: Record<number, Partial<Cell>>;
-  /** Extra pages, each as its id and its first cells. */
-  extras?: Record<string, Partial<Cell>[]>;
+  /** The cells that follow the eight on the line. */
+  more?: Partial<Cell>[];
+  /** Side pages, each under the id of its first cell, which is what a link names. */
+  sides?: Record<string, Partial<Cell>[]>;
 }
 
-const filled = (page: Page, change: (index: number) => Partial<Cell> | undefined): Page => ({
-  ...page,
-  cells: page.cells.map((cell, index) => ({ ...cell, ...change(index) })),
+export const makeCell = (changes?: Partial<Cell>): Cell => ({
+  ...blankCell(editContext.newId()),
+  ...changes,
 });
 
-export function makeStory(style: Style, { cells = {}, extras = {}, ...rest }: StoryPlan = {}): Story {
-  const story = blankStory({ style, slotIndex: 0 }, editContext);
+export function makeStory(
+  style: Style,
+  { cells = {}, more = [], sides = {}, ...rest }: StoryPlan = {},
+): Story {
   return {
-    ...story,
+    ...blankStory({ style, slotIndex: 0 }, editContext),
     title: 'The park',
-    basePages: story.basePages.map((page) =>
-      filled(page, (index) => ({ label: LABELS[page.order + index], ...cells[page.order + index + 1] })),
-    ),
-    extraPages: Object.entries(extras).map(([id, changes], order) =>
-      filled({ ...blankPage(style, order, true, editContext), id }, (index) => changes[index]),
-    ),
+    line: [...LABELS.map((label, index) => ({ label, ...cells[index + 1] })), ...more].map(makeCell),
+    sidePages: Object.entries(sides).map(([id, [first, ...others]], order) => ({
+      id: `side-${id}`,
+      order,
+      cells: [{ ...first, id }, ...others].map(makeCell),
+    })),
     ...rest,
   };
 }

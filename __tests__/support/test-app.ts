@@ -1,8 +1,8 @@
 import { changedRecords } from '@/rules/storage/records';
-import { baseCells } from '@/rules/story/story';
 import { openRecordStore } from '@/services/record-store';
 import { contentOf } from '@/store/app-state';
 import { createApp, type App } from '@/store/create-app';
+import type { CurrentScreen } from '@/types/navigation';
 import type { Settings } from '@/types/settings';
 import type { Cell, Story } from '@/types/story';
 
@@ -16,8 +16,7 @@ export function present<T>(value: T | null | undefined): T {
   return value;
 }
 
-export const cellAt = (story: Story, position: number): Cell => present(baseCells(story)[position - 1]);
-export const pageIdAt = (story: Story, number: number): string => present(story.basePages[number - 1]).id;
+export const cellAt = (story: Story, position: number): Cell => present(story.line[position - 1]);
 
 export async function diskWith(stories: Story[], settings: Partial<Settings> = {}): Promise<Disk> {
   const disk = copyOf();
@@ -29,10 +28,25 @@ export async function diskWith(stories: Story[], settings: Partial<Settings> = {
 /** The whole app but for its screens, started on `disk`. */
 export async function launch(disk: Disk = copyOf(), now?: number) {
   const device = createFakeDevice(disk, now);
+  const screens: CurrentScreen[] = [{ name: 'Library', params: undefined }];
+  const report = () => app.setScreen(present(screens.at(-1)));
+  function goTo(screen: CurrentScreen) {
+    const index = screens.findIndex(({ name }) => name === screen.name);
+    screens.splice(index < 0 ? screens.length : index, Infinity, screen);
+    report();
+  }
   const app: App = createApp(device.services, {
-    toLibrary: () => app.setScreen({ name: 'Library', params: undefined }),
-    toGrid: (style) => app.setScreen({ name: 'HomeGrid', params: { style } }),
-    toPlayer: () => app.setScreen({ name: 'Player', params: undefined }),
+    toLibrary: () => goTo({ name: 'Library', params: undefined }),
+    toGrid: (style) => goTo({ name: 'HomeGrid', params: { style } }),
+    toPlayer: () => goTo({ name: 'Player', params: undefined }),
+    push(screen) {
+      screens.push(screen);
+      report();
+    },
+    back() {
+      screens.pop();
+      report();
+    },
   });
   await app.start();
   await settled();

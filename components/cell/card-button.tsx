@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Ring, ScanRing } from '@/components/ui/ring';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
-import { useAppState, useEditing, useScanFocus, useViewing } from '@/hooks/use-app';
+import { useAppState, useEditing, useScanFocus, useMaskSettings } from '@/hooks/use-app';
 import { magnify } from '@/rules/layout/magnify';
 import { appearanceOf } from '@/rules/visibility/visibility';
 import type { Rect, Size } from '@/types/geometry';
@@ -44,10 +44,10 @@ export function CardButton({
   ...touch
 }: Props) {
   const editing = useEditing();
-  const viewing = useViewing();
+  const maskSettings = useMaskSettings();
   const scanned = useScanFocus(scanId);
   const [touched, setTouched] = useState(false);
-  const { drawn, responds } = appearanceOf(item, viewing);
+  const { drawn, responds } = appearanceOf(item, maskSettings);
   const pressed = touched && responds;
   const zoom = useAppState(({ scanFocus, settings }) =>
     !editing && (pressed || scanned || (status === 'speaking' && scanFocus === null))
@@ -62,7 +62,7 @@ export function CardButton({
     <Touchable
       steady
       ownPressEffect
-      aria-label={describe(item, viewing, editing)}
+      aria-label={describe(item, maskSettings, editing)}
       disabled={!responds && !editing}
       onPressChange={setTouched}
       style={[

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '@/constants/theme';
-import { useViewing } from '@/hooks/use-app';
+import { useMaskSettings } from '@/hooks/use-app';
 import { faceOf } from '@/rules/story/face';
 import { appearanceOf, asSaved } from '@/rules/visibility/visibility';
 import type { Size } from '@/types/geometry';
@@ -30,10 +30,10 @@ export function Card(props: Props) {
 
 /** The same, for a parent that already has the card's place: it is drawn from the top left corner. */
 export const CardLayers = memo(function CardLayers({ item, width, height, marked, zoom, faceTestID }: Props) {
-  const viewing = useViewing();
-  const { drawn, opacity } = appearanceOf(item, viewing);
-  const saved = appearanceOf(item, asSaved(viewing));
-  const face = faceOf(item, viewing);
+  const maskSettings = useMaskSettings();
+  const { drawn, opacity } = appearanceOf(item, maskSettings);
+  const saved = appearanceOf(item, asSaved(maskSettings));
+  const face = faceOf(item);
   return (
     <>
       {drawn && opacity < 1 && (

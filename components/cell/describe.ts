@@ -1,17 +1,17 @@
 import { t } from '@/locales';
 import { toPercent } from '@/rules/numbers';
-import { appearanceOf, asSaved, type Viewing } from '@/rules/visibility/visibility';
+import { appearanceOf, asSaved, type MaskSettings } from '@/rules/visibility/visibility';
 import type { Cell, Story } from '@/types/story';
 
 export function nameOf(item: Cell | Story): string {
-  if (!('label' in item)) return item.title;
-  const kind = item.imageId ? 'picture' : item.audio ? 'recording' : item.linkPageId ? 'link' : 'empty';
+  if (item.kind === 'story') return item.title;
+  const kind = item.imageId ? 'picture' : item.audio ? 'recording' : item.linkCellId ? 'link' : 'empty';
   return item.label || item.spokenText || t(`unnamed.${kind}`);
 }
 
 /** What a screen reader says for a card. An editor hears how it is saved, and in full. */
-export function describe(item: Cell | Story, viewing: Viewing, editing: boolean): string {
-  const { state, responds, opacity } = appearanceOf(item, editing ? asSaved(viewing) : viewing);
+export function describe(item: Cell | Story, maskSettings: MaskSettings, editing: boolean): string {
+  const { state, responds, opacity } = appearanceOf(item, editing ? asSaved(maskSettings) : maskSettings);
   if (state === 'shown' || state === 'blank') return nameOf(item);
   const detail =
     editing && state === 'dimmed'

@@ -9,15 +9,17 @@ import { Screen } from '@/components/ui/screen';
 import { Toggle } from '@/components/ui/toggle';
 import { StateChoice } from '@/components/visibility/mask-choices';
 import { MAX_SPOKEN_LENGTH } from '@/constants/limits';
-import { useApp, useAppState, useViewing } from '@/hooks/use-app';
+import { useApp, useAppState } from '@/hooks/use-app';
 import { useDraft } from '@/hooks/use-draft';
 import { useRecorder } from '@/hooks/use-recorder';
 import { useRoutes, type ScreenProps } from '@/hooks/use-routes';
 import { useWordCounting } from '@/hooks/use-word-help';
 import { faceOf } from '@/rules/story/face';
 import { looksNonEnglish } from '@/rules/words/non-english';
-import { findCell, liveStory, positionOf, spokenTextOf } from '@/rules/story/story';
+import { newCellAt, nextPagePosition } from '@/rules/story/page-edits';
+import { blankCell, findCell, liveStory, spokenTextOf } from '@/rules/story/story';
 import { tidyText } from '@/rules/words/text';
+import type { Routes } from '@/types/navigation';
 import type { Cell } from '@/types/story';
 
 import { ColourChoice } from './colour-choice';
@@ -29,24 +31,33 @@ import { lengthError } from './text-errors';
 import { useSuggestingFields } from './use-suggesting-fields';
 
 export function CellEditorScreen({ route, navigation }: ScreenProps<'CellEditor'>) {
-  const { storyId, cellId } = route.params;
+  const { storyId, cellId, side } = route.params;
   const story = useAppState(({ stories }) => liveStory(stories, storyId));
-  const found = story && findCell(story, cellId);
+  const [newId] = useState(useApp().services.device.newId);
+  const found =
+    story &&
+    (cellId
+      ? findCell(story, cellId)
+      : side
+        ? { cell: blankCell(newId), position: 1 }
+        : { cell: newCellAt(story.line, story.line.length, newId), position: nextPagePosition(story) });
   const isGone = !found;
-  // Undo can take away the page that this cell is on.
   useEffect(() => {
     if (isGone) navigation.goBack();
   }, [isGone, navigation]);
-  return (
-    found && <CellEditor storyId={storyId} saved={found.cell} position={positionOf(found.page, found.cell)} />
-  );
+  return found && <CellEditor {...route.params} saved={found.cell} position={found.position} />;
 }
 
-function CellEditor({ storyId, saved, position }: { storyId: string; saved: Cell; position: number }) {
+function CellEditor({
+  storyId,
+  cellId,
+  side,
+  saved,
+  position,
+}: Routes['CellEditor'] & { saved: Cell; position: number }) {
   const { t } = useTranslation();
   const { edits, overlays } = useApp();
   const routes = useRoutes();
-  const viewing = useViewing();
   const draft = useDraft(saved.id, saved);
   const { values: cell, change } = draft;
   const fields = useSuggestingFields<'label' | 'spokenText'>('label', (field) => cell[field], draft.type);
@@ -62,7 +73,14 @@ function CellEditor({ storyId, saved, position }: { storyId: string; saved: Cell
     if (error) return overlays.warn(error);
     const audio = (recorder.state.phase === 'recording' && (await recorder.stop())) || cell.audio;
     const texts = { label: tidyText(cell.label), spokenText: tidyText(cell.spokenText) };
-    if (!(await edits.saveCell(storyId, saved.id, { ...draft.changes, ...texts, audio }))) return;
+    const changes = { ...draft.changes, ...texts, audio };
+    const addPage = side ? edits.addSidePage : edits.addPage;
+    if (
+      !(await (cellId
+        ? edits.saveCell(storyId, cellId, changes)
+        : addPage(storyId, { ...saved, ...changes })))
+    )
+      return;
     countSaved([saved.label, saved.spokenText], [texts.label, texts.spokenText]);
     draft.discard();
     routes.goBack();
@@ -72,12 +90,12 @@ function CellEditor({ storyId, saved, position }: { storyId: string; saved: Cell
     <Screen
       typing
       title={t('common.cell', { position })}
-      onUndo={draft.undo}
+      draft={{ undo: draft.undo }}
       actions={<SaveButton onSave={save} disabled={importing} />}
     >
       <Form>
         <Row>
-          <CellFace testID="cell-preview" face={faceOf(cell, viewing)} width={88} height={88} />
+          <CellFace testID="cell-preview" face={faceOf(cell)} width={88} height={88} />
           <Fill>
             <Field
               {...fields.propsFor('label')}
@@ -125,8 +143,8 @@ function CellEditor({ storyId, saved, position }: { storyId: string; saved: Cell
           <Section title={t('link.title')}>
             <LinkField
               storyId={storyId}
-              pageId={cell.linkPageId}
-              onPick={(linkPageId) => change('linkPageId', linkPageId)}
+              cellId={cell.linkCellId}
+              onPick={(linkCellId) => change('linkCellId', linkCellId)}
             />
           </Section>
         </Later>

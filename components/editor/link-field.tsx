@@ -1,35 +1,39 @@
 import { useTranslation } from 'react-i18next';
 
+import { pageName } from '@/components/pages/page-name';
 import { PagePreview } from '@/components/pages/page-preview';
 import { AppText, Hint } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Fill, Row } from '@/components/ui/layout';
 import { useApp, useAppState } from '@/hooks/use-app';
-import { findPage, pageNumber } from '@/rules/story/story';
+import { pageOf } from '@/rules/story/pages';
+import { findCellIn } from '@/rules/story/story';
 
 interface Props {
   storyId: string;
-  pageId: string | null;
-  onPick(pageId: string | null): void;
+  cellId: string | null;
+  onPick(cellId: string | null): void;
 }
 
-export function LinkField({ storyId, pageId, onPick }: Props) {
+export function LinkField({ storyId, cellId, onPick }: Props) {
   const { t } = useTranslation();
-  const { overlays } = useApp();
+  const { overlays, navigator } = useApp();
   const stories = useAppState((state) => state.stories);
-  const target = pageId ? findPage(stories, pageId) : undefined;
+  const target = cellId ? findCellIn(stories, cellId) : undefined;
+  const page = target && pageOf(target.story, target.cell.id);
+  const onNewPage = () => navigator.push({ name: 'CellEditor', params: { storyId, side: true } });
   return (
     <>
-      {target ? (
+      {target && page ? (
         <Row>
-          <PagePreview page={target.page} width={128} height={72} />
+          <PagePreview page={page} width={128} height={72} />
           <Fill>
-            <AppText>{t('pages.page', { number: pageNumber(target.story, target.page) })}</AppText>
+            <AppText>{pageName(page)}</AppText>
             <Hint numberOfLines={2}>{target.story.title}</Hint>
           </Fill>
         </Row>
       ) : (
-        <Hint color={pageId ? 'warningText' : 'softText'}>{t(pageId ? 'link.deleted' : 'link.none')}</Hint>
+        <Hint color={cellId ? 'warningText' : 'softText'}>{t(cellId ? 'link.deleted' : 'link.none')}</Hint>
       )}
       <Row>
         <Button
@@ -37,9 +41,9 @@ export function LinkField({ storyId, pageId, onPick }: Props) {
           icon="link"
           label={t('link.choose')}
           testID="choose-link"
-          onPress={() => overlays.openSheet({ kind: 'link', storyId, pageId, onPick })}
+          onPress={() => overlays.openSheet({ kind: 'link', storyId, cellId, onPick, onNewPage })}
         />
-        {pageId && (
+        {cellId && (
           <Button
             stacked
             icon="unlink"

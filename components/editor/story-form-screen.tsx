@@ -14,7 +14,8 @@ import type { ScreenProps } from '@/hooks/use-routes';
 import { useWordCounting } from '@/hooks/use-word-help';
 import { looksNonEnglish } from '@/rules/words/non-english';
 import { countTo } from '@/rules/numbers';
-import { baseCells, slotsOf } from '@/rules/story/story';
+import { liveStory } from '@/rules/story/story';
+import { mapChanged, patched } from '@/rules/story/story-edits';
 import { tidyText } from '@/rules/words/text';
 import type { Story } from '@/types/story';
 
@@ -28,7 +29,7 @@ type Values = Record<`text${number}`, string> & Record<`image${number}`, string 
 const ROWS = countTo(CELLS_PER_STORY + 1);
 
 function valuesOf(story: Story | undefined): Values {
-  const rows = story ? [{ label: story.title, imageId: story.coverImageId }, ...baseCells(story)] : [];
+  const rows = story ? [{ label: story.title, imageId: story.coverImageId }, ...story.line] : [];
   const values: Values = {};
   for (const row of ROWS) {
     values[`text${row}`] = rows[row]?.label ?? '';
@@ -39,9 +40,9 @@ function valuesOf(story: Story | undefined): Values {
 
 export function StoryFormScreen({ route, navigation }: ScreenProps<'StoryForm'>) {
   const { t } = useTranslation();
-  const { edits, overlays, player, state } = useApp();
+  const { edits, overlays, player } = useApp();
   const slot = route.params;
-  const story = useAppState(({ stories }) => slotsOf(stories, slot.style)[slot.slotIndex]);
+  const story = useAppState(({ stories }) => liveStory(stories, slot.storyId ?? ''));
   const draftKey = story?.id ?? `${slot.style}-${slot.slotIndex}`;
   const saved = valuesOf(story);
   const draft = useDraft(draftKey, saved);
@@ -64,23 +65,30 @@ export function StoryFormScreen({ route, navigation }: ScreenProps<'StoryForm'>)
       return overlays.warn(errorIn(wrongRow) ?? '');
     }
     const rows = ROWS.slice(1).map((row) => ({ label: tidyText(textIn(row)), imageId: imageIn(row) }));
-    if (!(await edits.saveStoryForm(slot, { title: tidyText(textIn(0)), coverImageId: imageIn(0), rows })))
-      return;
+    const fill = (now: Story) =>
+      patched(now, {
+        title: tidyText(textIn(0)),
+        coverImageId: imageIn(0),
+        line: mapChanged(now.line, (cell, index) => patched(cell, rows[index] ?? {})),
+      });
+    const savedStory = await (story
+      ? edits.editStory('editStory', story.id, fill)
+      : edits.addStory(slot, fill));
+    if (!savedStory) return;
     countSaved(
       ROWS.map((row) => saved[`text${row}`] ?? ''),
       ROWS.map(textIn),
     );
     draft.discard();
     navigation.goBack();
-    const savedStory = slotsOf(state.getState().stories, slot.style)[slot.slotIndex];
-    if (savedStory) player.show(savedStory.id);
+    player.show(savedStory.id);
   }
 
   return (
     <Screen
       typing
       title={t(story ? 'storyForm.edit' : 'storyForm.new')}
-      onUndo={draft.undo}
+      draft={{ undo: draft.undo }}
       actions={<SaveButton onSave={save} />}
     >
       <Form>

@@ -8,7 +8,7 @@ import { RoundButton } from '@/components/ui/round-button';
 import { Screen } from '@/components/ui/screen';
 import { GRID_SIDE } from '@/constants/limits';
 import { COLORS, RADIUS, SPACE } from '@/constants/theme';
-import { useAppState, useEditing, useScanFocus, useSlots, useViewing } from '@/hooks/use-app';
+import { useAppState, useEditing, useScanFocus, useSlots, useMaskSettings } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
 import { useRoutes, type ScreenProps } from '@/hooks/use-routes';
 import { t } from '@/locales';
@@ -27,14 +27,14 @@ const HINT_HEIGHT = 24;
 export function HomeGridScreen({ route }: ScreenProps<'HomeGrid'>) {
   const routes = useRoutes();
   const { style } = route.params;
-  const viewing = useViewing();
+  const maskSettings = useMaskSettings();
   const editing = useEditing();
   const { body, gutter } = useMetrics();
   const slots = useSlots(style);
   // Kept in use mode too, so that locking moves nothing.
   const hintHeight = body.height > 450 ? HINT_HEIGHT : 0;
   const area = { width: body.width - 2 * gutter, height: body.height - gutter - hintHeight };
-  const anyDrawn = slots.some((story) => story && appearanceOf(story, viewing).drawn);
+  const anyDrawn = slots.some((story) => story && appearanceOf(story, maskSettings).drawn);
 
   return (
     <Screen

@@ -9,26 +9,26 @@ import { BottomSheet } from '@/components/ui/overlay-frame';
 import { OwnDimControl } from '@/components/visibility/dim-control';
 import { maskNotes } from '@/components/visibility/mask-notes';
 import { StateChoice } from '@/components/visibility/mask-choices';
-import { useApp, useViewing } from '@/hooks/use-app';
+import { useApp, useMaskSettings } from '@/hooks/use-app';
 import { useRoutes } from '@/hooks/use-routes';
 import { previewing } from '@/rules/visibility/masking';
 import type { Story } from '@/types/story';
 
 export function SlotMenu({ story }: { story: Story }) {
   const { t } = useTranslation();
-  const { edits, overlays } = useApp();
+  const { edits, masks, overlays } = useApp();
   const routes = useRoutes();
-  const viewing = useViewing();
+  const maskSettings = useMaskSettings();
   const [preview, setPreview] = useState<number | null>(null);
   const { id: storyId, style, slotIndex, title } = story;
-  const { masked, warning } = maskNotes(story, viewing);
+  const { masked, warning } = maskNotes(story, maskSettings);
 
   function edit() {
     overlays.closeSheet();
-    routes.navigate('StoryForm', { style, slotIndex });
+    routes.navigate('StoryForm', { style, slotIndex, storyId });
   }
 
-  async function finishWith(saving: Promise<boolean>, notice: string) {
+  async function finishWith(saving: Promise<Story | null>, notice: string) {
     overlays.closeSheet();
     if (await saving) overlays.notify(notice);
   }
@@ -44,6 +44,13 @@ export function SlotMenu({ story }: { story: Story }) {
             label={t('slotMenu.rename')}
             testID="slot-rename"
             onPress={() => overlays.openSheet({ kind: 'rename', storyId })}
+          />
+          <Button
+            stacked
+            icon="move"
+            label={t('move.action')}
+            testID="slot-move"
+            onPress={() => overlays.openSheet({ kind: 'move', storyId })}
           />
           <Button
             stacked
@@ -75,12 +82,12 @@ export function SlotMenu({ story }: { story: Story }) {
         </Row>
         <StateChoice
           value={story.visibility}
-          onChange={(visibility) => void edits.maskSlot(storyId, { visibility })}
+          onChange={(visibility) => void masks.maskSlot(storyId, { visibility })}
         />
         <OwnDimControl
           masks={[story]}
           onPreview={setPreview}
-          onChange={(mask) => edits.maskSlot(storyId, mask)}
+          onChange={(mask) => masks.maskSlot(storyId, mask)}
         />
       </Form>
     </BottomSheet>

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { maskNotes } from '@/components/visibility/mask-notes';
 import { COLORS, RADIUS, WEIGHT } from '@/constants/theme';
 import { TIMING } from '@/constants/timing';
-import { useApp, useEditing, useViewing } from '@/hooks/use-app';
+import { useApp, useEditing, useMaskSettings } from '@/hooks/use-app';
 import { useRoutes } from '@/hooks/use-routes';
 import { t } from '@/locales';
 import { clamp } from '@/rules/numbers';
@@ -38,8 +38,8 @@ export const StorySlot = memo(function StorySlot({
 }: StorySlotProps) {
   const { player, overlays } = useApp();
   const editing = useEditing();
-  const viewing = useViewing();
-  const notes = editing ? maskNotes(story, viewing) : null;
+  const maskSettings = useMaskSettings();
+  const notes = editing ? maskNotes(story, maskSettings) : null;
   const openMenu = () => overlays.openSheet({ kind: 'slot-menu', storyId: story.id });
   const fontSize = clamp(Math.min(width, height) / 8, 10, 13);
   const lineHeight = Math.ceil(fontSize * 1.35);
@@ -57,7 +57,7 @@ export const StorySlot = memo(function StorySlot({
       scanId={scanId.slot(story.slotIndex)}
       testID={slotHandle(story.slotIndex)}
       // An editor hears its marks and notes as they are written.
-      {...(editing && { 'aria-label': undefined, accessibilityHint: describe(story, viewing, editing) })}
+      {...(editing && { 'aria-label': undefined, accessibilityHint: describe(story, maskSettings, editing) })}
       hold={editing ? { ms: TIMING.slotHold, label: t('slotMenu.open'), onHold: openMenu } : undefined}
       onPress={() => void player.open(story)}
     >

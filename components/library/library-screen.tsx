@@ -57,7 +57,6 @@ function SearchField() {
   const { t } = useTranslation();
   const app = useApp();
   const query = useAppState((state) => state.searchQuery);
-  const setQuery = (searchQuery: string) => app.state.setState({ searchQuery });
 
   // On a phone a focused field takes the switch's keys, so a stray tap on it must not last.
   function yieldToSwitchLater() {
@@ -75,7 +74,7 @@ function SearchField() {
       autoCapitalize="none"
       maxFontSizeMultiplier={COMPACT_TEXT_GROWTH}
       value={query}
-      onChangeText={setQuery}
+      onChangeText={app.setSearchQuery}
       onFocus={yieldToSwitchLater}
       after={
         query !== '' && (
@@ -84,7 +83,7 @@ function SearchField() {
             icon="close"
             label={t('scan.clear-search')}
             scan={{ id: scanId.clearSearch, growsFrom: 'right top' }}
-            onPress={() => setQuery('')}
+            onPress={() => app.setSearchQuery('')}
           />
         )
       }

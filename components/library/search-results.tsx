@@ -3,28 +3,29 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { CardLayers } from '@/components/cell/card';
 import { nameOf } from '@/components/cell/describe';
+import { placeName } from '@/components/pages/page-name';
 import { AppText, Hint } from '@/components/ui/app-text';
 import { EmptyState } from '@/components/ui/layout';
 import { List, listStyles } from '@/components/ui/list';
 import { Touchable } from '@/components/ui/touchable';
 import { OPACITY } from '@/constants/theme';
-import { useApp, useAppState, useEditing, useViewing } from '@/hooks/use-app';
-import { useStage } from '@/hooks/use-player-view';
+import { useApp, useAppState, useEditing, useMaskSettings } from '@/hooks/use-app';
+import { useMaskedStories } from '@/hooks/use-player-view';
 import { t } from '@/locales';
 import { search } from '@/rules/visibility/search';
-import { pageNumber, positionOf } from '@/rules/story/story';
+import type { FoundCell } from '@/rules/story/story';
 import { appearanceOf, asSaved } from '@/rules/visibility/visibility';
-import type { Cell, Page, Story } from '@/types/story';
+import type { Story } from '@/types/story';
 
 export function SearchResults() {
-  const { stories, viewing, editing } = useStage();
+  const { stories, maskSettings, editing } = useMaskedStories();
   const query = useAppState((state) => state.searchQuery);
   return (
     <List
       query={query}
-      data={search(stories, query, viewing, editing)}
+      data={search(stories, query, maskSettings, editing)}
       keyExtractor={({ story, at }) => at?.cell.id ?? story.id}
-      renderItem={({ item }) => <Result story={item.story} page={item.at?.page} cell={item.at?.cell} />}
+      renderItem={({ item }) => <Result story={item.story} at={item.at} />}
       initialNumToRender={8}
       ListEmptyComponent={
         <EmptyState icon="search" title={t('search.nothing')} detail={t('search.nothingDetail')} />
@@ -36,19 +37,15 @@ export function SearchResults() {
 const CARD = { width: 80, height: 64 };
 
 /** A story, or one of its cells. */
-const Result = memo(function Result({ story, page, cell }: { story: Story; page?: Page; cell?: Cell }) {
+const Result = memo(function Result({ story, at }: { story: Story; at?: FoundCell }) {
   const { player } = useApp();
-  const viewing = useViewing();
+  const maskSettings = useMaskSettings();
   const editing = useEditing();
+  const cell = at?.cell;
   const item = cell ?? story;
-  const place =
-    !page || !cell
-      ? t('search.story')
-      : page.isExtra
-        ? t('pages.page', { number: pageNumber(story, page) })
-        : t('common.cell', { position: positionOf(page, cell) });
-  const inHiddenStory = editing && cell && !appearanceOf(story, asSaved(viewing)).drawn;
-  const { state } = appearanceOf(item, editing ? asSaved(viewing) : viewing);
+  const place = at ? placeName(at) : t('search.story');
+  const inHiddenStory = editing && cell && !appearanceOf(story, asSaved(maskSettings)).drawn;
+  const { state } = appearanceOf(item, editing ? asSaved(maskSettings) : maskSettings);
   const where = [
     t(`styles.${story.style}`),
     cell && story.title,
@@ -60,7 +57,7 @@ const Result = memo(function Result({ story, page, cell }: { story: Story; page?
     .join(' · ');
   // The match may lie in words that the card does not show.
   const unseenText = cell && cell.spokenText !== nameOf(item) ? cell.spokenText : '';
-  const closed = !editing && !appearanceOf(story, viewing).responds;
+  const closed = !editing && !appearanceOf(story, maskSettings).responds;
 
   function open() {
     Keyboard.dismiss();

@@ -9,11 +9,11 @@ import { ScanRing } from '@/components/ui/ring';
 import { Touchable } from '@/components/ui/touchable';
 import { GRID_SIDE } from '@/constants/limits';
 import { COLORS, RADIUS, SPACE } from '@/constants/theme';
-import { useApp, useScanFocus, useSlots, useViewing } from '@/hooks/use-app';
+import { useApp, useScanFocus, useSlots, useMaskSettings } from '@/hooks/use-app';
 import { t } from '@/locales';
 import { faceOf } from '@/rules/story/face';
 import { scanId } from '@/rules/scanning/scan-targets';
-import { appearanceOf, type Viewing } from '@/rules/visibility/visibility';
+import { appearanceOf, type MaskSettings } from '@/rules/visibility/visibility';
 import type { Size } from '@/types/geometry';
 import type { Story, Style } from '@/types/story';
 
@@ -21,11 +21,11 @@ const STYLE_ICONS: Record<Style, IconName> = { arrows: 'swap-horizontal', pages:
 
 export function SetTile({ style, width, height }: Size & { style: Style }) {
   const { navigator } = useApp();
-  const viewing = useViewing();
+  const maskSettings = useMaskSettings();
   const slots = useSlots(style);
   const scanned = useScanFocus(scanId.set(style));
   const count = t('library.stories', {
-    count: slots.filter((story) => story && appearanceOf(story, viewing).drawn).length,
+    count: slots.filter((story) => story && appearanceOf(story, maskSettings).drawn).length,
   });
   const upright = height > width * 0.9;
   const roomy = upright ? height > 300 : height > 140 && width > 280;
@@ -44,7 +44,13 @@ export function SetTile({ style, width, height }: Size & { style: Style }) {
     >
       <View aria-hidden style={[styles.grid, { width: side, height: side }]}>
         {slots.map((story, index) => (
-          <MiniSlot key={index} story={story} index={index} pitch={side / GRID_SIDE} viewing={viewing} />
+          <MiniSlot
+            key={index}
+            story={story}
+            index={index}
+            pitch={side / GRID_SIDE}
+            maskSettings={maskSettings}
+          />
         ))}
       </View>
       <View style={upright ? styles.below : styles.beside}>
@@ -72,23 +78,23 @@ interface MiniSlotProps {
   story: Story | undefined;
   index: number;
   pitch: number;
-  viewing: Viewing;
+  maskSettings: MaskSettings;
 }
 
-const MiniSlot = memo(function MiniSlot({ story, index, pitch, viewing }: MiniSlotProps) {
+const MiniSlot = memo(function MiniSlot({ story, index, pitch, maskSettings }: MiniSlotProps) {
   const side = pitch * 0.86;
   const margin = (pitch - side) / 2;
   const place = {
     left: (index % GRID_SIDE) * pitch + margin,
     top: Math.floor(index / GRID_SIDE) * pitch + margin,
   };
-  const appearance = story && appearanceOf(story, viewing);
+  const appearance = story && appearanceOf(story, maskSettings);
   if (!appearance?.drawn || !story)
     return <View style={[styles.gap, place, { width: side, height: side, borderRadius: side / 5 }]} />;
   return (
     <View style={[styles.slot, place]}>
       <CellFace
-        face={{ ...faceOf(story, viewing), label: '', fallback: story.title }}
+        face={{ ...faceOf(story), label: '', fallback: story.title }}
         width={side}
         height={side}
         opacity={appearance.opacity}

@@ -4,20 +4,21 @@ import { View } from 'react-native';
 import { Card } from '@/components/cell/card';
 import { nameOf } from '@/components/cell/describe';
 import { AppText } from '@/components/ui/app-text';
-import { UndoButton } from '@/components/ui/header';
+import { HistoryButtons } from '@/components/history/history-buttons';
 import { Fill, Form, Row } from '@/components/ui/layout';
 import { BottomSheet } from '@/components/ui/overlay-frame';
 import { RoundButton } from '@/components/ui/round-button';
 import { useApp } from '@/hooks/use-app';
-import { pageIn } from '@/rules/story/story';
+import { pageOf } from '@/rules/story/pages';
 import type { Story } from '@/types/story';
 
-export function CellOrderSheet({ story, pageId }: { story: Story; pageId: string }) {
+/** The cells of the page that holds `cellId`. */
+export function CellOrderSheet({ story, cellId }: { story: Story; cellId: string }) {
   const { t } = useTranslation();
   const { edits } = useApp();
-  const cells = pageIn(story, pageId)?.cells ?? [];
+  const cells = pageOf(story, cellId)?.cells ?? [];
   return (
-    <BottomSheet title={t('pages.reorderCells')} actions={<UndoButton />}>
+    <BottomSheet title={t('pages.reorderCells')} actions={<HistoryButtons />}>
       <Form>
         {cells.map((cell, index) => (
           <Row key={cell.id}>
@@ -30,6 +31,7 @@ export function CellOrderSheet({ story, pageId }: { story: Story; pageId: string
             {([-1, 1] as const).map((direction) => (
               <RoundButton
                 key={direction}
+                repeatable
                 testID={`${direction < 0 ? 'earlier' : 'later'}-${index + 1}`}
                 icon={direction < 0 ? 'arrow-up' : 'arrow-down'}
                 label={t(direction < 0 ? 'pages.cellEarlier' : 'pages.cellLater', { position: index + 1 })}

@@ -1,82 +1,94 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { describe } from '@/components/cell/describe';
 import { Thumbnail } from '@/components/cell/thumbnail';
-import { AppText } from '@/components/ui/app-text';
+import { AppText, Hint } from '@/components/ui/app-text';
+import { Fill } from '@/components/ui/layout';
 import { TileGrid } from '@/components/ui/tile-grid';
 import { COLORS, RADIUS, SPACE } from '@/constants/theme';
-import { useViewing } from '@/hooks/use-app';
+import { useMaskSettings } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
 import { t } from '@/locales';
-import { livePages, pageNumber } from '@/rules/story/story';
+import { linePages, sidePagesOf } from '@/rules/story/pages';
+import { findCell } from '@/rules/story/story';
 import type { Size } from '@/types/geometry';
 import type { Page, Story } from '@/types/story';
 
+import { pageName } from './page-name';
 import { PagePreview } from './page-preview';
 
 interface Props {
   story: Story;
   width: number;
   chosenId: string | null;
+  /** The ids of the side pages that no link leads to. */
   unreachable?: Set<string>;
   onChoose(pageId: string): void;
 }
 
-/** A story's pages as numbered previews, with the chosen one ringed. */
+/** A story's pages as numbered previews, in the order in which they are told, and its side pages apart. */
 export function PageGrid({ story, width, chosenId, unreachable, onChoose }: Props) {
-  const { scale } = useMetrics();
-  const isSwipe = story.style === 'swipe';
-  const heightFor = (tileWidth: number) => Math.round(tileWidth * (isSwipe ? 0.5 : 1));
+  const { scale, landscape } = useMetrics();
+  const sidePages = sidePagesOf(story);
+  const sideBySide = landscape && sidePages.length > 0;
+
+  function grid(pages: Page[]) {
+    const isWide = pages.some(({ cells }) => cells.length > 1);
+    const heightFor = (tileWidth: number) => Math.round(tileWidth * (isWide ? 0.5 : 1));
+    return (
+      <TileGrid
+        items={pages}
+        revealId={chosenId}
+        width={sideBySide ? width / 2 - SPACE.m : width}
+        minTileWidth={(isWide ? 260 : 88) * scale}
+        tileHeight={heightFor}
+        renderTile={(page, tileWidth) => (
+          <PageTile
+            page={page}
+            width={tileWidth}
+            height={heightFor(tileWidth)}
+            chosen={page.id === chosenId}
+            unreachable={!!unreachable?.has(findCell(story, page.id)?.sidePage?.id ?? '')}
+            onChoose={onChoose}
+          />
+        )}
+      />
+    );
+  }
+
   return (
-    <TileGrid
-      items={livePages(story)}
-      revealId={chosenId}
-      width={width}
-      minTileWidth={(isSwipe ? 260 : 88) * scale}
-      tileHeight={heightFor}
-      renderTile={(page, tileWidth) => (
-        <PageTile
-          page={page}
-          number={pageNumber(story, page)}
-          width={tileWidth}
-          height={heightFor(tileWidth)}
-          chosen={page.id === chosenId}
-          unreachable={unreachable?.has(page.id) ?? false}
-          onChoose={onChoose}
-        />
+    <Fill style={sideBySide && styles.sideBySide}>
+      <Fill style={!sideBySide && styles.line}>{grid(linePages(story))}</Fill>
+      {sidePages.length > 0 && (
+        <Fill style={styles.sidePages}>
+          <Hint role="heading" compact style={styles.heading}>
+            {t('pages.sidePages')}
+          </Hint>
+          {grid(sidePages)}
+        </Fill>
       )}
-    />
+    </Fill>
   );
 }
 
 interface TileProps extends Size, Pick<Props, 'onChoose'> {
   page: Page;
-  number: number;
   chosen: boolean;
   unreachable: boolean;
 }
 
-const PageTile = memo(function PageTile({
-  page,
-  number,
-  width,
-  height,
-  chosen,
-  unreachable,
-  onChoose,
-}: TileProps) {
-  const viewing = useViewing();
-  const name = t(page.isExtra ? 'pages.linkedPage' : 'pages.page', { number });
-  const cells = page.cells.map((cell) => describe(cell, viewing, true)).join('; ');
+function PageTile({ page, width, height, chosen, unreachable, onChoose }: TileProps) {
+  const maskSettings = useMaskSettings();
+  const { kind, number } = page;
+  const cells = page.cells.map((cell) => describe(cell, maskSettings, true)).join('; ');
   return (
     <Thumbnail
-      tag={number}
+      tag={kind === 'side' ? t('pages.sideTag', { number }) : number}
       width={width}
       height={height}
       chosen={chosen}
-      testID={`page-${number}`}
-      aria-label={[name, unreachable && t('pages.unreachable'), cells].filter(Boolean).join(', ')}
+      testID={`${kind === 'side' ? 'side' : 'page'}-${number}`}
+      aria-label={[pageName(page), unreachable && t('pages.unreachable'), cells].filter(Boolean).join(', ')}
       onPress={() => onChoose(page.id)}
     >
       {page.cells.length > 1 ? (
@@ -87,23 +99,20 @@ const PageTile = memo(function PageTile({
       ) : (
         <PagePreview page={page} width={width} height={height} />
       )}
-      {page.isExtra && (
-        <AppText
-          bold
-          compact
-          size="caption"
-          color="ink"
-          numberOfLines={1}
-          style={[styles.flag, unreachable && styles.warning]}
-        >
-          {t(unreachable ? 'pages.unreachable' : 'pages.linked')}
+      {unreachable && (
+        <AppText bold compact size="caption" color="ink" numberOfLines={1} style={styles.flag}>
+          {t('pages.unreachable')}
         </AppText>
       )}
     </Thumbnail>
   );
-});
+}
 
 const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row' },
+  line: { flex: 2 },
+  sidePages: { backgroundColor: COLORS.well },
+  heading: { paddingHorizontal: SPACE.m, paddingTop: SPACE.s },
   frame: { padding: SPACE.s, borderRadius: RADIUS.card, backgroundColor: COLORS.well },
   flag: {
     position: 'absolute',
@@ -112,7 +121,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.round,
-    backgroundColor: COLORS.softText,
+    backgroundColor: COLORS.warning,
   },
-  warning: { backgroundColor: COLORS.warning },
 });

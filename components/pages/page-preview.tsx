@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Card, CardLayers } from '@/components/cell/card';
+import { CELLS_PER_STORY } from '@/constants/limits';
 import type { Size } from '@/types/geometry';
 import type { Page } from '@/types/story';
 
 const COLUMNS = 4;
 const GAP = 3;
 
-export function PagePreview({ page, width, height }: Size & { page: Page }) {
+export function PagePreview({ page, width, height }: Size & { page: Pick<Page, 'cells'> }) {
   const [first, second] = page.cells;
   const small = {
     width: Math.floor((width - (COLUMNS - 1) * GAP) / COLUMNS),
@@ -18,7 +19,9 @@ export function PagePreview({ page, width, height }: Size & { page: Page }) {
       {first && !second ? (
         <CardLayers marked item={first} width={width} height={height} />
       ) : (
-        page.cells.map((cell) => <Card key={cell.id} marked item={cell} {...small} />)
+        page.cells
+          .slice(0, CELLS_PER_STORY)
+          .map((cell) => <Card key={cell.id} marked item={cell} {...small} />)
       )}
     </View>
   );

@@ -10,7 +10,8 @@ import { List, listStyles } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { useApp, useAppState } from '@/hooks/use-app';
 import { dateAndTime } from '@/rules/dates';
-import { binOf, isBlank, type BinItem } from '@/rules/story/story';
+import { binOf, type BinItem } from '@/rules/story/bin';
+import { isBlank } from '@/rules/story/story';
 
 import { PagePreview } from './page-preview';
 

@@ -14,7 +14,7 @@ import type { Rect, Size } from '@/types/geometry';
 
 import { RING_ROOM, cardInColumn } from './card-area';
 import { PlayerCell } from './player-cell';
-import { useShowing } from './showing';
+import { usePlayerLayout } from './player-layout';
 
 export function ArrowsLayout({ width, height }: Size) {
   const { gutter, target } = useMetrics();
@@ -33,7 +33,7 @@ export function ArrowsLayout({ width, height }: Size) {
 }
 
 function Cards({ rect, area }: { rect: Rect; area: Size }) {
-  const { view } = useShowing();
+  const { view } = usePlayerLayout();
   const { story, cells, stops, place } = view;
   // The neighbours are drawn unseen, after the turn's own frame, so that the next turn finds them ready.
   const settled = useDeferredValue<PlayerView | null>(view, null);

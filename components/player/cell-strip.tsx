@@ -5,20 +5,26 @@ import { CardLayers } from '@/components/cell/card';
 import { describe } from '@/components/cell/describe';
 import { Thumbnail } from '@/components/cell/thumbnail';
 import { Row } from '@/components/ui/layout';
-import { useApp, useViewing } from '@/hooks/use-app';
+import { useApp, useMaskSettings } from '@/hooks/use-app';
 import { t } from '@/locales';
 import type { Size } from '@/types/geometry';
 import type { Cell } from '@/types/story';
 
 /** The editor's way to any cell of the page, hidden or not. The size is that of one thumbnail. */
-export function CellStrip({ cells, chosen, width, height }: Size & { cells: Cell[]; chosen: Cell[] }) {
+export function CellStrip({
+  cells,
+  first,
+  chosen,
+  width,
+  height,
+}: Size & { cells: Cell[]; first: number; chosen: Cell[] }) {
   return (
     <Row style={styles.strip}>
       {cells.map((cell, index) => (
         <StripCell
           key={cell.id}
           cell={cell}
-          position={index + 1}
+          position={first + index}
           chosen={chosen.includes(cell)}
           width={width}
           height={height}
@@ -36,7 +42,7 @@ interface StripCellProps extends Size {
 
 const StripCell = memo(function StripCell({ cell, position, chosen, width, height }: StripCellProps) {
   const { player } = useApp();
-  const viewing = useViewing();
+  const maskSettings = useMaskSettings();
   return (
     <Thumbnail
       width={width}
@@ -44,7 +50,7 @@ const StripCell = memo(function StripCell({ cell, position, chosen, width, heigh
       tag={position}
       chosen={chosen}
       testID={`strip-${position}`}
-      aria-label={`${t('common.cell', { position })}: ${describe(cell, viewing, true)}`}
+      aria-label={`${t('common.cell', { position })}: ${describe(cell, maskSettings, true)}`}
       onPress={() => void player.dispatch({ type: 'show', position, by: 'editor' })}
     >
       <CardLayers marked item={cell} width={width} height={height} />

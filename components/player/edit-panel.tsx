@@ -8,24 +8,24 @@ import { ScopeChoice, StateChoice, sharedVisibility } from '@/components/visibil
 import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { useApp } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
-import { useStage } from '@/hooks/use-player-view';
+import { useMaskedStories } from '@/hooks/use-player-view';
 import { useRoutes } from '@/hooks/use-routes';
 import { t } from '@/locales';
 import { unreachablePages } from '@/rules/story/links';
 import { cellsInScope, type Scope } from '@/rules/visibility/masking';
-import { pageIn, pageNumber } from '@/rules/story/story';
+import { roundOf } from '@/rules/story/pages';
 import { asSaved } from '@/rules/visibility/visibility';
 import type { Visibility } from '@/types/story';
 
 import { CellStrip } from './cell-strip';
 import { editPanelSize } from './panel-size';
-import { useShowing } from './showing';
+import { usePlayerLayout } from './player-layout';
 
 /** The strip of cells and the one-tap visibility control. */
 export function EditPanel() {
-  const { view } = useShowing();
-  const { edits } = useApp();
-  const { stories, viewing } = useStage();
+  const { view } = usePlayerLayout();
+  const { masks } = useApp();
+  const { stories, maskSettings } = useMaskedStories();
   const metrics = useMetrics();
   const { width, height, padding, thumbnail } = editPanelSize(metrics);
   const [scope, setScope] = useState<Scope>('this');
@@ -33,7 +33,8 @@ export function EditPanel() {
   const storyId = story.id;
   const cellId = (view.cell ?? cells[0])?.id ?? '';
   const covered = cellsInScope(story, cellId, scope);
-  const extraPage = pageIn(story, place.extraPageId);
+  const { sidePageId } = place;
+  const round = roundOf(place.position);
 
   // Its colour runs on to the screen's edges, while its controls keep to the safe area.
   const { right, bottom } = metrics.insets;
@@ -45,7 +46,7 @@ export function EditPanel() {
   };
 
   function make(visibility: Visibility) {
-    void edits.maskCells(
+    void masks.maskCells(
       storyId,
       covered.map(({ id }) => id),
       { visibility },
@@ -56,11 +57,18 @@ export function EditPanel() {
   return (
     <View style={[styles.panel, { width, height }, pastSafeArea, !metrics.landscape && styles.below]}>
       <ScrollView contentContainerStyle={[styles.content, { padding }]}>
-        <CellStrip cells={cells} chosen={covered} {...thumbnail} />
-        {extraPage && (
+        <CellStrip
+          cells={cells.slice(round.first - 1, round.last)}
+          first={round.first}
+          chosen={covered}
+          {...thumbnail}
+        />
+        {sidePageId && (
           <Row>
-            <Hint>{t('pages.linkedPage', { number: pageNumber(story, extraPage) })}</Hint>
-            {unreachablePages(stories, story, asSaved(viewing)).has(extraPage.id) && (
+            <Hint>
+              {t('pages.sidePage', { number: story.sidePages.findIndex(({ id }) => id === sidePageId) + 1 })}
+            </Hint>
+            {unreachablePages(stories, story, asSaved(maskSettings)).has(sidePageId) && (
               <AppText size="small" color="warningText">
                 {t('pages.unreachable')}
               </AppText>

@@ -11,7 +11,7 @@ import { swipeTarget } from '@/rules/player/player-view';
 import { isScanning } from '@/store/app-state';
 
 import { RING_ROOM, insideRing } from './card-area';
-import { useShowing } from './showing';
+import { usePlayerLayout } from './player-layout';
 
 interface Props {
   pageWidth: number;
@@ -20,7 +20,7 @@ interface Props {
 
 /** The screens of Pages and Swipe. The player decides which one shows; the carousel only follows. */
 export function Pager({ pageWidth, renderPosition }: Props) {
-  const { view, width, height, screens, screenIndex } = useShowing();
+  const { view, width, height, screens, screenIndex } = usePlayerLayout();
   const { player } = useApp();
   const parts = useLazy(carousel);
   const scanning = useAppState(isScanning);
@@ -48,7 +48,7 @@ export function Pager({ pageWidth, renderPosition }: Props) {
   return (
     <parts.SlidingPages
       // Other screens or another size start it afresh, at the player's place.
-      key={[view.story.id, view.place.extraPageId, width, height, ...screens].join()}
+      key={[view.story.id, view.place.sidePageId, width, height, ...screens].join()}
       count={screens.length}
       index={screenIndex}
       width={width}

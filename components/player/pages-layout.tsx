@@ -3,10 +3,10 @@ import type { Size } from '@/types/geometry';
 import { insideRing } from './card-area';
 import { Pager } from './pager';
 import { PlayerCell } from './player-cell';
-import { useShowing } from './showing';
+import { usePlayerLayout } from './player-layout';
 
 export function PagesLayout(size: Size) {
-  const { story, cells } = useShowing().view;
+  const { story, cells } = usePlayerLayout().view;
   const area = insideRing(size);
   return (
     <Pager

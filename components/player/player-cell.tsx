@@ -11,7 +11,7 @@ import { t } from '@/locales';
 import { linkTarget } from '@/rules/story/links';
 import { scanId } from '@/rules/scanning/scan-targets';
 import { isBlank } from '@/rules/story/story';
-import { viewingOf } from '@/rules/visibility/visibility';
+import { maskSettingsOf } from '@/rules/visibility/visibility';
 import type { Rect } from '@/types/geometry';
 import type { Cell, Story } from '@/types/story';
 
@@ -45,7 +45,7 @@ export const PlayerCell = memo(function PlayerCell({
   );
   const hasDeadLink = useAppState(
     ({ editing, stories, settings }) =>
-      editing && !!cell.linkPageId && !linkTarget(stories, story, cell, viewingOf(settings)),
+      editing && !!cell.linkCellId && !linkTarget(stories, story, cell, maskSettingsOf(settings)),
   );
 
   function press() {

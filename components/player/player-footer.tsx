@@ -8,9 +8,10 @@ import { useMetrics } from '@/hooks/use-metrics';
 import { t } from '@/locales';
 import { needsNextButton } from '@/rules/player/player';
 import { scanId } from '@/rules/scanning/scan-targets';
-import { isScanning, stageOf } from '@/store/app-state';
+import { roundOf } from '@/rules/story/pages';
+import { isScanning, maskedStoriesOf } from '@/store/app-state';
 
-import { useShowing } from './showing';
+import { usePlayerLayout } from './player-layout';
 
 export function PlayerFooter() {
   const { player } = useApp();
@@ -40,9 +41,9 @@ export function PlayerFooter() {
 
 function NextButton() {
   const { player } = useApp();
-  const { view } = useShowing();
+  const { view } = usePlayerLayout();
   const needed = useAppState(
-    (now) => !!now.player && !isScanning(now) && needsNextButton(now.player, view, stageOf(now)),
+    (now) => !!now.player && !isScanning(now) && needsNextButton(now.player, view, maskedStoriesOf(now)),
   );
   return (
     needed && (
@@ -60,10 +61,11 @@ function NextButton() {
 
 /** Also how a screen reader, which takes swipes for itself, turns the page. */
 function Progress() {
-  const { view, screens, screenIndex } = useShowing();
+  const { view, screens, screenIndex } = usePlayerLayout();
   const { player } = useApp();
   const { stops, place } = view;
   if (stops.length < 2) return null;
+  const round = roundOf(place.position);
   const reached = stops.indexOf(place.position) + 1;
   return (
     <View
@@ -82,9 +84,11 @@ function Progress() {
       }
       style={styles.dots}
     >
-      {stops.map((stop) => (
-        <Dot key={stop} passed={stop < place.position} here={!!screens[screenIndex]?.includes(stop)} />
-      ))}
+      {stops
+        .filter((stop) => stop >= round.first && stop <= round.last)
+        .map((stop) => (
+          <Dot key={stop} passed={stop < place.position} here={!!screens[screenIndex]?.includes(stop)} />
+        ))}
     </View>
   );
 }

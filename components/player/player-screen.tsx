@@ -20,7 +20,7 @@ import { HomeButton } from './home-controls';
 import { PagesLayout } from './pages-layout';
 import { editPanelSize } from './panel-size';
 import { PlayerFooter } from './player-footer';
-import { ShowingContext } from './showing';
+import { PlayerLayoutContext } from './player-layout';
 import { SwipeLayout } from './swipe-layout';
 
 const LAYOUTS = { arrows: ArrowsLayout, pages: PagesLayout, swipe: SwipeLayout };
@@ -42,7 +42,7 @@ function Player({ view }: { view: PlayerView }) {
   const editing = useEditing();
   const canRetrace = useAppState((state) => !!state.player?.trail.length);
   const { story, place } = view;
-  usePreparedMedia(story.id, place.extraPageId);
+  usePreparedMedia(story.id, place.sidePageId);
 
   const { body, landscape, target, gutter } = metrics;
   const panel = editPanelSize(metrics);
@@ -59,7 +59,7 @@ function Player({ view }: { view: PlayerView }) {
   const Layout = isEmpty ? NothingShown : LAYOUTS[story.style];
 
   return (
-    <ShowingContext value={{ view, width, height, screens, screenIndex }}>
+    <PlayerLayoutContext value={{ view, width, height, screens, screenIndex }}>
       <Screen
         title={story.title}
         leading={showsHomeColumn ? <View style={{ width: target }} /> : <HomeButton />}
@@ -74,7 +74,7 @@ function Player({ view }: { view: PlayerView }) {
           {editing && <LazyEditPanel />}
         </View>
       </Screen>
-    </ShowingContext>
+    </PlayerLayoutContext>
   );
 }
 

@@ -11,14 +11,14 @@ import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { useApp, useSettings } from '@/hooks/use-app';
 import { faceOf } from '@/rules/story/face';
 import { blankCell } from '@/rules/story/story';
-import { appearanceOf, viewingOf } from '@/rules/visibility/visibility';
+import { appearanceOf, maskSettingsOf } from '@/rules/visibility/visibility';
 
 export function DimmingSection() {
   const { t } = useTranslation();
   const { edits } = useApp();
   const settings = useSettings();
   const [preview, setPreview] = useState<number | null>(null);
-  const viewing = { ...viewingOf(settings), dimOpacity: preview ?? settings.dimOpacity };
+  const maskSettings = { ...maskSettingsOf(settings), dimOpacity: preview ?? settings.dimOpacity };
   const samples = (['shown', 'dimmed'] as const).map((visibility) => ({
     ...blankCell(visibility),
     visibility,
@@ -30,10 +30,10 @@ export function DimmingSection() {
         {samples.map((cell) => (
           <CellFace
             key={cell.id}
-            face={faceOf(cell, viewing)}
+            face={faceOf(cell)}
             width={112}
             height={72}
-            opacity={appearanceOf(cell, viewing).opacity}
+            opacity={appearanceOf(cell, maskSettings).opacity}
           />
         ))}
       </Row>
@@ -41,7 +41,7 @@ export function DimmingSection() {
         dimOpacity={settings.dimOpacity}
         dimmedActive={settings.dimmedActive}
         onPreview={setPreview}
-        onChange={edits.changeAppDimming}
+        onChange={edits.changeSettings}
       />
       <Hint>{t('visibility.dimmedCellsHint')}</Hint>
       <ShowEverythingToggle />

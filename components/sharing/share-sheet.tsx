@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { Loading } from '@/components/ui/layout';
 import { Dialog } from '@/components/ui/overlay-frame';
 import { MAX_SHARED_CELLS } from '@/constants/limits';
-import { useApp, useAppState, useViewing } from '@/hooks/use-app';
+import { useApp, useAppState, useMaskSettings } from '@/hooks/use-app';
 import { cellsToShare, fileNameFor } from '@/rules/exchange/sharing';
 import type { Story } from '@/types/story';
 
@@ -19,7 +19,7 @@ export function ShareSheet({ story }: { story: Story }) {
   const { t } = useTranslation();
   const { services, overlays } = useApp();
   const poster = useRef<View>(null);
-  const everyCell = cellsToShare(story, useViewing());
+  const everyCell = cellsToShare(story, useMaskSettings());
   const cells = everyCell.slice(0, MAX_SHARED_CELLS);
   const [laidOut, setLaidOut] = useState(false);
   const [drawn, setDrawn] = useState<string[]>([]);

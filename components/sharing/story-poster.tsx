@@ -5,7 +5,7 @@ import { CellFace } from '@/components/cell/cell-face';
 import { AppText } from '@/components/ui/app-text';
 import { CELLS_PER_STORY } from '@/constants/limits';
 import { COLORS, SPACE } from '@/constants/theme';
-import { useViewing } from '@/hooks/use-app';
+import { useMaskSettings } from '@/hooks/use-app';
 import { faceOf } from '@/rules/story/face';
 import { appearanceOf, asSaved } from '@/rules/visibility/visibility';
 import type { Cell } from '@/types/story';
@@ -19,7 +19,7 @@ interface Props {
 
 /** The image that is shared. */
 export function StoryPoster({ title, cells, onPictureDrawn, ref }: Props) {
-  const viewing = asSaved(useViewing());
+  const maskSettings = asSaved(useMaskSettings());
   const isLong = cells.length > 2 * CELLS_PER_STORY;
   const columns = isLong ? 6 : cells.length <= 4 ? 2 : cells.length <= 6 ? 3 : 4;
   const side = isLong ? 160 : 260;
@@ -36,12 +36,12 @@ export function StoryPoster({ title, cells, onPictureDrawn, ref }: Props) {
         {cells.map((cell) => (
           <View key={cell.id}>
             <CellFace
-              face={{ ...faceOf(cell, viewing), hasLink: false }}
+              face={{ ...faceOf(cell), hasLink: false }}
               width={side}
               height={side}
               onPictureDrawn={() => onPictureDrawn(cell.id)}
             />
-            <View style={[styles.veil, { opacity: 1 - appearanceOf(cell, viewing).opacity }]} />
+            <View style={[styles.veil, { opacity: 1 - appearanceOf(cell, maskSettings).opacity }]} />
           </View>
         ))}
       </View>

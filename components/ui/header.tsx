@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { HistoryButtons, type DraftHistory } from '@/components/history/history-buttons';
 import { LockButton } from '@/components/lock/lock-button';
 import { COLORS, RADIUS, SPACE } from '@/constants/theme';
-import { useApp, useAppState, useEditing } from '@/hooks/use-app';
+import { useAppState, useEditing } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
 import { useRoutes } from '@/hooks/use-routes';
 import { t } from '@/locales';
@@ -19,17 +20,22 @@ export interface HeaderProps {
   /** Takes the place of the Back button. Null leaves none. */
   leading?: ReactNode;
   actions?: ReactNode;
-  /** Takes back a form's unsaved change, ahead of what has been saved. */
-  onUndo?(): void;
+  draft?: DraftHistory;
 }
 
-export function Header({ title, leading, actions, onUndo }: HeaderProps) {
+export function Header({ title, leading, actions, draft }: HeaderProps) {
   const { headerHeight, gutter, body } = useMetrics();
   const editing = useEditing();
   const tracking = useAppState((state) => state.settings.tracking);
   const showEverything = useAppState((state) => state.showEverything);
   return (
-    <Row style={[styles.header, { height: headerHeight, paddingHorizontal: gutter }]}>
+    <Row
+      style={[
+        styles.header,
+        { height: headerHeight, paddingHorizontal: gutter },
+        body.width < 500 && styles.tight,
+      ]}
+    >
       {leading === undefined ? <BackButton /> : leading}
       <Fill style={leading === null && styles.indented}>
         <AppText
@@ -74,8 +80,9 @@ export function Header({ title, leading, actions, onUndo }: HeaderProps) {
           style={styles.dot}
         />
       )}
-      {editing && <UndoButton onUndo={onUndo} />}
+      {/* Undo keeps to the lock's side on every screen, so it never appears where Save was. */}
       {actions}
+      {editing && <HistoryButtons draft={draft} />}
       <LockButton />
     </Row>
   );
@@ -95,23 +102,9 @@ function BackButton() {
   );
 }
 
-export function UndoButton({ onUndo }: Pick<HeaderProps, 'onUndo'>) {
-  const { edits } = useApp();
-  const hasSteps = useAppState((state) => state.undoSteps.length > 0);
-  return (
-    <RoundButton
-      steady
-      icon="arrow-undo"
-      label={t('common.undo')}
-      testID="undo"
-      disabled={!onUndo && !hasSteps}
-      onPress={onUndo ?? edits.undo}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   header: { zIndex: 1 },
+  tight: { gap: SPACE.xs },
   indented: { paddingLeft: SPACE.s },
   title: { textAlign: 'left' },
   markers: { gap: SPACE.xs },

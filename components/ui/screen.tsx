@@ -12,7 +12,7 @@ interface Props extends HeaderProps {
   typing?: boolean;
 }
 
-export function Screen({ children, typing, title, leading, actions, onUndo }: Props) {
+export function Screen({ children, typing, title, leading, actions, draft }: Props) {
   const { insets } = useMetrics();
   const safeArea = {
     paddingTop: insets.top,
@@ -22,7 +22,7 @@ export function Screen({ children, typing, title, leading, actions, onUndo }: Pr
   };
   const content = (
     <View style={[styles.screen, safeArea]}>
-      <Header title={title} leading={leading} actions={actions} onUndo={onUndo} />
+      <Header title={title} leading={leading} actions={actions} draft={draft} />
       {children}
     </View>
   );

@@ -9,20 +9,16 @@ import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { Touchable } from '@/components/ui/touchable';
 import { COLORS, RADIUS, SPACE } from '@/constants/theme';
-import { useApp, useViewing } from '@/hooks/use-app';
+import { useApp, useMaskSettings } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
 import { t } from '@/locales';
 import { APP_DIMMING, hasOwnDimming, previewing } from '@/rules/visibility/masking';
 import { toPercent } from '@/rules/numbers';
-import { pageNumber, positionOf } from '@/rules/story/story';
+import type { FoundCell } from '@/rules/story/story';
 import { appearanceOf, asSaved } from '@/rules/visibility/visibility';
 import type { Size } from '@/types/geometry';
-import type { Cell, Page, Story } from '@/types/story';
 
-interface Props extends Size {
-  story: Story;
-  page: Page;
-  cell: Cell;
+interface Props extends Size, FoundCell {
   picked: boolean;
   /** The opacity under the finger on the slider. */
   preview: number | null;
@@ -32,7 +28,8 @@ interface Props extends Size {
 /** A cell in the Visibility sheet, with whose dimming it follows. */
 export const GlanceTile = memo(function GlanceTile({
   story,
-  page,
+  sidePage,
+  position,
   cell,
   picked,
   preview,
@@ -40,15 +37,12 @@ export const GlanceTile = memo(function GlanceTile({
   height,
   onPick,
 }: Props) {
-  const { edits } = useApp();
-  const viewing = useViewing();
+  const { masks } = useApp();
+  const maskSettings = useMaskSettings();
   const { target } = useMetrics();
   const shown = previewing(cell, preview);
-  const { state, opacity } = appearanceOf(shown, asSaved(viewing));
-  const position = positionOf(page, cell);
-  const tag = !page.isExtra
-    ? position
-    : [`p${pageNumber(story, page)}`, page.cells.length > 1 && position].filter(Boolean).join('.');
+  const { state, opacity } = appearanceOf(shown, asSaved(maskSettings));
+  const tag = sidePage ? `s${story.sidePages.indexOf(sidePage) + 1}.${position}` : position;
   const percent = toPercent(opacity);
 
   return (
@@ -59,7 +53,7 @@ export const GlanceTile = memo(function GlanceTile({
         height={height}
         chosen={picked}
         testID={`pick-${tag}`}
-        aria-label={`${tag}: ${describe(shown, viewing, true)}`}
+        aria-label={`${tag}: ${describe(shown, maskSettings, true)}`}
         onPress={() => onPick(cell.id)}
       >
         <CardLayers marked item={shown} width={width} height={height} />
@@ -68,7 +62,7 @@ export const GlanceTile = memo(function GlanceTile({
         <Touchable
           testID={`reset-${tag}`}
           aria-label={t('visibility.resetCell', { tag, percent })}
-          onPress={() => void edits.maskCells(story.id, [cell.id], APP_DIMMING)}
+          onPress={() => void masks.maskCells(story.id, [cell.id], APP_DIMMING)}
           style={styles.caption}
         >
           <Row style={styles.chip}>

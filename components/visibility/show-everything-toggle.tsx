@@ -5,14 +5,14 @@ import { useApp, useAppState } from '@/hooks/use-app';
 
 export function ShowEverythingToggle() {
   const { t } = useTranslation();
-  const { state } = useApp();
+  const { masks } = useApp();
   return (
     <Toggle
       testID="show-everything"
       label={t('visibility.showEverything')}
       hint={t('visibility.showEverythingHint')}
       value={useAppState((now) => now.showEverything)}
-      onChange={(showEverything) => state.setState({ showEverything })}
+      onChange={masks.setShowEverything}
     />
   );
 }

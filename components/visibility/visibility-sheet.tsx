@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
-import { UndoButton } from '@/components/ui/header';
+import { HistoryButtons } from '@/components/history/history-buttons';
 import { BottomSheet, useSheetWidth } from '@/components/ui/overlay-frame';
 import { COLORS, SPACE } from '@/constants/theme';
 import { useApp } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
 import { cellsInScope, type Scope } from '@/rules/visibility/masking';
 import { clamp } from '@/rules/numbers';
-import { livePages } from '@/rules/story/story';
+import { cellIndex } from '@/rules/story/story';
 import type { Mask, Story } from '@/types/story';
 
 import { OwnDimControl } from './dim-control';
@@ -23,10 +23,10 @@ const CONTROLS_HEIGHT = 400;
 
 export function VisibilitySheet({ story, cellId }: { story: Story; cellId?: string }) {
   const { t } = useTranslation();
-  const { edits } = useApp();
+  const { masks } = useApp();
   const { landscape, body, target } = useMetrics();
   const sheetWidth = useSheetWidth(landscape);
-  const places = livePages(story).flatMap((page) => page.cells.map((cell) => ({ page, cell })));
+  const places = [...cellIndex(story).values()];
   // It opens on what the slider is most likely wanted for.
   const [anchorId, setAnchorId] = useState(() => {
     const current = places.find(({ cell }) => cell.id === cellId);
@@ -38,7 +38,7 @@ export function VisibilitySheet({ story, cellId }: { story: Story; cellId?: stri
 
   const picked = cellsInScope(story, anchorId, scope);
   const pickedIds = new Set(picked.map(({ id }) => id));
-  const change = (mask: Partial<Mask>) => edits.maskCells(story.id, [...pickedIds], mask);
+  const change = (mask: Partial<Mask>) => masks.maskCells(story.id, [...pickedIds], mask);
   const listWidth = landscape ? sheetWidth / 2 : sheetWidth;
   const width = (listWidth - (COLUMNS - 1) * SPACE.s) / COLUMNS;
   const room = (landscape ? body.height - SPACE.xl : body.height - CONTROLS_HEIGHT) / 2 - target;
@@ -46,7 +46,7 @@ export function VisibilitySheet({ story, cellId }: { story: Story; cellId?: stri
   const twoRows = 2 * (height + target) + SPACE.m;
 
   return (
-    <BottomSheet title={t('visibility.title')} wide={landscape} actions={<UndoButton />}>
+    <BottomSheet title={t('visibility.title')} wide={landscape} actions={<HistoryButtons />}>
       <View style={[styles.parts, landscape && styles.sideBySide]}>
         <View
           style={{
@@ -63,10 +63,9 @@ export function VisibilitySheet({ story, cellId }: { story: Story; cellId?: stri
             keyExtractor={({ cell }) => cell.id}
             columnWrapperStyle={styles.row}
             contentContainerStyle={styles.list}
-            renderItem={({ item: { page, cell } }) => (
+            renderItem={({ item: { cell, ...place } }) => (
               <GlanceTile
-                story={story}
-                page={page}
+                {...place}
                 cell={cell}
                 width={width}
                 height={height}

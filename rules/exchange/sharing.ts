@@ -1,11 +1,11 @@
 import type { Cell, Story } from '@/types/story';
 
 import { liveCells } from '@/rules/story/story';
-import { appearanceOf, asSaved, type Viewing } from '@/rules/visibility/visibility';
+import { appearanceOf, asSaved, type MaskSettings } from '@/rules/visibility/visibility';
 
 /** "Show everything for now" never leaves the device. */
-export function cellsToShare(story: Story, viewing: Viewing): Cell[] {
-  return liveCells(story).filter((cell) => appearanceOf(cell, asSaved(viewing)).drawn);
+export function cellsToShare(story: Story, maskSettings: MaskSettings): Cell[] {
+  return liveCells(story).filter((cell) => appearanceOf(cell, asSaved(maskSettings)).drawn);
 }
 
 // 50 characters of up to four bytes each stay under the 255 bytes that a file name may take.

@@ -1,19 +1,21 @@
 import type { Cell, Stories, Story } from '@/types/story';
 
-import { HOME_COLUMN, linkTarget, type Place } from '@/rules/story/links';
-import { baseCells, liveStory, pageIn } from '@/rules/story/story';
-import { appearanceOf, type Viewing } from '@/rules/visibility/visibility';
+import { HOME_COLUMN, linkTarget, placeOf, type Place } from '@/rules/story/links';
+import { roundOf } from '@/rules/story/pages';
+import { liveStory } from '@/rules/story/story';
+import { appearanceOf, type MaskSettings } from '@/rules/visibility/visibility';
 
-export interface Stage {
+/** The stories, and what decides which of their cells the person at the screen gets. */
+export interface MaskedStories {
   stories: Stories;
-  viewing: Viewing;
+  maskSettings: MaskSettings;
   editing: boolean;
 }
 
 /** What the player shows at a place. */
 export interface PlayerView {
   story: Story;
-  /** The base cells, or those of the extra page. */
+  /** The cells of the line, or of the side page. */
   cells: Cell[];
   /** The positions at which page turns stop. */
   stops: number[];
@@ -22,27 +24,28 @@ export interface PlayerView {
   cell: Cell | undefined;
 }
 
-const WIDE_SCREENS = [
-  [HOME_COLUMN, 1, 2],
-  [3, 4, 5],
-  [6, 7, 8],
+/** The three screens that hold the nine columns of the Swipe page whose first cell is at `first`. */
+const wideScreensFrom = (first: number) => [
+  [HOME_COLUMN, first, first + 1],
+  [first + 2, first + 3, first + 4],
+  [first + 5, first + 6, first + 7],
 ];
 
 /** Null when the story is deleted, or closed to the communicator. */
-export function viewAt(wanted: Place, { stories, viewing, editing }: Stage): PlayerView | null {
+export function viewAt(wanted: Place, { stories, maskSettings, editing }: MaskedStories): PlayerView | null {
   const story = liveStory(stories, wanted.storyId);
-  if (!story || !(editing || appearanceOf(story, viewing).responds)) return null;
+  if (!story || !(editing || appearanceOf(story, maskSettings).responds)) return null;
 
-  const extraPage = pageIn(story, wanted.extraPageId);
-  const cells = extraPage?.cells ?? baseCells(story);
+  const sidePage = story.sidePages.find(({ id }) => id === wanted.sidePageId);
+  const cells = sidePage?.cells ?? story.line;
   const stops = cells.flatMap((cell, index) =>
-    editing || appearanceOf(cell, viewing).drawn ? [index + 1] : [],
+    editing || appearanceOf(cell, maskSettings).drawn ? [index + 1] : [],
   );
   const atHomeColumn = story.style === 'swipe' && wanted.position === HOME_COLUMN;
   const position = atHomeColumn
     ? HOME_COLUMN
     : (stops.find((stop) => stop >= wanted.position) ?? stops.at(-1) ?? HOME_COLUMN);
-  const place = { storyId: story.id, extraPageId: extraPage?.id ?? null, position };
+  const place = { storyId: story.id, sidePageId: sidePage?.id ?? null, position };
   return { story, cells, stops, place, cell: cells[position - 1] };
 }
 
@@ -56,7 +59,11 @@ export function neighbourStop({ stops, place }: PlayerView, direction: 1 | -1): 
 export function screensOf({ story, stops }: PlayerView, wide: boolean): number[][] {
   const columns = story.style === 'swipe' ? [HOME_COLUMN, ...stops] : stops;
   if (story.style !== 'swipe' || !wide) return columns.map((position) => [position]);
-  return WIDE_SCREENS.filter((screen) => screen.some((position) => columns.includes(position)));
+  const stopping = new Set(stops);
+  const pages = new Set([1, ...stops.map((stop) => roundOf(stop).first)]);
+  return [...pages]
+    .flatMap(wideScreensFrom)
+    .filter((screen, index) => index === 0 || screen.some((position) => stopping.has(position)));
 }
 
 /** Where a swipe lands: on the first stop of the neighbouring screen, or on its Home column. */
@@ -67,7 +74,11 @@ export function swipeTarget(view: PlayerView, wide: boolean, direction: 1 | -1):
 }
 
 /** Where the current cell would jump to, if it responds. Edit mode never jumps. */
-export function jumpFrom({ story, cell }: PlayerView, { stories, viewing, editing }: Stage): Place | null {
-  if (!cell || editing || !appearanceOf(cell, viewing).responds) return null;
-  return linkTarget(stories, story, cell, viewing);
+export function jumpFrom(
+  { story, cell }: PlayerView,
+  { stories, maskSettings, editing }: MaskedStories,
+): Place | null {
+  if (!cell || editing || !appearanceOf(cell, maskSettings).responds) return null;
+  const target = linkTarget(stories, story, cell, maskSettings);
+  return target ? placeOf(target) : null;
 }

@@ -4,7 +4,7 @@ import type { Cell } from '@/types/story';
 
 import type { Place } from '@/rules/story/links';
 import { isWithin } from '@/rules/numbers';
-import { jumpFrom, neighbourStop, viewAt, type PlayerView, type Stage } from './player-view';
+import { jumpFrom, neighbourStop, viewAt, type PlayerView, type MaskedStories } from './player-view';
 import { hasMessage } from '@/rules/story/story';
 import { appearanceOf } from '@/rules/visibility/visibility';
 
@@ -22,7 +22,7 @@ export interface PlayerState {
   arrivedAt: number | null;
 }
 
-export interface PlayerWorld extends Stage {
+export interface PlayerConditions extends MaskedStories {
   now: number;
   scanning: boolean;
   /** Something is being said, and "Let each sentence finish" is on. */
@@ -83,7 +83,7 @@ function retrace(state: PlayerState): PlayerStep {
 }
 
 /** What follows a cell's message: its link, or in Pages the next page. */
-function moveOn(state: PlayerState, view: PlayerView, world: PlayerWorld): PlayerStep {
+function moveOn(state: PlayerState, view: PlayerView, world: PlayerConditions): PlayerStep {
   const target = jumpFrom(view, world);
   const turnsItself = view.story.style === 'pages' && !world.editing && !world.scanning;
   const next = turnsItself ? neighbourStop(view, 1) : undefined;
@@ -97,14 +97,14 @@ function tap(
   view: PlayerView,
   position: number,
   method: AccessMethod,
-  world: PlayerWorld,
+  world: PlayerConditions,
 ): PlayerStep {
   const cell = view.cells[position - 1];
   if (!cell) return { state };
   const place = { ...view.place, position };
   const justArrived = state.arrivedAt !== null && isWithin(world.now, state.arrivedAt, TIMING.ignoreTaps);
   const ignored =
-    !appearanceOf(cell, world.viewing).responds ||
+    !appearanceOf(cell, world.maskSettings).responds ||
     state.speakingCellId === cell.id ||
     world.mustWait ||
     (justArrived && method === 'touch');
@@ -121,30 +121,31 @@ export function turn(
   state: PlayerState,
   view: PlayerView,
   direction: 1 | -1,
-  world: Stage & { scanning: boolean },
+  world: MaskedStories & { scanning: boolean },
 ): PlayerStep | null {
   if (world.scanning) return null;
   const stop = neighbourStop(view, direction);
   if (stop !== undefined) return turnTo(state, view, stop);
   if (view.story.style !== 'arrows') return null;
-  if (direction === -1) return view.place.extraPageId && state.trail.length > 0 ? retrace(state) : null;
+  if (direction === -1) return view.place.sidePageId && state.trail.length > 0 ? retrace(state) : null;
   const target = jumpFrom(view, world);
   return target && jump(state, view, target);
 }
 
 /** Whether Pages needs its corner Next button, because a tap on this cell would not turn the page. */
-export function needsNextButton(state: PlayerState, view: PlayerView, stage: Stage): boolean {
+export function needsNextButton(state: PlayerState, view: PlayerView, masked: MaskedStories): boolean {
   const { story, cell } = view;
-  if (story.style !== 'pages' || !cell || stage.editing || neighbourStop(view, 1) === undefined) return false;
+  if (story.style !== 'pages' || !cell || masked.editing || neighbourStop(view, 1) === undefined)
+    return false;
   return (
-    !appearanceOf(cell, stage.viewing).responds ||
-    jumpFrom(view, stage) !== null ||
+    !appearanceOf(cell, masked.maskSettings).responds ||
+    jumpFrom(view, masked) !== null ||
     state.failedCellId === cell.id
   );
 }
 
 /** The one path that touch, switch, keyboard and screen reader take. */
-export function stepPlayer(state: PlayerState, event: PlayerEvent, world: PlayerWorld): PlayerStep {
+export function stepPlayer(state: PlayerState, event: PlayerEvent, world: PlayerConditions): PlayerStep {
   if (event.type === 'retrace') return retrace(state);
   const view = viewAt(state.place, world);
   if (!view) return { state };

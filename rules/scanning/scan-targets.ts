@@ -5,7 +5,7 @@ import { STYLES, type Cell, type Stories, type Story, type Style } from '@/types
 import { countTo } from '@/rules/numbers';
 import type { PlayerView } from '@/rules/player/player-view';
 import { slotsOf } from '@/rules/story/story';
-import { appearanceOf, type Viewing } from '@/rules/visibility/visibility';
+import { appearanceOf, type MaskSettings } from '@/rules/visibility/visibility';
 
 /** `id` is what a control watches for to draw its highlight. */
 export type ScanTarget = { id: string } & (
@@ -35,7 +35,7 @@ export function libraryTargets(searching: boolean): ScanTarget[] {
 export function gridTargets(
   stories: Stories,
   style: Style,
-  viewing: Viewing,
+  maskSettings: MaskSettings,
   pattern: Settings['scanPattern'],
 ): ScanTarget[] {
   const slots = slotsOf(stories, style);
@@ -43,7 +43,7 @@ export function gridTargets(
     const targets = slots
       .slice(row * GRID_SIDE, (row + 1) * GRID_SIDE)
       .flatMap((story): ScanTarget[] =>
-        story && appearanceOf(story, viewing).responds
+        story && appearanceOf(story, maskSettings).responds
           ? [{ id: scanId.slot(story.slotIndex), kind: 'slot', story }]
           : [],
       );
@@ -60,9 +60,13 @@ export function gridTargets(
   return [...rows, { id: scanId.back, kind: 'library' }];
 }
 
-export function playerTargets({ cells }: PlayerView, viewing: Viewing, canRetrace: boolean): ScanTarget[] {
+export function playerTargets(
+  { cells }: PlayerView,
+  maskSettings: MaskSettings,
+  canRetrace: boolean,
+): ScanTarget[] {
   const responding = cells.flatMap((cell, index): ScanTarget[] =>
-    appearanceOf(cell, viewing).responds
+    appearanceOf(cell, maskSettings).responds
       ? [{ id: scanId.cell(index + 1), kind: 'cell', cell, position: index + 1 }]
       : [],
   );

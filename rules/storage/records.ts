@@ -1,7 +1,8 @@
-import { DEFAULT_SETTINGS } from '@/constants/default-settings';
+import { DEFAULT_SETTINGS } from '@/types/settings';
 import type { Content } from '@/types/content';
-import type { ImageAsset, Page, Story } from '@/types/story';
+import type { BinnedPage, ImageAsset, SidePage, Story } from '@/types/story';
 
+import { byDeletion } from '@/rules/story/bin';
 import { byOrder } from '@/rules/story/page-edits';
 import type { StoredRecord } from './record-schema';
 
@@ -22,9 +23,9 @@ const entries = <T>(record: Readonly<Record<string, T>>) => new Map(Object.entri
 
 /** Each of these is a record of its own, so that no record grows with the number of pages. */
 const loosePages = (story: Story | undefined) =>
-  new Map([...(story?.extraPages ?? []), ...(story?.deletedPages ?? [])].map((page) => [page.id, page]));
+  new Map([...(story?.sidePages ?? []), ...(story?.binnedPages ?? [])].map((page) => [page.id, page]));
 
-function storyRecord({ extraPages: _extra, deletedPages: _deleted, ...story }: Story): StoredRecord {
+function storyRecord({ sidePages: _side, binnedPages: _binned, ...story }: Story): StoredRecord {
   return { kind: 'story', story };
 }
 
@@ -49,17 +50,22 @@ export function changedRecords(before: Content, after: Content): RecordChanges {
 export function contentFrom(records: StoredRecord[]): Content {
   const stories: Record<string, Story> = {};
   const images: Record<string, ImageAsset> = {};
-  const pages: { storyId: string; page: Page }[] = [];
+  const pages: { storyId: string; page: SidePage | BinnedPage }[] = [];
   let settings = DEFAULT_SETTINGS;
   for (const record of records) {
     if (record.kind === 'story')
-      stories[record.story.id] = { ...record.story, extraPages: [], deletedPages: [] };
+      stories[record.story.id] = { ...record.story, sidePages: [], binnedPages: [] };
     else if (record.kind === 'page') pages.push(record);
     else if (record.kind === 'image') images[record.image.id] = record.image;
     else settings = record.settings;
   }
-  for (const { storyId, page } of pages.sort((a, b) => byOrder(a.page, b.page))) {
-    stories[storyId]?.[page.deletedAt ? 'deletedPages' : 'extraPages'].push(page);
+  for (const { storyId, page } of pages) {
+    if ('origin' in page) stories[storyId]?.binnedPages.push(page);
+    else stories[storyId]?.sidePages.push(page);
+  }
+  for (const { sidePages, binnedPages } of Object.values(stories)) {
+    sidePages.sort(byOrder);
+    binnedPages.sort(byDeletion);
   }
   return { stories, images, settings };
 }

@@ -1,9 +1,6 @@
 import { CARD_COLORS } from '@/constants/theme';
 import type { Cell, Story } from '@/types/story';
 
-import { baseCells } from './story';
-import { appearanceOf, type Viewing } from '@/rules/visibility/visibility';
-
 /** What a card shows, whether it stands for a cell or for a story. */
 export interface Face {
   label: string;
@@ -15,16 +12,15 @@ export interface Face {
   hasLink: boolean;
 }
 
-export function faceOf(item: Cell | Story, viewing: Viewing): Face {
-  if ('label' in item) {
-    const { label, spokenText, imageId, bgColor, isCore, linkPageId } = item;
-    return { label, fallback: spokenText, imageId, bgColor, isCore, hasLink: linkPageId !== null };
+export function faceOf(item: Cell | Story): Face {
+  if (item.kind === 'cell') {
+    const { label, spokenText, imageId, bgColor, isCore, linkCellId } = item;
+    return { label, fallback: spokenText, imageId, bgColor, isCore, hasLink: linkCellId !== null };
   }
-  const pictured = baseCells(item).find((cell) => cell.imageId && appearanceOf(cell, viewing).drawn);
   return {
     label: item.title,
     fallback: '',
-    imageId: item.coverImageId ?? pictured?.imageId ?? null,
+    imageId: item.coverImageId,
     bgColor: CARD_COLORS.white,
     isCore: false,
     hasLink: false,

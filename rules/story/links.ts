@@ -1,50 +1,58 @@
-import type { Cell, Page, Stories, Story } from '@/types/story';
+import { appearanceOf, type MaskSettings } from '@/rules/visibility/visibility';
+import type { Cell, Stories, Story } from '@/types/story';
 
-import { baseCells, findPage, liveStories, pageIn, positionOf } from './story';
-import { appearanceOf, type Viewing } from '@/rules/visibility/visibility';
+import { findCell, findCellIn, liveStories, type FoundCell } from './story';
 
 /** Where the player stands. */
 export interface Place {
   storyId: string;
-  /** Null among the story's eight base cells. */
-  extraPageId: string | null;
-  /** From 1 to 8, or `HOME_COLUMN`. */
+  /** Null on the story's line. */
+  sidePageId: string | null;
+  /** From 1, along the line or the side page, or `HOME_COLUMN`. */
   position: number;
 }
 
 export const HOME_COLUMN = 0;
 
-export function placeOf(story: Story, page: Page, cell: Cell): Place {
-  return { storyId: story.id, extraPageId: page.isExtra ? page.id : null, position: positionOf(page, cell) };
+export function placeOf({ story, sidePage, position }: FoundCell): Place {
+  return { storyId: story.id, sidePageId: sidePage?.id ?? null, position };
 }
 
-/** Where a cell's link leads. Null if the page is deleted, draws nothing or is in a closed story. */
-export function linkTarget(stories: Stories, from: Story, cell: Cell, viewing: Viewing): Place | null {
-  if (!cell.linkPageId) return null;
-  const ownPage = pageIn(from, cell.linkPageId);
-  const found = ownPage ? { story: from, page: ownPage } : findPage(stories, cell.linkPageId);
-  if (!found || (!ownPage && !appearanceOf(found.story, viewing).responds)) return null;
-  const first = found.page.cells.find((each) => appearanceOf(each, viewing).drawn);
-  return first ? placeOf(found.story, found.page, first) : null;
+/**
+ * The cell that a link leads to. A link into a side page passes over that page's cells that are not
+ * drawn. Undefined if the cell is deleted, is not drawn or is in a closed story.
+ */
+export function linkTarget(
+  stories: Stories,
+  from: Story,
+  { linkCellId }: Cell,
+  maskSettings: MaskSettings,
+): FoundCell | undefined {
+  const named = linkCellId && (findCell(from, linkCellId) ?? findCellIn(stories, linkCellId));
+  if (!named || (named.story !== from && !appearanceOf(named.story, maskSettings).responds)) return undefined;
+  const candidates = named.sidePage?.cells.slice(named.position - 1) ?? [named.cell];
+  const drawn = candidates.find((cell) => appearanceOf(cell, maskSettings).drawn);
+  return drawn && findCell(named.story, drawn.id);
 }
 
-/** The extra pages of `story` to which no chain of responding links leads. */
-export function unreachablePages(stories: Stories, story: Story, viewing: Viewing): Set<string> {
+/** The ids of the side pages of `story` to which no chain of responding links leads. */
+export function unreachablePages(stories: Stories, story: Story, maskSettings: MaskSettings): Set<string> {
+  const unreached = new Set(story.sidePages.map(({ id }) => id));
+  if (unreached.size === 0) return unreached;
   const entrances = liveStories(stories).filter(
-    (each) => each !== story && appearanceOf(each, viewing).responds,
+    (each) => each !== story && appearanceOf(each, maskSettings).responds,
   );
   // The story itself goes first, since it usually reaches all of its own pages.
-  const queue = [...entrances, story].map((from) => ({ from, cells: baseCells(from) }));
+  const queue = [...entrances, story].map((from) => ({ from, cells: from.line }));
   const reached = new Set<string>();
-  const unreached = new Set(story.extraPages.map(({ id }) => id));
   for (let visit = queue.pop(); visit && unreached.size > 0; visit = queue.pop()) {
     for (const cell of visit.cells) {
-      const target = appearanceOf(cell, viewing).responds && linkTarget(stories, visit.from, cell, viewing);
-      if (!target || !target.extraPageId || reached.has(target.extraPageId)) continue;
-      reached.add(target.extraPageId);
-      unreached.delete(target.extraPageId);
-      const from = stories[target.storyId];
-      if (from) queue.push({ from, cells: pageIn(from, target.extraPageId)?.cells ?? [] });
+      const target =
+        appearanceOf(cell, maskSettings).responds && linkTarget(stories, visit.from, cell, maskSettings);
+      if (!target || !target.sidePage || reached.has(target.sidePage.id)) continue;
+      reached.add(target.sidePage.id);
+      unreached.delete(target.sidePage.id);
+      queue.push({ from: target.story, cells: target.sidePage.cells });
     }
   }
   return unreached;

@@ -1,7 +1,7 @@
 import type { Content } from '@/types/content';
 import type { Story } from '@/types/story';
 
-import { cellsOf, everyPage } from './story';
+import { everyCell } from './story';
 
 const LIBRARY_PREFIX = 'library:';
 
@@ -11,10 +11,10 @@ export const libraryImageId = (pictureId: string) => LIBRARY_PREFIX + pictureId;
 export const libraryPictureId = (imageId: string) =>
   imageId.startsWith(LIBRARY_PREFIX) ? imageId.slice(LIBRARY_PREFIX.length) : null;
 
-/** The pictures and recordings that a story refers to, its deleted pages included. */
+/** The pictures and recordings that a story refers to, its binned pages included. */
 export function mediaOf(story: Story): string[] {
-  const ofCells = cellsOf(everyPage(story)).flatMap((cell) => [cell.imageId, cell.audio?.localUri]);
-  return [story.coverImageId, ...ofCells].filter((name) => typeof name === 'string');
+  const ofCells = everyCell(story).flatMap((cell) => [cell.imageId, cell.audio?.localUri]);
+  return [story.coverImageId, story.audio?.localUri, ...ofCells].filter((name) => typeof name === 'string');
 }
 
 export const mediaInStories = ({ stories }: Pick<Content, 'stories'>) =>

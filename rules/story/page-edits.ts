@@ -1,91 +1,109 @@
-import type { Content, EditContext } from '@/types/content';
-import type { Cell, Page, Story } from '@/types/story';
+import { CELLS_PER_STORY } from '@/constants/limits';
+import type { EditContext } from '@/types/content';
+import type { Cell, Page, SidePage, Story } from '@/types/story';
 
+import { cellsPerPage, pageCount, pageOf, startOf } from './pages';
 import { Refusal } from './refusal';
-import { blankPage, findCell, findPage, isBlank, liveCells, pageIn } from './story';
-import { patchCells } from './story-edits';
-import { appearanceOf, viewingOf } from '@/rules/visibility/visibility';
+import { blankCell, blankCells, findCell, isBlank } from './story';
 
-export const isBlankPage = (page: Page) => page.cells.every(isBlank);
+// Ties are broken by id so that side pages come back from storage in the order they had in memory.
+export const byOrder = (a: SidePage, b: SidePage) => a.order - b.order || (a.id < b.id ? -1 : 1);
 
-// Ties are broken by id so that pages come back from storage in the order they had in memory.
-export const byOrder = (a: Page, b: Page) => a.order - b.order || (a.id < b.id ? -1 : 1);
-
-const replaced = (pages: Page[], page: Page) =>
-  pages.map((each) => (each.order === page.order ? page : each));
-
-/** The cell to link a new page from: the last that responds and leads nowhere yet. */
-function linkingCell(story: Story, { stories, settings }: Content): Cell | undefined {
-  const lastExtraPage = story.extraPages.at(-1);
-  // Pages added in a row chain up, even before anything is typed on them.
-  if (lastExtraPage && isBlankPage(lastExtraPage)) return lastExtraPage.cells.at(-1);
-  const viewing = viewingOf(settings);
-  const leadsSomewhere = ({ linkPageId }: Cell) => linkPageId !== null && !!findPage(stories, linkPageId);
-  return liveCells(story).findLast((cell) => appearanceOf(cell, viewing).responds && !leadsSomewhere(cell));
+export function pageHolding(story: Story, cellId: string): Page {
+  const page = pageOf(story, cellId);
+  if (!page) throw new Refusal('gone');
+  return page;
 }
 
-function appendLinked(story: Story, page: Page, content: Content): Story {
-  const from = linkingCell(story, content);
-  const linked = from ? patchCells(story, [from.id], { linkPageId: page.id }) : story;
-  // Past the deleted pages too, which keep their places.
-  const order = [...story.extraPages, ...story.deletedPages].reduce(
-    (next, each) => Math.max(next, each.order + 1),
+export const spliced = (cells: Cell[], start: number, count: number, added: Cell[]) => [
+  ...cells.slice(0, start),
+  ...added,
+  ...cells.slice(start + count),
+];
+
+/** The story with its last page filled up with blank places, as a Swipe page has. */
+function withWholePages(story: Story, context: EditContext): Story {
+  const missing = pageCount(story) * cellsPerPage(story.style) - story.line.length;
+  return { ...story, line: [...story.line, ...blankCells(missing, context)] };
+}
+
+/** A cell for this index of the line. After a hidden cell it starts hidden, so that no lesson runs ahead. */
+export function newCellAt(line: Cell[], index: number, id: string): Cell {
+  const before = line.slice(0, index).findLast((cell) => !isBlank(cell));
+  return { ...blankCell(id), visibility: before?.visibility === 'hidden' ? 'hidden' : 'shown' };
+}
+
+/** The position that the first cell of an added page will have. */
+export const nextPagePosition = (story: Story) => pageCount(story) * cellsPerPage(story.style) + 1;
+
+/** Puts cells on a new page at the end of the line. */
+export function addPage(story: Story, cells: Cell[], context: EditContext): Story {
+  const used = cells.slice(0, cells.findLastIndex((cell) => !isBlank(cell)) + 1);
+  if (used.length === 0) throw new Refusal('blankPage');
+  return withWholePages({ ...story, line: [...withWholePages(story, context).line, ...used] }, context);
+}
+
+export function addSidePage(story: Story, cells: Cell[], { newId }: EditContext): Story {
+  if (cells.every(isBlank)) throw new Refusal('blankPage');
+  // Past the binned side pages too, which keep their places.
+  const order = [...story.sidePages, ...story.binnedPages.map(({ origin }) => origin)].reduce(
+    (next, each) => ('order' in each ? Math.max(next, each.order + 1) : next),
     0,
   );
-  return { ...linked, extraPages: [...linked.extraPages, { ...page, isExtra: true, order }] };
+  return { ...story, sidePages: [...story.sidePages, { id: newId(), order, cells }] };
 }
 
-export function addLinkedPage(story: Story, content: Content, context: EditContext): Story {
-  return appendLinked(story, blankPage(story.style, 0, true, context), content);
+export const withoutSidePage = (story: Story, page: Page): Story => ({
+  ...story,
+  sidePages: story.sidePages.filter(({ cells }) => cells !== page.cells),
+});
+
+/** Moves a side page to the end of the line. Links to its cells still lead to them. */
+export function joinLine(story: Story, cellId: string, context: EditContext): Story {
+  const page = pageHolding(story, cellId);
+  return page.kind === 'side' ? addPage(withoutSidePage(story, page), page.cells, context) : story;
 }
 
-export function deletePage(story: Story, pageId: string, context: EditContext): Story {
-  const page = pageIn(story, pageId);
-  if (!page) throw new Refusal('gone');
-  const deletedPages = [...story.deletedPages, { ...page, deletedAt: context.now }].sort(byOrder);
-  if (page.isExtra)
-    return { ...story, deletedPages, extraPages: story.extraPages.filter((each) => each !== page) };
-  const gap = blankPage(story.style, page.order, false, context);
-  return { ...story, deletedPages, basePages: replaced(story.basePages, gap) };
+/** Pushes the later cells along as far as the next blank place, or onto a new page. */
+export function insertCell(line: Cell[], index: number, cell: Cell): Cell[] {
+  const blankAt = line.findIndex((each, at) => at >= index && isBlank(each));
+  return spliced(blankAt < 0 ? line : spliced(line, blankAt, 1, []), index, 0, [cell]);
 }
 
-export function dropDeletedPage(story: Story, pageId: string): Story {
-  return { ...story, deletedPages: story.deletedPages.filter(({ id }) => id !== pageId) };
+/** Closes the gap that a cell leaves, and keeps the line at eight places or more. */
+export function removeCell(line: Cell[], cellId: string, context: EditContext): Cell[] {
+  const rest = line.filter(({ id }) => id !== cellId);
+  return [...rest, ...blankCells(CELLS_PER_STORY - rest.length, context)];
 }
 
-export function restorePage(story: Story, pageId: string, content: Content): Story {
-  const deleted = story.deletedPages.find(({ id }) => id === pageId);
-  if (!deleted) throw new Refusal('gone');
-  if (story.deletedAt) throw new Refusal('storyInBin');
-  const page = { ...deleted, deletedAt: null };
-  const rest = dropDeletedPage(story, pageId);
-  if (page.isExtra) return { ...rest, extraPages: [...rest.extraPages, page].sort(byOrder) };
-
-  const gaps = rest.basePages.filter(isBlankPage);
-  const gap = gaps.find(({ order }) => order === page.order) ?? gaps[0];
-  if (!gap) return appendLinked(rest, page, content);
-  return { ...rest, basePages: replaced(rest.basePages, { ...page, order: gap.order }) };
+/** Swaps `size` cells with as many beside them. Gives back the same cells at either end. */
+function swapped(cells: Cell[], start: number, size: number, direction: 1 | -1): Cell[] {
+  const first = direction === 1 ? start : start - size;
+  if (first < 0 || first + 2 * size > cells.length) return cells;
+  const pair = cells.slice(first, first + 2 * size);
+  return spliced(cells, first, pair.length, [...pair.slice(size), ...pair.slice(0, size)]);
 }
 
-/** Swaps a page with its neighbour. Base pages and extra pages each keep to their own list. */
-export function movePage(story: Story, pageId: string, direction: 1 | -1): Story {
-  const page = pageIn(story, pageId);
-  if (!page) throw new Refusal('gone');
-  const list = page.isExtra ? 'extraPages' : 'basePages';
-  const neighbour = story[list][story[list].indexOf(page) + direction];
-  if (!neighbour) return story;
-  const moved = replaced(story[list], { ...page, order: neighbour.order });
-  return { ...story, [list]: replaced(moved, { ...neighbour, order: page.order }) };
+/** Swaps a page of the line with its neighbour. */
+export function movePage(story: Story, cellId: string, direction: 1 | -1, context: EditContext): Story {
+  const page = pageHolding(story, cellId);
+  if (page.kind === 'side') return story;
+  const whole = withWholePages(story, context).line;
+  const line = swapped(whole, startOf(story, page), cellsPerPage(story.style), direction);
+  return line === whole ? story : { ...story, line };
 }
 
-/** Swaps a cell of a Swipe page with its neighbour. */
+/** Swaps a cell with its neighbour on the line, or on its side page. */
 export function moveCell(story: Story, cellId: string, direction: 1 | -1): Story {
   const found = findCell(story, cellId);
   if (!found) throw new Refusal('gone');
-  const { page, cell } = found;
-  const neighbour = page.cells[page.cells.indexOf(cell) + direction];
-  if (!neighbour) return story;
-  const cells = page.cells.map((each) => (each === cell ? neighbour : each === neighbour ? cell : each));
-  const list = page.isExtra ? 'extraPages' : 'basePages';
-  return { ...story, [list]: replaced(story[list], { ...page, cells }) };
+  const { sidePage, position } = found;
+  const before = sidePage?.cells ?? story.line;
+  const cells = swapped(before, position - 1, 1, direction);
+  if (cells === before) return story;
+  if (!sidePage) return { ...story, line: cells };
+  return {
+    ...story,
+    sidePages: story.sidePages.map((each) => (each === sidePage ? { ...each, cells } : each)),
+  };
 }

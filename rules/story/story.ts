@@ -1,16 +1,23 @@
 import { CELLS_PER_STORY, SLOT_COUNT } from '@/constants/limits';
 import { CARD_COLORS } from '@/constants/theme';
-import type { EditContext } from '@/types/content';
-import type { Cell, Mask, Page, SlotAddress, Stories, Story, Style } from '@/types/story';
-
 import { countTo } from '@/rules/numbers';
+import type { EditContext } from '@/types/content';
+import {
+  STYLES,
+  type Cell,
+  type Mask,
+  type SidePage,
+  type SlotAddress,
+  type Stories,
+  type Story,
+  type Style,
+} from '@/types/story';
 
-const UNMASKED: Mask = { visibility: 'shown', dimOpacity: null, dimmedActive: null };
-
-const cellsPerPage = (style: Style) => (style === 'swipe' ? CELLS_PER_STORY : 1);
+export const UNMASKED: Mask = { visibility: 'shown', dimOpacity: null, dimmedActive: null };
 
 export function blankCell(id: string): Cell {
   return {
+    kind: 'cell',
     id,
     ...UNMASKED,
     label: '',
@@ -19,38 +26,39 @@ export function blankCell(id: string): Cell {
     audio: null,
     isCore: false,
     bgColor: CARD_COLORS.white,
-    linkPageId: null,
+    linkCellId: null,
+    outsidePlan: false,
   };
 }
 
-export function blankPage(style: Style, order: number, isExtra: boolean, { newId }: EditContext): Page {
-  const cells = countTo(cellsPerPage(style)).map(() => blankCell(newId()));
-  return { id: newId(), order, isExtra, deletedAt: null, cells };
-}
+export const blankCells = (count: number, { newId }: EditContext) =>
+  countTo(count).map(() => blankCell(newId()));
 
 export function blankStory({ style, slotIndex }: SlotAddress, context: EditContext): Story {
-  const orders = countTo(CELLS_PER_STORY / cellsPerPage(style));
   return {
+    kind: 'story',
     id: context.newId(),
     ...UNMASKED,
     style,
     slotIndex,
     title: '',
+    spokenText: '',
+    audio: null,
     coverImageId: null,
     createdAt: context.now,
     updatedAt: context.now,
     deletedAt: null,
-    basePages: orders.map((order) => blankPage(style, order, false, context)),
-    extraPages: [],
-    deletedPages: [],
+    plan: null,
+    line: blankCells(CELLS_PER_STORY, context),
+    sidePages: [],
+    binnedPages: [],
   };
 }
 
-export const cellsOf = (pages: Page[]) => pages.flatMap((page) => page.cells);
-export const livePages = (story: Story) => [...story.basePages, ...story.extraPages];
-export const everyPage = (story: Story) => [...livePages(story), ...story.deletedPages];
-export const baseCells = (story: Story) => cellsOf(story.basePages);
-export const liveCells = (story: Story) => cellsOf(livePages(story));
+export const cellsOf = (pages: { cells: Cell[] }[]) => pages.flatMap((page) => page.cells);
+/** The cells of the line, then those of the side pages. */
+export const liveCells = (story: Story) => [...story.line, ...cellsOf(story.sidePages)];
+export const everyCell = (story: Story) => [...liveCells(story), ...cellsOf(story.binnedPages)];
 export const liveStories = (stories: Stories) => Object.values(stories).filter((story) => !story.deletedAt);
 
 export function liveStory(stories: Stories, id: string): Story | undefined {
@@ -59,10 +67,15 @@ export function liveStory(stories: Stories, id: string): Story | undefined {
 }
 
 export const isBlank = (cell: Cell) =>
-  !cell.label && !cell.spokenText && !cell.imageId && !cell.audio && !cell.linkPageId;
+  !cell.label && !cell.spokenText && !cell.imageId && !cell.audio && !cell.linkCellId;
 
-export const spokenTextOf = (cell: Cell) => cell.spokenText || cell.label;
+export const labelOf = (item: Cell | Story) => (item.kind === 'cell' ? item.label : item.title);
+export const spokenTextOf = (item: Cell | Story) => item.spokenText || labelOf(item);
 export const hasMessage = (cell: Cell) => spokenTextOf(cell) !== '' || cell.audio !== null;
+
+/** The Library's order. */
+export const bySlot = (a: SlotAddress, b: SlotAddress) =>
+  STYLES.indexOf(a.style) - STYLES.indexOf(b.style) || a.slotIndex - b.slotIndex;
 
 /** The 25 slots of a Home Grid, row by row. */
 export function slotsOf(stories: Stories, style: Style): (Story | undefined)[] {
@@ -71,54 +84,35 @@ export function slotsOf(stories: Stories, style: Style): (Story | undefined)[] {
   return slots;
 }
 
-const pageIndexes = new WeakMap<Story, Map<string, Page>>();
+export interface FoundCell {
+  story: Story;
+  cell: Cell;
+  /** Null for a cell of the line. */
+  sidePage: SidePage | null;
+  /** From 1, along the line or the side page. */
+  position: number;
+}
 
-function pageIndex(story: Story): Map<string, Page> {
-  const index = pageIndexes.get(story) ?? new Map(livePages(story).map((page) => [page.id, page]));
-  pageIndexes.set(story, index);
+const cellIndexes = new WeakMap<Story, Map<string, FoundCell>>();
+
+/** Every live cell of a story by its id, in the order of `liveCells`. */
+export function cellIndex(story: Story): ReadonlyMap<string, FoundCell> {
+  const known = cellIndexes.get(story);
+  if (known) return known;
+  const index = new Map<string, FoundCell>();
+  for (const sidePage of [null, ...story.sidePages]) {
+    (sidePage?.cells ?? story.line).forEach((cell, at) =>
+      index.set(cell.id, { story, cell, sidePage, position: at + 1 }),
+    );
+  }
+  cellIndexes.set(story, index);
   return index;
 }
 
-export const pageIn = (story: Story, pageId: string | null) =>
-  pageId === null ? undefined : pageIndex(story).get(pageId);
+export const findCell = (story: Story, cellId: string) => cellIndex(story).get(cellId);
 
-/** A page that is in no Restore bin, in whichever story holds it. */
-export function findPage(stories: Stories, pageId: string): { story: Story; page: Page } | undefined {
-  for (const story of liveStories(stories)) {
-    const page = pageIn(story, pageId);
-    if (page) return { story, page };
-  }
-  return undefined;
-}
-
-export function findCell(story: Story, cellId: string): { page: Page; cell: Cell } | undefined {
-  for (const page of livePages(story)) {
-    const cell = page.cells.find(({ id }) => id === cellId);
-    if (cell) return { page, cell };
-  }
-  return undefined;
-}
-
-/** From 1 to 8: among the base cells, or within the cell's own extra page. */
-export const positionOf = (page: Page, cell: Cell) =>
-  (page.isExtra ? 0 : page.order) + page.cells.indexOf(cell) + 1;
-
-export const pageNumber = (story: Story, page: Page) =>
-  page.isExtra ? story.basePages.length + story.extraPages.indexOf(page) + 1 : page.order + 1;
-
-export interface BinItem {
-  story: Story;
-  /** Absent when the whole story was deleted. */
-  page?: Page;
-  deletedAt: string;
-}
-
-/** The Restore bin, latest first. */
-export function binOf(stories: Stories): BinItem[] {
-  return Object.values(stories)
-    .flatMap((story): BinItem[] => [
-      ...(story.deletedAt ? [{ story, deletedAt: story.deletedAt }] : []),
-      ...story.deletedPages.map((page) => ({ story, page, deletedAt: page.deletedAt ?? story.updatedAt })),
-    ])
-    .sort((a, b) => Date.parse(b.deletedAt) - Date.parse(a.deletedAt));
+/** A cell that is in no Restore bin, in whichever story holds it. */
+export function findCellIn(stories: Stories, cellId: string): FoundCell | undefined {
+  const story = liveStories(stories).find((each) => findCell(each, cellId));
+  return story && findCell(story, cellId);
 }

@@ -1,21 +1,18 @@
 import type { Cell, Mask, Stories, Story } from '@/types/story';
 
-import { baseCells, cellsOf, hasMessage, liveCells } from '@/rules/story/story';
-import { appearanceOf, asSaved, type Viewing } from './visibility';
+import { findCell, hasMessage, liveCells } from '@/rules/story/story';
+import { appearanceOf, asSaved, type MaskSettings } from './visibility';
 
 export type Scope = 'this' | 'from' | 'upto' | 'all';
 
-/**
- * "From" and "up to" stay among the eight cells, or among the extra pages, since a page linked from
- * cell 2 does not come after cell 5. "All" takes in both.
- */
+/** "From" and "up to" run along the whole line, or along the cell's side page. "All" takes in both. */
 export function cellsInScope(story: Story, cellId: string, scope: Scope): Cell[] {
   if (scope === 'all') return liveCells(story);
-  const base = baseCells(story);
-  const cells = base.some(({ id }) => id === cellId) ? base : cellsOf(story.extraPages);
-  const index = cells.findIndex(({ id }) => id === cellId);
-  if (index < 0) return [];
-  return cells.slice(scope === 'upto' ? 0 : index, scope === 'from' ? undefined : index + 1);
+  const found = findCell(story, cellId);
+  if (!found) return [];
+  const { sidePage, position } = found;
+  const cells = sidePage?.cells ?? story.line;
+  return cells.slice(scope === 'upto' ? 0 : position - 1, scope === 'from' ? undefined : position);
 }
 
 export const APP_DIMMING = { dimOpacity: null, dimmedActive: null };
@@ -34,15 +31,15 @@ export interface MaskSummary {
   silent: boolean;
 }
 
-export function summarizeMasks(story: Story, viewing: Viewing): MaskSummary {
-  const saved = asSaved(viewing);
+export function summarizeMasks(story: Story, maskSettings: MaskSettings): MaskSummary {
+  const saved = asSaved(maskSettings);
   const states = liveCells(story).map((cell) => appearanceOf(cell, saved).state);
   const canSpeak = (cell: Cell) =>
-    appearanceOf(cell, saved).responds && (hasMessage(cell) || !!cell.linkPageId);
+    appearanceOf(cell, saved).responds && (hasMessage(cell) || !!cell.linkCellId);
   return {
     dimmed: states.filter((state) => state === 'dimmed').length,
     hidden: states.filter((state) => state === 'hidden').length,
-    silent: !appearanceOf(story, saved).responds || !baseCells(story).some(canSpeak),
+    silent: !appearanceOf(story, saved).responds || !story.line.some(canSpeak),
   };
 }
 

@@ -4,7 +4,7 @@ import type { Cell, Story, Visibility } from '@/types/story';
 import { isBlank } from '@/rules/story/story';
 
 /** What decides, beside its own mask, how a cell reaches the communicator. */
-export interface Viewing extends Dimming {
+export interface MaskSettings extends Dimming {
   showEverything: boolean;
 }
 
@@ -22,21 +22,24 @@ const HIDDEN: Appearance = { state: 'hidden', drawn: false, responds: false, opa
 const BLANK: Appearance = { ...HIDDEN, state: 'blank' };
 
 /** The one rule that every surface asks. A story stands for its slot on the Home Grid. */
-export function appearanceOf(item: Cell | Story, viewing: Viewing): Appearance {
-  if ('label' in item && isBlank(item)) return BLANK;
-  if (viewing.showEverything || item.visibility === 'shown') return SHOWN;
+export function appearanceOf(item: Cell | Story, maskSettings: MaskSettings): Appearance {
+  if (item.kind === 'cell' && isBlank(item)) return BLANK;
+  if (maskSettings.showEverything || item.visibility === 'shown') return SHOWN;
   if (item.visibility === 'hidden') return HIDDEN;
   return {
     state: 'dimmed',
     drawn: true,
-    responds: item.dimmedActive ?? viewing.dimmedActive,
-    opacity: item.dimOpacity ?? viewing.dimOpacity,
+    responds: item.dimmedActive ?? maskSettings.dimmedActive,
+    opacity: item.dimOpacity ?? maskSettings.dimOpacity,
   };
 }
 
-export function viewingOf({ dimOpacity, dimmedActive }: Dimming, showEverything = false): Viewing {
+export function maskSettingsOf({ dimOpacity, dimmedActive }: Dimming, showEverything = false): MaskSettings {
   return { dimOpacity, dimmedActive, showEverything };
 }
 
 /** The masks as they are saved, which the editor's marks and shared images keep to. */
-export const asSaved = (viewing: Viewing): Viewing => ({ ...viewing, showEverything: false });
+export const asSaved = (maskSettings: MaskSettings): MaskSettings => ({
+  ...maskSettings,
+  showEverything: false,
+});

@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS } from '@/constants/default-settings';
+import { DEFAULT_SETTINGS } from '@/types/settings';
 import { HOME_COLUMN } from '@/rules/story/links';
 import { countTo } from '@/rules/numbers';
 import {
@@ -6,11 +6,11 @@ import {
   startPlayer,
   stepPlayer,
   type PlayerEvent,
-  type PlayerWorld,
+  type PlayerConditions,
 } from '@/rules/player/player';
 import { screensOf, swipeTarget, viewAt } from '@/rules/player/player-view';
 import { playerTargets } from '@/rules/scanning/scan-targets';
-import { viewingOf } from '@/rules/visibility/visibility';
+import { maskSettingsOf } from '@/rules/visibility/visibility';
 import { VISIBILITIES, type Story, type Style, type Visibility } from '@/types/story';
 
 import { LABELS, makeStory } from '../../support/stories';
@@ -31,15 +31,15 @@ const masked = (story: Story, mix: Visibility[]): Story => ({
 
 /** Taps all that is drawn, and moves on only by the means that the style gives the communicator. */
 function retell(story: Story, dimmedActive: boolean, wide: boolean) {
-  const world: PlayerWorld = {
+  const world: PlayerConditions = {
     stories: { [story.id]: story },
-    viewing: viewingOf({ ...DEFAULT_SETTINGS, dimmedActive }),
+    maskSettings: maskSettingsOf({ ...DEFAULT_SETTINGS, dimmedActive }),
     editing: false,
     scanning: false,
     mustWait: false,
     now: 0,
   };
-  let state = startPlayer({ storyId: story.id, extraPageId: null, position: 1 }, world.now);
+  let state = startPlayer({ storyId: story.id, sidePageId: null, position: 1 }, world.now);
   const view = () => present(viewAt(state.place, world));
   function send(event: PlayerEvent) {
     world.now += 1000;
@@ -78,7 +78,7 @@ function retell(story: Story, dimmedActive: boolean, wide: boolean) {
       });
   }
 
-  const scanned = playerTargets(opening, world.viewing, false);
+  const scanned = playerTargets(opening, world.maskSettings, false);
   return {
     drawn,
     spoken,

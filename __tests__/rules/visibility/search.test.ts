@@ -3,8 +3,8 @@ import { search } from '@/rules/visibility/search';
 import { makeStory, type StoryPlan } from '../../support/stories';
 
 function found(plan: StoryPlan, query: string, editing = false) {
-  const viewing = { dimOpacity: 0.4, dimmedActive: false, showEverything: false };
-  const results = search({ park: makeStory('arrows', plan) }, query, viewing, editing);
+  const maskSettings = { dimOpacity: 0.4, dimmedActive: false, showEverything: false };
+  const results = search({ park: makeStory('arrows', plan) }, query, maskSettings, editing);
   return results.map(({ story, at }) => at?.cell.label ?? story.title);
 }
 
@@ -22,7 +22,7 @@ it.each([
 });
 
 it('finds titles, spoken text and extra pages', () => {
-  const plan = { cells: { 1: { spokenText: 'To the park' } }, extras: { more: [{ label: 'Park again' }] } };
+  const plan = { cells: { 1: { spokenText: 'To the park' } }, sides: { more: [{ label: 'Park again' }] } };
   expect(found(plan, 'park')).toEqual(['The park', 'We went out', 'Park again']);
 });
 

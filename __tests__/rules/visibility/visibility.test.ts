@@ -1,12 +1,12 @@
 import { search } from '@/rules/visibility/search';
 import { cellsToShare } from '@/rules/exchange/sharing';
-import { appearanceOf, type Viewing } from '@/rules/visibility/visibility';
+import { appearanceOf, type MaskSettings } from '@/rules/visibility/visibility';
 import type { Cell } from '@/types/story';
 
 import { makeStory } from '../../support/stories';
 import { cellAt } from '../../support/test-app';
 
-const VIEWING: Viewing = { dimOpacity: 0.3, dimmedActive: true, showEverything: false };
+const VIEWING: MaskSettings = { dimOpacity: 0.3, dimmedActive: true, showEverything: false };
 const cellWith = (change: Partial<Cell>) => cellAt(makeStory('arrows', { cells: { 1: change } }), 1);
 
 describe('the visibility table', () => {
@@ -23,36 +23,38 @@ describe('the visibility table', () => {
   ])('holds on each surface for a cell that is %s', (_name, change, dimmedActive, opacity, responds) => {
     const story = makeStory('arrows', { cells: { 3: change } });
     const cell = cellAt(story, 3);
-    const viewing = { ...VIEWING, dimmedActive };
+    const maskSettings = { ...VIEWING, dimmedActive };
     const drawn = opacity !== null;
-    expect(appearanceOf(cell, viewing)).toMatchObject({ drawn, responds, opacity: opacity ?? 0 });
-    expect(search({ [story.id]: story }, 'dog', viewing, false)).toHaveLength(drawn ? 1 : 0);
-    expect(cellsToShare(story, viewing).includes(cell)).toBe(drawn);
+    expect(appearanceOf(cell, maskSettings)).toMatchObject({ drawn, responds, opacity: opacity ?? 0 });
+    expect(search({ [story.id]: story }, 'dog', maskSettings, false)).toHaveLength(drawn ? 1 : 0);
+    expect(cellsToShare(story, maskSettings).includes(cell)).toBe(drawn);
   });
 
   it.each<Partial<Cell>>([
     { spokenText: 'Hello' },
     { imageId: 'library:1F415' },
     { audio: { localUri: 'a.m4a', durationMs: 1 } },
-    { linkPageId: 'page' },
+    { linkCellId: 'page' },
   ])('draws a cell that has only %j', (content) => {
     expect(appearanceOf(cellWith({ label: '', ...content }), VIEWING).state).toBe('shown');
   });
 });
 
 describe('showing everything', () => {
-  const viewing = { ...VIEWING, showEverything: true };
+  const maskSettings = { ...VIEWING, showEverything: true };
 
   it.each<[Partial<Cell>, string]>([
     [{ visibility: 'hidden' }, 'shown'],
     [{ visibility: 'dimmed', dimmedActive: false }, 'shown'],
     [{ label: '' }, 'blank'],
   ])('makes a cell with %j act as %s', (change, state) => {
-    expect(appearanceOf(cellWith(change), viewing).state).toBe(state);
+    expect(appearanceOf(cellWith(change), maskSettings).state).toBe(state);
   });
 
   it('lets no hidden cell into a shared image', () => {
     const story = makeStory('swipe', { cells: { 2: { visibility: 'hidden' } } });
-    expect(cellsToShare(story, viewing)).toEqual([1, 3, 4, 5, 6, 7, 8].map((each) => cellAt(story, each)));
+    expect(cellsToShare(story, maskSettings)).toEqual(
+      [1, 3, 4, 5, 6, 7, 8].map((each) => cellAt(story, each)),
+    );
   });
 });

@@ -4,7 +4,7 @@ import type { PlayerView } from '@/rules/player/player-view';
 import type { Size } from '@/types/geometry';
 
 /** What the player shows, and the room that it has for cells. */
-export interface Showing extends Size {
+export interface PlayerLayout extends Size {
   view: PlayerView;
   /** The positions on each screen. */
   screens: number[][];
@@ -12,10 +12,10 @@ export interface Showing extends Size {
 }
 
 // A context, so that a page turn draws only the parts that it changes and not the frames around them.
-export const ShowingContext = createContext<Showing | null>(null);
+export const PlayerLayoutContext = createContext<PlayerLayout | null>(null);
 
-export function useShowing(): Showing {
-  const showing = use(ShowingContext);
-  if (!showing) throw new Error('useShowing needs the player above it');
-  return showing;
+export function usePlayerLayout(): PlayerLayout {
+  const layout = use(PlayerLayoutContext);
+  if (!layout) throw new Error('usePlayerLayout needs the player above it');
+  return layout;
 }
