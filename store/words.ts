@@ -2,19 +2,18 @@ import * as v from 'valibot';
 
 import { t } from '@/locales';
 import { seal, unseal } from '@/rules/storage/envelope';
-import { foldText } from '@/rules/words/text';
-import { countWords, newlyUsedWords } from '@/rules/words/typed-words';
+import { countWords, mergeWords, newlyUsedWords, wordKey, wordStatSchema } from '@/rules/words/learning';
 import { createQueue } from '@/services/queue';
-import type { WordStats } from '@/types/words';
+import type { WordStat, WordStats } from '@/types/words';
 
 import type { Core } from './app-state';
 import type { Overlays } from './overlays';
 
 const PREFIX = 'words/';
-const statsSchema = v.array(v.object({ word: v.string(), count: v.number(), lastUsed: v.string() }));
+const statsSchema = v.array(wordStatSchema);
 
 // Spread by first letter, so that a pick rewrites little and no value grows large.
-const keyFor = (foldedWord: string) => PREFIX + (foldedWord.charCodeAt(0) % 32);
+const partOf = (key: string) => PREFIX + (key.charCodeAt(0) % 32);
 
 interface Needs extends Core {
   overlays: Overlays;
@@ -34,20 +33,37 @@ export function createWords({ state, services, overlays }: Needs) {
     const keys = await store.list(PREFIX);
     const parts = (await store.get(keys)).map((value) => unseal(value, statsSchema));
     const stats = parts.flatMap((part) => (part.status === 'read' ? part.data : []));
-    state.setState({ words: Object.fromEntries(stats.map((stat) => [foldText(stat.word), stat])) });
+    state.setState({ words: Object.fromEntries(stats.map((stat) => [wordKey(stat.word), stat])) });
     untouchable = new Set(keys.filter((_, index) => parts[index]?.status !== 'read'));
     return untouchable;
   }
 
-  async function count(used: string[]) {
+  /** Rewrites the parts that hold the `changed` keys. */
+  async function save(words: WordStats, changed: string[]) {
+    if (state.getState().isNewerFormat) throw new Error('A newer release stored these words.');
     const skipped = await read();
-    const changed = countWords(state.getState().words, used, new Date(clock.now()).toISOString());
-    const words: WordStats = { ...state.getState().words, ...changed };
-    for (const key of new Set(Object.keys(changed).map(keyFor))) {
-      const part = Object.entries(words).flatMap(([word, stat]) => (keyFor(word) === key ? [stat] : []));
-      if (!skipped.has(key)) await store.set(key, seal(part));
+    const entries = Object.entries(words);
+    for (const part of new Set(changed.map(partOf))) {
+      const stats = entries.flatMap(([key, stat]) => (partOf(key) === part ? [stat] : []));
+      if (!skipped.has(part)) await store.set(part, seal(stats));
     }
     state.setState({ words });
+  }
+
+  async function current(): Promise<WordStats> {
+    await read();
+    return state.getState().words;
+  }
+
+  async function put(changesTo: (words: WordStats) => WordStats) {
+    const words = await current();
+    const changes = changesTo(words);
+    await save({ ...words, ...changes }, Object.keys(changes));
+  }
+
+  async function remove(key: string) {
+    const kept = Object.entries(await current()).filter(([other]) => other !== key);
+    await save(Object.fromEntries(kept), [key]);
   }
 
   async function clear() {
@@ -56,23 +72,40 @@ export function createWords({ state, services, overlays }: Needs) {
     state.setState({ words: {} });
   }
 
-  const attempt = (task: () => Promise<unknown>) =>
-    inTurn(task).catch(() => overlays.warn(t('words.failed')));
+  async function attempt(task: () => Promise<unknown>): Promise<boolean> {
+    try {
+      await inTurn(task);
+      return true;
+    } catch {
+      overlays.warn(t('words.failed'));
+      return false;
+    }
+  }
 
-  async function learn(used: string[]) {
+  async function learn(used: string[], text = '') {
     const { settings, isNewerFormat } = state.getState();
-    if (settings.wordLearning && !isNewerFormat && used.length > 0) await attempt(() => count(used));
+    if (!settings.wordLearning || isNewerFormat || used.length === 0) return;
+    await attempt(() => put((words) => countWords(words, used, new Date(clock.now()).toISOString(), text)));
   }
 
   return {
     load: () => attempt(read),
     clear: () => attempt(clear),
+    remove: (word: string) => attempt(() => remove(wordKey(word))),
+    /** For a backup. Rejects when the words cannot be read. */
+    all: async (): Promise<WordStat[]> => Object.values(await inTurn(current)),
+    /** Takes in a backup's words, whether or not learning is on. False when they could not all be saved. */
+    merge: (stats: WordStat[]) => attempt(() => put((words) => mergeWords(words, stats))),
+    learnPick: (word: string) => learn([word]),
+    /** `picked` were counted when they were picked, and do not count again. */
+    learnSaved: (before: string, after: string, picked: string[]) =>
+      learn(newlyUsedWords(before, after, picked), after),
     countPick(draftKey: string, word: string) {
       picks.set(draftKey, [...(picks.get(draftKey) ?? []), word]);
       return learn([word]);
     },
     countSaved: (draftKey: string, before: string, after: string) =>
-      learn(newlyUsedWords(before, after, picks.get(draftKey) ?? [])),
+      learn(newlyUsedWords(before, after, picks.get(draftKey) ?? []), after),
     forgetPicks: (draftKey: string) => void picks.delete(draftKey),
   };
 }

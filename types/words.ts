@@ -4,5 +4,5 @@ export interface WordStat {
   lastUsed: string;
 }
 
-/** Keyed by `foldText(word)`. */
+/** Keyed by `wordKey(word)`. */
 export type WordStats = Readonly<Record<string, WordStat>>;

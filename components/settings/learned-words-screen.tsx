@@ -5,13 +5,18 @@ import { AppText, Hint } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { EmptyState, Fill, Row } from '@/components/ui/layout';
 import { List, listStyles } from '@/components/ui/list';
+import { RoundButton } from '@/components/ui/round-button';
 import { Screen } from '@/components/ui/screen';
 import { useApp, useAppState } from '@/hooks/use-app';
+import type { WordStat } from '@/types/words';
+
+const byUses = (a: WordStat, b: WordStat) =>
+  b.count - a.count || (a.word.toLowerCase() < b.word.toLowerCase() ? -1 : 1);
 
 export function LearnedWordsScreen() {
   const { t } = useTranslation();
   const { words, overlays } = useApp();
-  const stats = Object.values(useAppState((state) => state.words)).sort((a, b) => b.count - a.count);
+  const stats = Object.values(useAppState((state) => state.words)).sort(byUses);
   useEffect(() => void words.load(), [words]);
 
   const askToClear = () =>
@@ -21,6 +26,10 @@ export function LearnedWordsScreen() {
       confirmLabel: t('common.clear'),
       onConfirm: () => void words.clear(),
     });
+
+  async function remove(word: string) {
+    if (await words.remove(word)) overlays.notify(t('words.removed', { word }));
+  }
 
   return (
     <Screen title={t('words.title')}>
@@ -47,6 +56,12 @@ export function LearnedWordsScreen() {
               <AppText>{item.word}</AppText>
             </Fill>
             <Hint>{t('words.uses', { count: item.count })}</Hint>
+            <RoundButton
+              icon="trash"
+              label={t('words.remove', { word: item.word })}
+              testID="remove-word"
+              onPress={() => void remove(item.word)}
+            />
           </Row>
         )}
       />

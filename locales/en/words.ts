@@ -5,6 +5,8 @@ export const wordsText = {
     uses_other: '{{count}} uses',
     empty: 'No words yet',
     emptyDetail: 'With word learning on, the words you pick and save are counted here.',
+    remove: 'Remove “{{word}}”',
+    removed: '“{{word}}” is removed. Using it teaches it again.',
     clearTitle: 'Clear all learned words?',
     failed: 'The learned words could not be read or saved.',
   },

@@ -8,6 +8,8 @@ const OTHER_SCRIPT =
 const INVERTED_PUNCTUATION = /[¿¡]/;
 const LATIN_WORD = /[a-z\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u024f\u1e00-\u1eff]+(?:['’][a-z]+)?/gi;
 const ACCENTED_LETTER = /[\u00c0-\u1eff]/;
+/** Enough to tell a language by, however much was pasted. */
+const SAMPLE_LENGTH = 1000;
 
 function isForeignWord(word: string): boolean {
   const key = foldText(word);
@@ -20,7 +22,7 @@ function isForeignWord(word: string): boolean {
 /** Whether an English voice is likely to misread the text. Names and borrowed words alone do not count. */
 export function looksNonEnglish(text: string): boolean {
   if (OTHER_SCRIPT.test(text) || INVERTED_PUNCTUATION.test(text)) return true;
-  const words = text.normalize('NFC').match(LATIN_WORD) ?? [];
+  const words = text.slice(0, SAMPLE_LENGTH).normalize('NFC').match(LATIN_WORD) ?? [];
   // Inside a sentence a capital marks a name, as in "Visit Los Angeles".
   const foreign = words.filter(
     (word, index) => isForeignWord(word) && (index === 0 || !/^[A-Z][a-z]/.test(word)),

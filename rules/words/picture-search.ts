@@ -1,3 +1,4 @@
+import { MAX_SPOKEN_LENGTH } from '@/constants/limits';
 import { CORE_WORDS } from '@/data/core-words';
 import { type IndexedPicture, PICTURE_LIBRARY } from '@/data/picture-library';
 
@@ -83,11 +84,11 @@ const toLibraryPicture = ({ id, name }: IndexedPicture): LibraryPicture => ({ id
 
 /** Pictures for a word or a whole label, best first. An empty query gives all of them in browsing order. */
 export function searchPictures(query: string): LibraryPicture[] {
-  const folded = foldText(query);
+  const folded = foldText(query.slice(0, MAX_SPOKEN_LENGTH));
   if (folded === '') return PICTURE_LIBRARY.map(toLibraryPicture);
 
   const words = (folded.match(WORD) ?? []).map((word) => word.replace(POSSESSIVE_OR_SHORT_VERB, ''));
-  const wordBeingTyped = /[\p{L}\p{M}\p{N}]$/u.test(query) ? words[words.length - 1] : undefined;
+  const wordBeingTyped = /[\p{L}\p{M}\p{N}]$/u.test(query.slice(-2)) ? words[words.length - 1] : undefined;
   const patternsByWord = [...new Set(words)].map((word) => patternsFor(word, word === wordBeingTyped));
   // One pass drops most pictures before scoring. Words hold only letters, digits and apostrophes: no escaping.
   const anyPattern = new RegExp(

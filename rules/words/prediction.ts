@@ -1,16 +1,31 @@
-import type { WordStats } from '@/types/words';
+import type { WordStat, WordStats } from '@/types/words';
 
+import { hasAccents } from './learning';
 import { foldText } from './text';
-import { commonListedWords, findListedWord } from './word-lookup';
+import { commonListedWords, findListedWord, type ListedWord } from './word-lookup';
 
 const SUGGESTION_COUNT = 5;
 const POINTS_PER_USE = 10;
 const STARTERS = ['I', 'we', 'my', 'then', 'went'];
 
 interface Candidate {
-  key: string;
   word: string;
   score: number;
+  /** The key of the listed word that it stands for. */
+  listedKey?: string;
+}
+
+const isName = ({ word }: ListedWord) => word !== word.toLowerCase() && word !== 'I';
+
+/** The list knows a word's case best, and the user its accents. "García" replaces "Garcia", but "thé" not "the". */
+function learnedCandidate({ word, count }: WordStat): Candidate {
+  const listed = findListedWord(foldText(word));
+  const score = count * POINTS_PER_USE;
+  if (!listed) return { word, score };
+  const ranked = { score: score + listed.frequencyRank, listedKey: listed.key };
+  if (!hasAccents(word) || word.toLowerCase() === listed.word.toLowerCase())
+    return { ...ranked, word: listed.word };
+  return isName(listed) ? { ...ranked, word } : { word, score };
 }
 
 function learnedCandidates(prefix: string, learned: WordStats): Candidate[] {
@@ -18,22 +33,15 @@ function learnedCandidates(prefix: string, learned: WordStats): Candidate[] {
     .filter((key) => key.startsWith(prefix))
     .flatMap((key) => {
       const stat = learned[key];
-      return stat && stat.count > 0 ? [{ key, word: stat.word, count: stat.count }] : [];
+      return stat && stat.count > 0 ? [stat] : [];
     })
     .sort((a, b) => b.count - a.count);
   // One use outweighs any frequency rank, so words used less than the fifth cannot place.
   const fewestUses = used[SUGGESTION_COUNT - 1]?.count ?? 0;
-  return used
-    .filter(({ count }) => count >= fewestUses)
-    .map(({ key, word, count }) => {
-      const listed = findListedWord(key);
-      return {
-        key,
-        word: listed?.word ?? word,
-        score: count * POINTS_PER_USE + (listed?.frequencyRank ?? 0),
-      };
-    });
+  return used.filter(({ count }) => count >= fewestUses).map(learnedCandidate);
 }
+
+const firstFive = (words: string[]) => [...new Set(words)].slice(0, SUGGESTION_COUNT);
 
 function withTypedCapitals(word: string, prefix: string): string {
   const capitals = [...prefix].map((letter) => letter !== letter.toLowerCase());
@@ -43,18 +51,24 @@ function withTypedCapitals(word: string, prefix: string): string {
     .join('');
 }
 
-/** Up to five words that start with `prefix`, best first, by count × 10 + frequency rank. */
-export function suggestWords(prefix: string, learned: WordStats): string[] {
+function wholeWords(prefix: string, learned: WordStats): string[] {
   const folded = foldText(prefix);
-  if (folded === '') return [...STARTERS];
-
+  if (folded === '') return [];
   const used = learnedCandidates(folded, learned);
-  const usedKeys = new Set(used.map(({ key }) => key));
+  const usedKeys = new Set(used.map(({ listedKey }) => listedKey));
   const unused = commonListedWords(folded)
     .filter(({ key }) => !usedKeys.has(key))
-    .map(({ key, word, frequencyRank }) => ({ key, word, score: frequencyRank }));
-  return [...used, ...unused]
-    .sort((a, b) => b.score - a.score)
-    .slice(0, SUGGESTION_COUNT)
-    .map(({ word }) => withTypedCapitals(word, prefix.normalize('NFC').trim()));
+    .map(({ word, frequencyRank }) => ({ word, score: frequencyRank }));
+  const ranked = [...used, ...unused].sort((a, b) => b.score - a.score).map(({ word }) => word);
+  return firstFive(ranked).map((word) => withTypedCapitals(word, prefix));
+}
+
+/** Up to five words that start with `prefix`, best first, by count × 10 + frequency rank. */
+export function suggestWords(prefix: string, learned: WordStats): string[] {
+  if (foldText(prefix) === '') return [...STARTERS];
+  const typed = prefix.normalize('NFC').trim();
+  // The list has no hyphens, so "ice-cr" is completed from its last part.
+  const head = /^.*[‐‑-]/.exec(typed)?.[0];
+  const endings = head ? wholeWords(typed.slice(head.length), learned).map((word) => head + word) : [];
+  return firstFive([...wholeWords(typed, learned), ...endings]);
 }

@@ -6,6 +6,7 @@ const MARKS = /[\u0300-\u036f]|[\u0591-\u05c7]|[\u064b-\u065f]|[\u00ad\u200b\u20
 const INVISIBLE =
   /[\s\0-\x1f\x7f-\x9f\u061c\u115f\u1160\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\uffa0\ufff0-\ufffc]|[\u17b4-\u17b5]|[\u180b-\u180f]|[\ufe00-\ufe0f]|\udb40[\udc00-\udfff]/g;
 const LINE_BREAKS = /[\n\v\f\r\x85\u2028\u2029]+/;
+const PLAIN_WORD = /^[\w']*$/;
 const PLAIN_LETTERS: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
@@ -19,6 +20,7 @@ const PLAIN_LETTERS: Record<string, string> = {
 
 /** The form in which texts are compared: blind to case, accents, the kind of quote and stray spaces. */
 export function foldText(text: string): string {
+  if (PLAIN_WORD.test(text)) return text.toLowerCase();
   return text
     .replace(APOSTROPHES, "'")
     .replace(DOUBLE_QUOTES, '"')

@@ -1,3 +1,4 @@
+import { isTooSoonFor } from '@/data/mature-words';
 import wordList from '@/data/word-list.json';
 
 /*
@@ -57,7 +58,7 @@ export function findListedWord(key: string): ListedWord | undefined {
   return entry?.key === key ? entry : undefined;
 }
 
-/** Unblocked words that start with a folded prefix, in no order. The five commonest are always among them. */
+/** The words to offer for a folded prefix, in no order. The five commonest are always among them. */
 export function commonListedWords(prefix: string): ListedWord[] {
   const shortlist = ownValue(SHORTLISTS, prefix);
   if (shortlist) return shortlist.split(' ').map((key) => readEntry(seek(key)));
@@ -66,7 +67,7 @@ export function commonListedWords(prefix: string): ListedWord[] {
   for (let start = seek(prefix); start < ENTRIES.length; start = ENTRIES.indexOf(',', start) + 1) {
     const entry = readEntry(start);
     if (!entry.key.startsWith(prefix)) break;
-    if (!entry.blocked) matches.push(entry);
+    if (!entry.blocked && !isTooSoonFor(entry.key, prefix)) matches.push(entry);
   }
   return matches;
 }

@@ -6,16 +6,17 @@ import { wordSet } from './word-corrections';
 
 // Model-labelled: flagged by a source, yet ordinary, or needed to talk about one's body, faith or safety.
 const HARMLESS = wordSet(`
-  abortion abuse addict anus areola babe balls banging barf bareback beanbag bluegum booby bung butt chug
-  chunky clansman clansmen clanswoman clanswomen cocky crack cracker cummings defecate demon devil dipstick
-  domination doodoo drug drunk drunken enema eros escort excrement fart farted farting fecal feces flange flatulence
-  fruitcake gable geez genital god gross guinea herpes homicide homosexual ike interracial jeez jesus jig jigger kimchis
-  kink kumquat lactate liquor looser mafia murder murderer narcotic nigerian niggle niggled niggles niggling nip
-  nipple nook nymph oral paddy pansies pansy peck pee penis penises pistol pixie pollock pom poo poof poop pooping
-  protestant puke pussycat queer racist radical randy rectum ribbed rigger satan scat screw scrotum septic sexuality
-  shrimping skeet slaughter slave smack snatch snowballing sooty spade spit stringer stroking suck swallow tang
-  testicle tinker tinkle torture trap triplex trots tushy undressing uterus vagina vomit vulva welfare whit whiz
-  willie yank yankee`);
+  abortion abuse addict anus areola babe balls banging bareback barf beanbag bluegum booby bung butt chug chunky
+  clansman clansmen clanswoman clanswomen clitoris cocaine cocky condom crack cracker crotch cummings defecate demon
+  devil dipstick domination doodoo drug drunk drunken enema erection eros escort excrement fart farted farting fecal
+  feces flange flatulence fruitcake gable geez genital god gross guinea heroin herpes homicide homosexual ike incest
+  intercourse interracial jeez jesus jig jigger kimchis kink kumquat lactate liquor looser mafia marijuana
+  masturbate masturbation molest murder murderer narcotic nigerian niggle niggled niggles niggling nip nipple nook
+  nymph oral paddy pansies pansy panties peck pee penis penises pistol pixie pollock pom poo poof poop pooping
+  protestant pubic puke pussycat queer racist radical randy rape raped rectum ribbed rigger satan scat screw scrotum
+  semen septic sex sexual sexuality sexually shrimping skeet slaughter slave smack snatch snowballing sooty spade
+  spank sperm spit stringer stroking suck suicide swallow tang testicle tinker tinkle torture trap triplex trots
+  tushy undressing uterus vagina vaginal vomit vulva welfare whit whiz willie yank yankee`);
 
 // Model-labelled: words that only contain the letters of a flagged one.
 const HARMLESS_STEMS = new RegExp(

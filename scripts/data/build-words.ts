@@ -1,3 +1,4 @@
+import { isTooSoonFor } from '../../data/mature-words';
 import { foldText } from '../../rules/words/text';
 import { isBlocked } from './blocked-words';
 import { writeProjectJson } from './project-files';
@@ -31,7 +32,9 @@ function shortlists(): Record<string, string> {
   const crowded = [...matches].filter(([, group]) => group.length > LONGEST_SCAN);
   return Object.fromEntries(
     crowded.map(([prefix, group]) => {
-      const commonest = group.filter((entry) => !entry.blocked).slice(0, SHORTLIST_LENGTH);
+      const commonest = group
+        .filter(({ key, blocked }) => !blocked && !isTooSoonFor(key, prefix))
+        .slice(0, SHORTLIST_LENGTH);
       return [prefix, commonest.map((entry) => entry.key).join(' ')];
     }),
   );

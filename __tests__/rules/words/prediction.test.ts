@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { isTooSoonFor } from '@/data/mature-words';
+import { wordKey } from '@/rules/words/learning';
 import { suggestWords } from '@/rules/words/prediction';
 import { foldText } from '@/rules/words/text';
 import { findListedWord } from '@/rules/words/word-lookup';
@@ -9,7 +11,7 @@ import { WORD_ENTRIES } from '../../support/word-entries';
 
 function learned(...uses: [word: string, count: number][]): WordStats {
   return Object.fromEntries(
-    uses.map(([word, count]) => [foldText(word), { word, count, lastUsed: '2026-01-01T00:00:00.000Z' }]),
+    uses.map(([word, count]) => [wordKey(word), { word, count, lastUsed: '2026-01-01T00:00:00.000Z' }]),
   );
 }
 
@@ -26,6 +28,8 @@ describe('suggestWords', () => {
     ['frí', 'friend'],
     ['cafe', 'café'],
     ['constructor', 'constructor'],
+    ['Ice-crea', 'Ice-cream'],
+    ['pen', 'pencil'],
   ])('for "%s" offers "%s"', (prefix, word) => {
     expect(suggestWords(prefix, {})).toContain(word);
   });
@@ -57,6 +61,38 @@ describe('suggestWords', () => {
     expect(suggestWords('shi', learned(['shit', 1]))[0]).toBe('shit');
   });
 
+  it.each([
+    'penis',
+    'vagina',
+    'sexual',
+    'rape',
+    'murder',
+    'kill',
+    'guns',
+    'suicide',
+    'drugs',
+    'cocaine',
+    'vodka',
+  ])('offers "%s" only from its fourth letter', (word) => {
+    const isOffered = [1, 2, 3, 4].map((length) => suggestWords(word.slice(0, length), {}).includes(word));
+    expect(isOffered).toEqual([false, false, false, true]);
+  });
+
+  it('has no such word in the lists that were built ahead for short prefixes', () => {
+    const prefixes = new Set(WORD_ENTRIES.flatMap(({ key }) => [1, 2, 3].map((end) => key.slice(0, end))));
+    const early = [...prefixes].flatMap((prefix) =>
+      suggestWords(prefix, {}).filter((word) => isTooSoonFor(foldText(word), prefix)),
+    );
+    expect(early).toEqual([]);
+  });
+
+  it('holds back nothing that a child needs to report pain or harm', () => {
+    const needed = `hurt hurts pain sore hit kicked punched slapped spank choked stabbed bit burned bleeding blood
+      bruise bully bullied abuse abused molested touched private naked scared sick medicine died help police`;
+    const isHeldBack = (word: string) => findListedWord(word)?.blocked !== false || isTooSoonFor(word, '');
+    expect(needed.split(/\s+/).filter(isHeldBack)).toEqual([]);
+  });
+
   it('offers a learned word that is also an object property', () => {
     expect(suggestWords('__', learned(['__proto__', 1]))).toEqual(['__proto__']);
   });
@@ -73,7 +109,7 @@ describe('suggestWords', () => {
         );
         const countOf = (entry: { key: string }) => counts.get(entry.key) ?? 0;
         const expected = matches
-          .filter((entry) => !entry.blocked || countOf(entry) > 0)
+          .filter((entry) => !(entry.blocked || isTooSoonFor(entry.key, prefix)) || countOf(entry) > 0)
           .sort((a, b) => countOf(b) - countOf(a) || a.place - b.place)
           .slice(0, 5);
         expect(suggestWords(prefix, learned(...counts)).map(foldText)).toEqual(
