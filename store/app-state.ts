@@ -4,7 +4,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { DEFAULT_SETTINGS } from '@/types/settings';
 import { NO_CODE, type LockRecord } from '@/rules/lock/lock';
-import type { PlayerState } from '@/rules/player/player';
+import type { PlayerState } from '@/rules/player/player-state';
 import type { MaskedStories } from '@/rules/player/player-view';
 import { NO_HISTORY, type History } from '@/rules/story/history';
 import { maskSettingsOf } from '@/rules/visibility/visibility';

@@ -5,8 +5,10 @@ import { queueCrashReport } from '@/services/crash-queue';
 import type { Services } from '@/services/interfaces/services';
 import type { CurrentScreen, Navigator } from '@/types/navigation';
 
-import { createStateStore } from './app-state';
+import { createStateStore, isScanning, watch } from './app-state';
+import { handOverAtTheLock } from './hand-over';
 import { createParts } from './parts';
+import { keepVoiceAlive } from './voice-revival';
 
 /** The whole app but for its screens, on whatever services it is handed. */
 export function createApp(services: Services, navigator: Navigator) {
@@ -15,6 +17,8 @@ export function createApp(services: Services, navigator: Navigator) {
   const { overlays, saving, activity, voice, player, keys, lock } = parts;
   let leftAt = 0;
   const setSearchQuery = (searchQuery: string) => state.setState({ searchQuery });
+  handOverAtTheLock(parts);
+  watch(state, (now) => isScanning(now) || now.screen.name === 'Player', (awake) => services.device.keepAwake(awake));
 
   /** None of this may hold up the first screen, and each part may fail without the others. */
   function tidyUp() {
@@ -38,7 +42,7 @@ export function createApp(services: Services, navigator: Navigator) {
     }
     state.setState({ status: 'ready' });
     keys.listen();
-    services.speaker.warmUp().catch(() => undefined);
+    keepVoiceAlive({ ...parts, hasDraft: () => Object.keys(state.getState().drafts).length > 0 });
     saving.sweepMedia().catch(() => undefined);
     services.clock.after(TIMING.afterLaunch, tidyUp);
   }

@@ -101,6 +101,12 @@ export function createEdits({ state, services, saving: { save } }: Needs) {
       change(state.getState().screen.name === 'ScanSetup' ? 'scanSetup' : 'settings', (content) => ({
         content: withSettings(content, patch),
       })),
+    changePhrase: (index: number, text: string) =>
+      change('settings', (content) => {
+        const phrases: Settings['phrases'] = [...content.settings.phrases];
+        phrases[index] = text;
+        return { content: withSettings(content, { phrases }) };
+      }),
 
     /** `fill` is given a blank story. If the slot has been taken meanwhile, the first free one is used. */
     addStory: (slot: SlotAddress, fill: StoryEdit) =>

@@ -1,7 +1,10 @@
 import { TIMING } from '@/constants/timing';
+import { t } from '@/locales';
+import { isSwitchBounce } from '@/rules/presses/bounce';
 import { HOME_COLUMN } from '@/rules/story/links';
 import { BURST_PREFIX, createKeyNamer } from '@/rules/scanning/switch-keys';
 import type { KeyPress } from '@/services/interfaces/switches';
+import type { PressTimes } from '@/types/presses';
 
 import { isCovered, isScanning, type Core } from './app-state';
 import type { Overlays } from './overlays';
@@ -26,9 +29,21 @@ export function createKeys({ state, services, overlays, scanner, player }: Needs
   /** What became of the key that is down, so that its repeats go the same way. */
   let held: { key: string; taken: boolean } | null = null;
 
-  function pressSwitch(which: 'A' | 'B') {
-    if (!overlays.closeTop()) scanner.press(which);
+  const lastEndedAt: Record<'A' | 'B', number | null> = { A: null, B: null };
+
+  /** Called as a switch's press begins. What it gives back is called when that press acts. */
+  function aimSwitch(which: 'A' | 'B') {
+    const press = scanner.aim(which);
+    return ({ beganAt, endedAt }: PressTimes) => {
+      const { switchCount, repeatGuardMs } = state.getState().settings;
+      const selects = switchCount === 1 || which === 'B';
+      if (isSwitchBounce({ beganAt, lastEndedAt: lastEndedAt[which], selects }, repeatGuardMs)) return;
+      if (overlays.closeTop() || press()) lastEndedAt[which] = endedAt;
+    };
   }
+
+  /** Some switches never send a key-up, so a key acts as it goes down. */
+  const pressSwitch = (which: 'A' | 'B') => aimSwitch(which)({ beganAt: clock.now(), endedAt: clock.now() });
 
   function learn(name: string) {
     burstTimer.stop();
@@ -67,13 +82,18 @@ export function createKeys({ state, services, overlays, scanner, player }: Needs
   }
 
   return {
+    aimSwitch,
     pressSwitch,
-    listen: () =>
-      switchInput.listen((press) => {
+    listen() {
+      const problem = switchInput.problem?.();
+      const { scanning, scanInput } = state.getState().settings;
+      if (problem && scanning && scanInput === 'bluetooth') overlays.warn(t(`switchProblem.${problem}`));
+      return switchInput.listen((press) => {
         if (press.repeat) return held?.key === press.key && held.taken;
         held = { key: press.key, taken: route(press) };
         return held.taken;
-      }),
+      });
+    },
     /** Hands every key to `onKey` until the returned function is called. */
     learnSwitch(onKey: (key: string) => void) {
       learner = onKey;

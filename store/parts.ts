@@ -6,6 +6,7 @@ import { createKeys } from './keys';
 import { createLock } from './lock';
 import { createMasks } from './masks';
 import { createMedia } from './media';
+import { createMessages } from './messages';
 import { createOverlays } from './overlays';
 import { createPlayer } from './player';
 import { createSaving } from './saving';
@@ -27,9 +28,10 @@ export function createParts(core: Core) {
     ...keeping,
     edits: createEdits(keeping),
     history: createHistory(keeping),
-    player: createPlayer(keeping),
+    messages: createMessages(keeping),
     lock: createLock(keeping),
   };
-  const steering = { ...acting, masks: createMasks(acting), scanner: createScanner(acting) };
-  return { ...steering, keys: createKeys(steering) };
+  const playing = { ...acting, masks: createMasks(acting), player: createPlayer(acting) };
+  const scanning = { ...playing, scanner: createScanner(playing) };
+  return { ...scanning, keys: createKeys(scanning) };
 }

@@ -1,157 +1,183 @@
 import { TIMING } from '@/constants/timing';
-import { t } from '@/locales';
 import { isWithin } from '@/rules/numbers';
-import { viewAt } from '@/rules/player/player-view';
-import { gridTargets, libraryTargets, playerTargets, type ScanTarget } from '@/rules/scanning/scan-targets';
+import { respondingFrom } from '@/rules/scanning/player-round';
+import { findTarget, scanId, type ScanTarget } from '@/rules/scanning/scan-targets';
 import {
   startScan,
   stepScan,
-  wantsTick,
+  type ScanConditions,
   type ScanEvent,
   type ScanState,
-  type ScanWorld,
 } from '@/rules/scanning/scanning';
+import { HOME_COLUMN } from '@/rules/story/links';
 
-import { isCovered, isScanning, maskedStoriesOf, type AppState, type Core } from './app-state';
+import { maskedStoriesOf, watch, type Core } from './app-state';
+import type { Messages } from './messages';
 import type { Player } from './player';
-import { createTimer } from './timer';
-import type { Voice } from './voice';
+import { createScanPace } from './scan-pace';
+import { previewOf, scanRoundOf, scannedPlaceOf } from './scan-round';
+import type { MessageOutcome, Voice } from './voice';
 
-interface Board {
-  /** The scan starts afresh when this changes. */
-  key: string;
-  targets: ScanTarget[];
-  start: number;
-}
-
-function boardOf(now: AppState): Board | null {
-  if (!isScanning(now) || isCovered(now) || now.inBackground || now.status !== 'ready') return null;
-  const { screen, player, settings } = now;
-  const masked = maskedStoriesOf(now);
-  const board = (name: string, targets: ScanTarget[], start = 0) => ({
-    key: [name, ...targets.map(({ id }) => id)].join(),
-    targets,
-    start: Math.max(start, 0),
-  });
-  if (screen.name === 'Library') return board(screen.name, libraryTargets(now.searchQuery !== ''));
-  if (screen.name === 'HomeGrid') {
-    return board(
-      screen.params.style,
-      gridTargets(now.stories, screen.params.style, masked.maskSettings, settings.scanPattern),
-    );
-  }
-  const view = screen.name === 'Player' && player && viewAt(player.place, masked);
-  if (!view) return null;
-  const targets = playerTargets(view, masked.maskSettings, player.trail.length > 0);
-  const start = targets.findIndex(
-    (target) => target.kind === 'cell' && target.position >= view.place.position,
-  );
-  return board(`${view.story.id} ${player.visit}`, targets, start);
-}
-
-function nameOf(target: ScanTarget): string {
-  if (target.kind === 'set') return t(`styles.${target.style}`);
-  if (target.kind === 'slot') return target.story.title;
-  if (target.kind === 'cell')
-    return target.cell.label || target.cell.spokenText || t('common.cell', { position: target.position });
-  return target.kind === 'row' ? t('scan.row', { row: target.row + 1 }) : t(`scan.${target.kind}`);
+interface Session {
+  scan: ScanState;
+  /** The position that the scan last put the player at. Any other was reached by hand. */
+  position: number | undefined;
+  /** The position just after the cell that was last told. */
+  toldUpTo: number;
 }
 
 interface Needs extends Core {
   voice: Voice;
+  messages: Messages;
   player: Player;
 }
 
-/** Runs the scanning rule on the clock, over whatever screen is showing. */
-export function createScanner({ state, services, navigator, voice, player }: Needs) {
-  const { clock } = services;
-  const timer = createTimer(clock);
-  let session: { board: Board; scan: ScanState } | null = null;
-  /** The highlight moved during a message, so its preview waits for that to end. */
-  let owesPreview = false;
+/** Runs the scanning rule over whatever screen is showing. */
+export function createScanner(needs: Needs) {
+  const { state, services, navigator, voice, messages, player } = needs;
+  const pace = createScanPace(needs, () => send({ type: 'tick' }));
+  let session: Session | null = null;
 
-  function worldOf({ targets }: Board): ScanWorld {
-    const { settings, messageSince } = state.getState();
-    const isFresh = messageSince !== null && isWithin(clock.now(), messageSince, TIMING.messageGuard);
-    return {
-      switchCount: settings.switchCount,
-      shape: targets.map((target) => (target.kind === 'row' ? target.targets.length : 0)),
-      message: messageSince === null ? 'none' : isFresh ? 'fresh' : 'stoppable',
-    };
+  const roundOf = ({ toldUpTo }: Session) => scanRoundOf(state.getState(), toldUpTo);
+  const targetOf = (current: Session, id: string) => findTarget(roundOf(current).targets, id)?.target;
+
+  function messageNow(): ScanConditions['message'] {
+    const { messageSince } = state.getState();
+    if (messageSince === null) return 'none';
+    return isWithin(services.clock.now(), messageSince, TIMING.messageGuard) ? 'fresh' : 'stoppable';
   }
 
-  function focused(): ScanTarget | undefined {
-    if (!session || session.scan.phase === 'resting') return undefined;
-    const target = session.board.targets[session.scan.index];
-    return target?.kind === 'row' && session.scan.inner !== null
-      ? target.targets[session.scan.inner]
-      : target;
+  function turnTo(current: Session, position: number) {
+    current.position = position;
+    void player.dispatch({ type: 'show', position, by: 'scanner' });
   }
 
-  /** Resolves to whether the highlight should then move on. */
-  async function choose(target: ScanTarget): Promise<boolean> {
-    if (target.kind === 'cell') return (await player.tap(target.position, 'scan')) !== 'failed';
-    if (target.kind === 'set') navigator.toGrid(target.style);
-    else if (target.kind === 'slot') await player.open(target.story, 'scan');
-    else if (target.kind === 'library') navigator.toLibrary();
-    else if (target.kind === 'back') await player.dispatch({ type: 'retrace' }, 'scan');
-    else if (target.kind === 'home') player.goHome('scan');
-    else state.setState({ searchQuery: '' });
-    return false;
+  /** With `held`, a message has just ended and a listener may want to answer. */
+  function highlight(current: Session, focus: string, held = false) {
+    const { resting } = (current.scan = { ...current.scan, focus });
+    const target = resting ? undefined : targetOf(current, focus);
+    if (resting) pace.end();
+    else pace.begin(target ? previewOf(target) : null, held);
+    state.setState({ scanFocus: target?.id ?? null });
+    if (target?.kind === 'cell') turnTo(current, target.position);
   }
 
-  function preview() {
-    const target = focused();
-    const { settings, messageSince } = state.getState();
-    owesPreview = messageSince !== null;
-    if (target && settings.auditoryPreview && !owesPreview) voice.preview(nameOf(target));
+  function begin(held: boolean) {
+    const now = state.getState();
+    const view = now.screen.name === 'Player' ? player.currentView() : null;
+    const position = view?.place.position ?? 0;
+    const current = (session = { scan: startScan(''), position: now.player?.place.position, toldUpTo: position });
+    const first = view && respondingFrom(view, maskedStoriesOf(now).maskSettings, position);
+    if (first) turnTo(current, first);
+    highlight(current, roundOf(current).resume, held);
   }
 
-  function highlight() {
-    const target = focused();
-    timer.stop();
-    preview();
-    if (state.getState().scanFocus !== (target?.id ?? null))
-      state.setState({ scanFocus: target?.id ?? null });
-    if (target?.kind === 'cell')
-      void player.dispatch({ type: 'show', position: target.position, by: 'scanner' });
+  async function tell(current: Session, position: number) {
+    const step = await player.tap(position, 'scan');
+    if (session !== current || step?.scanned !== position) return;
+    current.toldUpTo = position + 1;
+    if (state.getState().settings.switchCount === 2) return;
+    const { targets, resume } = roundOf(current);
+    const next = targets[targets.findIndex(({ id }) => id === scanId.cell(position)) + 1];
+    highlight(current, next?.id ?? resume, true);
   }
 
-  function keepTime() {
-    if (!session || !wantsTick(session.scan, worldOf(session.board))) timer.stop();
-    else if (!timer.isRunning())
-      timer.start(state.getState().settings.scanIntervalMs, () => send({ type: 'tick' }));
+  async function returnAfter(current: Session, saying: Promise<MessageOutcome>) {
+    const chosen = current.scan.focus;
+    if ((await saying) !== 'finished' || session !== current || current.scan.focus !== chosen) return;
+    const wayOut = targetOf(current, scanId.leaveBar);
+    if (wayOut?.kind === 'leave-bar') highlight(current, wayOut.leadsTo, true);
   }
 
-  function send(event: ScanEvent) {
+  function choose(current: Session, target: ScanTarget | undefined) {
+    switch (target?.kind) {
+      case 'cell':
+        return void tell(current, target.position);
+      case 'again':
+        return void returnAfter(current, messages.sayAgain('scan'));
+      case 'phrase':
+        return void returnAfter(current, messages.sayPhrase(target.text, 'scan'));
+      case 'more':
+        turnTo(current, target.position);
+        return begin(false);
+      case 'set':
+        return navigator.toGrid(target.style);
+      case 'slot':
+        return void player.open(target.story, 'scan');
+      case 'library':
+        return navigator.toLibrary();
+      case 'back':
+        return void player.dispatch({ type: 'retrace' }, 'scan');
+      case 'home':
+        return player.goHome('scan');
+      case 'clear-search':
+        return state.setState({ searchQuery: '' });
+    }
+  }
+
+  /** False when the event did nothing. */
+  function send(event: ScanEvent, from = session?.scan): boolean {
     const current = session;
-    if (!current) return;
-    const { state: scan, effect } = stepScan(current.scan, event, worldOf(current.board));
-    current.scan = scan;
-    const target = focused();
-    if (effect === 'stop-message') voice.skip();
-    else if (effect === 'highlight' || !target) highlight();
-    else if (effect === 'choose') {
-      owesPreview = false;
-      void choose(target).then((moveOn) => session === current && send({ type: 'chosen', moveOn }));
-    }
-    keepTime();
+    if (!current || !from) return false;
+    const { switchCount } = state.getState().settings;
+    const step = stepScan(from, event, { ...roundOf(current), switchCount, message: messageNow() });
+    if (!step.effect) return false;
+    const hasMoved = step.state.focus !== current.scan.focus;
+    current.scan = step.state;
+    if (event.type === 'press') pace.noteSelection();
+    if (step.effect === 'highlight' || hasMoved) highlight(current, step.state.focus);
+    if (step.effect === 'choose') choose(current, targetOf(current, step.state.focus));
+    else if (step.effect === 'stop-message') voice.skip();
+    return true;
   }
 
-  state.subscribe((now) => {
-    const board = boardOf(now);
-    if (board?.key !== session?.board.key) {
-      session = board && { board, scan: startScan(board.start) };
-      highlight();
-    } else if (owesPreview && now.messageSince === null) {
-      owesPreview = false;
-      // Whoever ended the message may go on to silence the engine.
-      queueMicrotask(preview);
-    }
-    keepTime();
-  });
+  watch(
+    state,
+    (now) => {
+      const place = scannedPlaceOf(now);
+      const { stories, settings, showEverything, player: playing } = now;
+      const scanned = place !== null && { stories, settings, showEverything, jumps: playing?.trail.length };
+      return { place, leadingIn: playing?.leadingIn, ...scanned };
+    },
+    (now, before) => {
+      // A lead-in and a link both end with a message.
+      if (now.place !== null) return begin(!!before.leadingIn || (now.jumps ?? 0) > (before.jumps ?? Infinity));
+      if (!session) return;
+      session = null;
+      pace.end();
+      state.setState({ scanFocus: null });
+    },
+  );
 
-  return { press: (which: 'A' | 'B') => send({ type: 'press', which }) };
+  watch(
+    state,
+    (now) => now.player?.place.position,
+    (position) => {
+      const isInPlayer = state.getState().screen.name === 'Player';
+      if (!session || !isInPlayer || position === undefined || position === session.position) return;
+      Object.assign(session, { position, toldUpTo: position });
+      highlight(session, position === HOME_COLUMN ? scanId.home : scanId.cell(position));
+    },
+  );
+
+  return {
+    /** Notes what a press begins on. Gives the way to carry it out, which tells whether it did anything. */
+    aim(which: 'A' | 'B'): () => boolean {
+      const { player: playing, screen, settings } = state.getState();
+      const aimed = { session, scan: session?.scan, message: messageNow() };
+      return () => {
+        if (playing?.leadingIn && screen.name === 'Player') {
+          pace.noteSelection();
+          voice.stop();
+          return true;
+        }
+        // With one switch, a press that begins during a message is meant for that message.
+        const isStale = aimed.message === 'fresh' || aimed.message !== messageNow();
+        if (session !== aimed.session || (settings.switchCount === 1 && isStale)) return false;
+        return send({ type: 'press', which }, aimed.scan);
+      };
+    },
+  };
 }
 
 export type Scanner = ReturnType<typeof createScanner>;

@@ -32,6 +32,10 @@ export interface Question {
   detail: string;
   confirmLabel: string;
   onConfirm(): void;
+  /** Makes `confirm` the safe choice, and adds Discard as a further one. */
+  onDiscard?(): void;
+  /** Null leaves Cancel out. */
+  cancelLabel?: string | null;
 }
 
 export interface Notice {

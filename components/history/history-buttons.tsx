@@ -17,7 +17,7 @@ export function HistoryButtons({ draft }: { draft?: DraftHistory }) {
   const canUndo = useAppState((state) => !!stepInSight(state, 'undo'));
   const canRedo = useAppState((state) => !!stepInSight(state, 'redo'));
   const undo = draft?.undo ?? (canUndo ? history.undo : undefined);
-  const redo = canRedo && !draft?.undo ? history.redo : draft?.redo;
+  const redo = draft?.redo ?? (canRedo && !draft?.undo ? history.redo : undefined);
   return (
     <>
       {redo && (

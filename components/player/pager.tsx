@@ -57,7 +57,6 @@ export function Pager({ pageWidth, renderPosition }: Props) {
       swipeable={!scanning}
       animated={!reducedMotion}
       renderPage={renderScreen}
-      onSwipeBegan={() => void player.dispatch({ type: 'swipe-began' })}
       onSwipe={swipe}
     />
   );

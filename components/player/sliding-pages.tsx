@@ -16,7 +16,6 @@ interface Props extends Size {
   swipeable: boolean;
   animated: boolean;
   renderPage(index: number): ReactElement;
-  onSwipeBegan(): void;
   onSwipe(direction: 1 | -1): void;
 }
 
@@ -36,7 +35,6 @@ export function SlidingPages({
   swipeable,
   animated,
   renderPage,
-  onSwipeBegan,
   onSwipe,
 }: Props) {
   const offset = useSharedValue(-index * pageWidth);
@@ -64,10 +62,6 @@ export function SlidingPages({
       .onBegin((event) => {
         'worklet';
         startX.set(event.absoluteX);
-      })
-      .onStart(() => {
-        'worklet';
-        scheduleOnRN(onSwipeBegan);
       })
       .onEnd((event) => {
         'worklet';

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Hint } from '@/components/ui/app-text';
+import { AppText, Hint } from '@/components/ui/app-text';
 import { Choice } from '@/components/ui/choice';
 import { Form, Section } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { StepSlider } from '@/components/ui/step-slider';
 import { Toggle } from '@/components/ui/toggle';
-import { SCAN_INTERVAL_MS } from '@/constants/limits';
+import { SCAN_INTERVAL_MS, SCAN_PAUSES_MS } from '@/constants/limits';
 import { useApp, useSettings } from '@/hooks/use-app';
 
 import { SwitchMapping } from './switch-mapping';
@@ -76,6 +77,24 @@ export function ScanSetupScreen() {
               format={(ms) => t('scanSetup.seconds', { seconds: ms / 1000 })}
               onCommit={(scanIntervalMs) => changeSettings({ scanIntervalMs })}
             />
+          )}
+          {switchCount === 1 && (
+            <>
+              <View>
+                <AppText>{t('scanSetup.pause')}</AppText>
+                <Hint>{t('scanSetup.pauseHint')}</Hint>
+              </View>
+              <Choice
+                label={t('scanSetup.pause')}
+                options={SCAN_PAUSES_MS.map((value) => ({
+                  value,
+                  label: value ? t('scanSetup.seconds', { seconds: value / 1000 }) : t('scanSetup.off'),
+                  testID: `scan-pause-${value / 1000}`,
+                }))}
+                value={settings.scanPauseMs}
+                onChange={(scanPauseMs) => void changeSettings({ scanPauseMs })}
+              />
+            </>
           )}
           <Toggle
             testID="auditory-preview"

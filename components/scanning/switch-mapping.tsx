@@ -5,6 +5,8 @@ import { Button } from '@/components/ui/button';
 import { useApp, useSettings } from '@/hooks/use-app';
 import { describeKey, mapSwitch } from '@/rules/scanning/switch-keys';
 
+import { SwitchProblem } from './switch-problem';
+
 const SWITCHES = ['A', 'B'] as const;
 
 export function SwitchMapping() {
@@ -27,6 +29,7 @@ export function SwitchMapping() {
 
   return (
     <>
+      <SwitchProblem />
       {SWITCHES.slice(0, switchCount).map((which, index) => (
         <Button
           key={which}

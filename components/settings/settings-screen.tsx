@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { TalkBarSettings } from '@/components/talk-bar/talk-bar-settings';
 import { Button } from '@/components/ui/button';
 import { Choice } from '@/components/ui/choice';
 import { Hint } from '@/components/ui/app-text';
@@ -41,6 +42,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             testID="open-scan-setup"
             onPress={() => navigation.navigate('ScanSetup')}
           />
+          <TalkBarSettings />
         </Section>
         <Section title={t('settings.words')}>
           <Toggle

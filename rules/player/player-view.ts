@@ -31,6 +31,19 @@ const wideScreensFrom = (first: number) => [
   [first + 5, first + 6, first + 7],
 ];
 
+// Both are asked for at every turn, and a story may have thousands of cells.
+const knownStops = new WeakMap<Cell[], { key: string; stops: number[] }>();
+const knownScreens = new WeakMap<number[], { key: string; screens: number[][] }>();
+
+function stopsOf(cells: Cell[], maskSettings: MaskSettings, editing: boolean): number[] {
+  const key = JSON.stringify([maskSettings, editing]);
+  const known = knownStops.get(cells);
+  if (known?.key === key) return known.stops;
+  const stops = cells.flatMap((cell, index) => (editing || appearanceOf(cell, maskSettings).drawn ? [index + 1] : []));
+  knownStops.set(cells, { key, stops });
+  return stops;
+}
+
 /** Null when the story is deleted, or closed to the communicator. */
 export function viewAt(wanted: Place, { stories, maskSettings, editing }: MaskedStories): PlayerView | null {
   const story = liveStory(stories, wanted.storyId);
@@ -38,9 +51,7 @@ export function viewAt(wanted: Place, { stories, maskSettings, editing }: Masked
 
   const sidePage = story.sidePages.find(({ id }) => id === wanted.sidePageId);
   const cells = sidePage?.cells ?? story.line;
-  const stops = cells.flatMap((cell, index) =>
-    editing || appearanceOf(cell, maskSettings).drawn ? [index + 1] : [],
-  );
+  const stops = stopsOf(cells, maskSettings, editing);
   const atHomeColumn = story.style === 'swipe' && wanted.position === HOME_COLUMN;
   const position = atHomeColumn
     ? HOME_COLUMN
@@ -55,8 +66,7 @@ export function neighbourStop({ stops, place }: PlayerView, direction: 1 | -1): 
     : stops.findLast((stop) => stop < place.position);
 }
 
-/** The positions on each screen that a swipe can reach. */
-export function screensOf({ story, stops }: PlayerView, wide: boolean): number[][] {
+function cutIntoScreens({ story, stops }: PlayerView, wide: boolean): number[][] {
   const columns = story.style === 'swipe' ? [HOME_COLUMN, ...stops] : stops;
   if (story.style !== 'swipe' || !wide) return columns.map((position) => [position]);
   const stopping = new Set(stops);
@@ -64,6 +74,15 @@ export function screensOf({ story, stops }: PlayerView, wide: boolean): number[]
   return [...pages]
     .flatMap(wideScreensFrom)
     .filter((screen, index) => index === 0 || screen.some((position) => stopping.has(position)));
+}
+
+/** The positions on each screen that a swipe can reach. */
+export function screensOf(view: PlayerView, wide: boolean): number[][] {
+  const key = `${view.story.style} ${wide}`;
+  const known = knownScreens.get(view.stops);
+  const screens = known?.key === key ? known.screens : cutIntoScreens(view, wide);
+  knownScreens.set(view.stops, { key, screens });
+  return screens;
 }
 
 /** Where a swipe lands: on the first stop of the neighbouring screen, or on its Home column. */

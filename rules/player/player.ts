@@ -1,68 +1,26 @@
-import { TIMING } from '@/constants/timing';
+import type { Place } from '@/rules/story/links';
+import { hasMessage } from '@/rules/story/story';
+import { appearanceOf } from '@/rules/visibility/visibility';
 import type { AccessMethod } from '@/types/activity';
 import type { Cell } from '@/types/story';
 
-import type { Place } from '@/rules/story/links';
-import { isWithin } from '@/rules/numbers';
-import { jumpFrom, neighbourStop, viewAt, type PlayerView, type MaskedStories } from './player-view';
-import { hasMessage } from '@/rules/story/story';
-import { appearanceOf } from '@/rules/visibility/visibility';
+import { handOver, leadOn } from './lead-in';
+import { moveTo, type PlayerState, type PlayerStep } from './player-state';
+import { jumpFrom, neighbourStop, viewAt, type MaskedStories, type PlayerView } from './player-view';
 
-export interface PlayerState {
-  place: Place;
-  /** Where each jump began, latest last. */
-  trail: Place[];
-  /** Counts jumps and returns, so that a scan can tell one visit of a page from the next. */
-  visit: number;
-  speakingCellId: string | null;
-  /** Whether the end of the sentence may still turn the page or follow the link. */
-  moveOnAfter: boolean;
-  failedCellId: string | null;
-  /** When the page last changed under the communicator's finger. */
-  arrivedAt: number | null;
-}
-
-export interface PlayerConditions extends MaskedStories {
-  now: number;
-  scanning: boolean;
-  /** Something is being said, and "Let each sentence finish" is on. */
-  mustWait: boolean;
-}
+type Outcome = 'finished' | 'stopped' | 'failed';
 
 export type PlayerEvent =
-  | { type: 'tap'; position: number; method: AccessMethod }
+  /** With `mustWait`, something is being said and "Let each sentence finish" is on. */
+  | { type: 'tap'; position: number; method: AccessMethod; mustWait?: boolean }
   | { type: 'turn'; direction: 1 | -1 }
-  | { type: 'swipe-began' }
   | { type: 'show'; position: number; by: 'swipe' | 'editor' | 'scanner' }
   | { type: 'retrace' }
-  | { type: 'sound-ended'; cellId: string; outcome: 'finished' | 'stopped' | 'failed' };
-
-export interface PlayerStep {
-  state: PlayerState;
-  /** The cell to say. */
-  say?: Cell;
-  /** A move to log. */
-  moved?: 'page' | 'link' | 'back';
-}
+  /** Without a cell, it was the title. */
+  | { type: 'sound-ended'; cellId: string | null; outcome: Outcome };
 
 // Links may form loops, so the way back needs a bound.
 const MAX_TRAIL = 100;
-
-export function startPlayer(place: Place, now: number, trail: Place[] = []): PlayerState {
-  return {
-    place,
-    trail,
-    visit: 0,
-    speakingCellId: null,
-    moveOnAfter: false,
-    failedCellId: null,
-    arrivedAt: now,
-  };
-}
-
-function moveTo(state: PlayerState, place: Place): PlayerState {
-  return { ...state, place, moveOnAfter: false, failedCellId: null };
-}
 
 function turnTo(state: PlayerState, view: PlayerView, position: number): PlayerStep {
   return { state: moveTo(state, { ...view.place, position }), moved: 'page' };
@@ -82,38 +40,39 @@ function retrace(state: PlayerState): PlayerStep {
   };
 }
 
-/** What follows a cell's message: its link, or in Pages the next page. */
-function moveOn(state: PlayerState, view: PlayerView, world: PlayerConditions): PlayerStep {
-  const target = jumpFrom(view, world);
-  const turnsItself = view.story.style === 'pages' && !world.editing && !world.scanning;
-  const next = turnsItself ? neighbourStop(view, 1) : undefined;
-  const arrived = { ...state, arrivedAt: world.now };
-  if (target) return jump(arrived, view, target);
-  return next === undefined ? { state } : turnTo(arrived, view, next);
+/** What follows a cell's message: its link, or in Pages the next page. A scan moves on by itself. */
+function moveOn({ pendingTap, ...rest }: PlayerState, masked: MaskedStories): PlayerStep {
+  const state = { ...rest, pendingTap: null };
+  const view = pendingTap && viewAt(pendingTap.place, masked);
+  if (!view || masked.editing) return { state };
+  const target = jumpFrom(view, masked);
+  if (target) return jump(state, view, target);
+  if (pendingTap.method === 'scan') return { state, scanned: view.place.position };
+  const next = view.story.style === 'pages' ? neighbourStop(view, 1) : undefined;
+  return next === undefined ? { state } : turnTo(state, view, next);
 }
+
+/** Whether a tap on a cell that responds would be ignored just now. */
+export const isBusy = (state: PlayerState, cell: Cell, mustWait = false) =>
+  mustWait || state.speakingCellId === cell.id;
 
 function tap(
   state: PlayerState,
   view: PlayerView,
-  position: number,
-  method: AccessMethod,
-  world: PlayerConditions,
+  { position, method, mustWait }: PlayerEvent & { type: 'tap' },
+  masked: MaskedStories,
 ): PlayerStep {
   const cell = view.cells[position - 1];
   if (!cell) return { state };
   const place = { ...view.place, position };
-  const justArrived = state.arrivedAt !== null && isWithin(world.now, state.arrivedAt, TIMING.ignoreTaps);
-  const ignored =
-    !appearanceOf(cell, world.maskSettings).responds ||
-    state.speakingCellId === cell.id ||
-    world.mustWait ||
-    (justArrived && method === 'touch');
   // A silent cell can still be chosen for editing.
-  if (ignored) return { state: world.editing ? moveTo(state, place) : state };
+  if (!appearanceOf(cell, masked.maskSettings).responds || isBusy(state, cell, mustWait))
+    return { state: masked.editing ? moveTo(state, place) : state };
 
-  const tapped = moveTo(state, place);
-  if (!hasMessage(cell)) return moveOn(tapped, { ...view, place, cell }, world);
-  return { state: { ...tapped, speakingCellId: cell.id, moveOnAfter: !world.editing }, say: cell };
+  const pendingTap = masked.editing ? null : { place, method };
+  const tapped = { ...moveTo(state, place), pendingTap, leadingIn: false };
+  if (!hasMessage(cell)) return moveOn(tapped, masked);
+  return { state: { ...tapped, speakingCellId: cell.id }, say: cell };
 }
 
 /** Null where the arrow is inactive. */
@@ -121,22 +80,20 @@ export function turn(
   state: PlayerState,
   view: PlayerView,
   direction: 1 | -1,
-  world: MaskedStories & { scanning: boolean },
+  masked: MaskedStories,
 ): PlayerStep | null {
-  if (world.scanning) return null;
   const stop = neighbourStop(view, direction);
   if (stop !== undefined) return turnTo(state, view, stop);
   if (view.story.style !== 'arrows') return null;
   if (direction === -1) return view.place.sidePageId && state.trail.length > 0 ? retrace(state) : null;
-  const target = jumpFrom(view, world);
+  const target = jumpFrom(view, masked);
   return target && jump(state, view, target);
 }
 
 /** Whether Pages needs its corner Next button, because a tap on this cell would not turn the page. */
 export function needsNextButton(state: PlayerState, view: PlayerView, masked: MaskedStories): boolean {
   const { story, cell } = view;
-  if (story.style !== 'pages' || !cell || masked.editing || neighbourStop(view, 1) === undefined)
-    return false;
+  if (story.style !== 'pages' || !cell || masked.editing || neighbourStop(view, 1) === undefined) return false;
   return (
     !appearanceOf(cell, masked.maskSettings).responds ||
     jumpFrom(view, masked) !== null ||
@@ -144,31 +101,37 @@ export function needsNextButton(state: PlayerState, view: PlayerView, masked: Ma
   );
 }
 
-/** The one path that touch, switch, keyboard and screen reader take. */
-export function stepPlayer(state: PlayerState, event: PlayerEvent, world: PlayerConditions): PlayerStep {
-  if (event.type === 'retrace') return retrace(state);
-  const view = viewAt(state.place, world);
-  if (!view) return { state };
-
-  switch (event.type) {
-    case 'tap':
-      return tap(state, view, event.position, event.method, world);
-    case 'turn':
-      return turn(state, view, event.direction, world) ?? { state };
-    case 'swipe-began':
-      return { state: state.moveOnAfter ? { ...state, moveOnAfter: false } : state };
-    case 'show': {
-      if (event.position === view.place.position) return { state };
-      const step = turnTo(state, view, event.position);
-      return event.by === 'swipe' ? step : { state: step.state };
-    }
-    case 'sound-ended': {
-      if (state.speakingCellId !== event.cellId) return { state };
-      const quiet = { ...state, speakingCellId: null, moveOnAfter: false };
-      if (event.outcome === 'failed') return { state: { ...quiet, failedCellId: event.cellId } };
-      return event.outcome === 'finished' && state.moveOnAfter
-        ? moveOn(quiet, view, world)
-        : { state: quiet };
-    }
+function endSound(
+  state: PlayerState,
+  { story, place }: PlayerView,
+  { cellId, outcome }: PlayerEvent & { type: 'sound-ended' },
+  masked: MaskedStories,
+): PlayerStep {
+  if (state.speakingCellId !== cellId) return { state };
+  if (state.leadingIn) {
+    return outcome === 'finished'
+      ? leadOn(state, story, masked.maskSettings, cellId ? place.position : 0)
+      : { state: handOver(state, story, masked.maskSettings) };
   }
+  if (!cellId) return { state };
+  const quiet = { ...state, speakingCellId: null };
+  if (outcome === 'finished') return moveOn(quiet, masked);
+  return { state: { ...quiet, pendingTap: null, failedCellId: outcome === 'failed' ? cellId : null } };
+}
+
+/** The one path that touch, switch, keyboard and screen reader take. */
+export function stepPlayer(state: PlayerState, event: PlayerEvent, masked: MaskedStories): PlayerStep {
+  if (event.type === 'retrace') return retrace(state);
+  const view = viewAt(state.place, masked);
+  if (!view) return { state };
+  if (event.type === 'tap') return tap(state, view, event, masked);
+  if (event.type === 'sound-ended') return endSound(state, view, event, masked);
+  if (state.leadingIn) return { state: handOver(state, view.story, masked.maskSettings), silence: true };
+  if (event.type === 'turn') return turn(state, view, event.direction, masked) ?? { state };
+
+  if (event.position === view.place.position) return { state };
+  const step = turnTo(state, view, event.position);
+  if (event.by === 'swipe') return step;
+  // A highlight that moves on during a message is no change of mind, so the link is still followed.
+  return { state: { ...step.state, pendingTap: event.by === 'scanner' ? state.pendingTap : null } };
 }

@@ -3,7 +3,6 @@ import type { Settings } from '@/types/settings';
 import { STYLES, type Cell, type Stories, type Story, type Style } from '@/types/story';
 
 import { countTo } from '@/rules/numbers';
-import type { PlayerView } from '@/rules/player/player-view';
 import { slotsOf } from '@/rules/story/story';
 import { appearanceOf, type MaskSettings } from '@/rules/visibility/visibility';
 
@@ -13,7 +12,12 @@ export type ScanTarget = { id: string } & (
   | { kind: 'slot'; story: Story }
   | { kind: 'row'; row: number; targets: ScanTarget[] }
   | { kind: 'cell'; cell: Cell; position: number }
-  | { kind: 'leave-row' | 'library' | 'back' | 'home' | 'clear-search' }
+  | { kind: 'more'; position: number }
+  | { kind: 'talk-bar'; targets: ScanTarget[] }
+  | { kind: 'phrase'; text: string }
+  /** The way out of a row or of the talk bar, and the id at which the scan goes on. */
+  | { kind: 'leave-row' | 'leave-bar'; leadsTo: string }
+  | { kind: 'again' | 'library' | 'back' | 'home' | 'clear-search' }
 );
 
 export const scanId = {
@@ -22,6 +26,11 @@ export const scanId = {
   row: (row: number) => `row-${row}`,
   leaveRow: (row: number) => `leave-row-${row}`,
   cell: (position: number) => `cell-${position}`,
+  more: 'more',
+  talkBar: 'talk-bar',
+  again: 'say-again',
+  phrase: (index: number) => `phrase-${index + 1}`,
+  leaveBar: 'leave-bar',
   back: 'back',
   home: 'home',
   clearSearch: 'clear-search',
@@ -53,23 +62,19 @@ export function gridTargets(
         id: scanId.row(row),
         kind: 'row',
         row,
-        targets: [...targets, { id: scanId.leaveRow(row), kind: 'leave-row' }],
+        targets: [...targets, { id: scanId.leaveRow(row), kind: 'leave-row', leadsTo: scanId.row(row) }],
       },
     ];
   });
   return [...rows, { id: scanId.back, kind: 'library' }];
 }
 
-export function playerTargets(
-  { cells }: PlayerView,
-  maskSettings: MaskSettings,
-  canRetrace: boolean,
-): ScanTarget[] {
-  const responding = cells.flatMap((cell, index): ScanTarget[] =>
-    appearanceOf(cell, maskSettings).responds
-      ? [{ id: scanId.cell(index + 1), kind: 'cell', cell, position: index + 1 }]
-      : [],
-  );
-  const back: ScanTarget[] = canRetrace ? [{ id: scanId.back, kind: 'back' }] : [];
-  return [...responding, ...back, { id: scanId.home, kind: 'home' }];
+/** A target by its id, and the row or bar that holds it. */
+export function findTarget(targets: ScanTarget[], id: string) {
+  for (const outer of targets) {
+    if (outer.id === id) return { target: outer, group: undefined };
+    const target = 'targets' in outer && outer.targets.find((inner) => inner.id === id);
+    if (target) return { target, group: outer };
+  }
+  return undefined;
 }

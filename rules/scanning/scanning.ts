@@ -1,22 +1,23 @@
+import { findTarget, type ScanTarget } from './scan-targets';
+
 export interface ScanState {
-  index: number;
-  /** The place inside the highlighted row, once that row is chosen. */
-  inner: number | null;
+  /** The id of the highlighted target. After a turn by hand it may name a cell that is no target. */
+  focus: string;
   /** Steps taken since the last press. */
   idleSteps: number;
-  phase: 'moving' | 'choosing' | 'resting';
+  resting: boolean;
 }
 
-export type ScanEvent =
-  | { type: 'tick' }
-  | { type: 'press'; which: 'A' | 'B' }
-  /** What was chosen has run its course. */
-  | { type: 'chosen'; moveOn: boolean };
+export type ScanEvent = { type: 'tick' } | { type: 'press'; which: 'A' | 'B' };
 
-export interface ScanWorld {
+export interface ScanRound {
+  targets: ScanTarget[];
+  /** The id to go on from when the focus is on no target. */
+  resume: string;
+}
+
+export interface ScanConditions extends ScanRound {
   switchCount: 1 | 2;
-  /** For each top-level target, how many it holds: 0 unless it is a row. A row's last is its way out. */
-  shape: number[];
   /** Whether a message is being spoken, and whether it is past the first second, when presses count. */
   message: 'none' | 'fresh' | 'stoppable';
 }
@@ -28,57 +29,41 @@ export interface ScanStep {
 
 const IDLE_LAPS = 3;
 
-export const startScan = (index: number): ScanState => ({
-  index,
-  inner: null,
-  idleSteps: 0,
-  phase: 'moving',
+export const startScan = (focus: string): ScanState => ({ focus, idleSteps: 0, resting: false });
+
+const highlighting = (state: ScanState, focus: string): ScanStep => ({
+  state: { ...state, focus },
+  effect: 'highlight',
 });
 
-/** Whether the highlight should step by itself after the interval. */
-export const wantsTick = (state: ScanState, world: ScanWorld) =>
-  world.switchCount === 1 && state.phase === 'moving' && world.message === 'none';
-
-const lapLength = ({ index, inner }: ScanState, shape: number[]) =>
-  inner === null ? shape.length : (shape[index] ?? 1);
-
-function advance(state: ScanState, shape: number[]): ScanStep {
-  const length = lapLength(state, shape);
-  const moved =
-    state.inner === null ? { index: (state.index + 1) % length } : { inner: (state.inner + 1) % length };
-  return { state: { ...state, ...moved }, effect: 'highlight' };
+function advance(state: ScanState, { targets, resume }: ScanRound): ScanStep {
+  const found = findTarget(targets, state.focus);
+  const lap = found?.group?.targets ?? targets;
+  const next = found && lap[(lap.indexOf(found.target) + 1) % lap.length];
+  return highlighting(state, next?.id ?? resume);
 }
 
-function choose(state: ScanState, { shape, switchCount }: ScanWorld): ScanStep {
-  const rowLength = shape[state.index] ?? 0;
-  if (rowLength > 0 && state.inner === null) return { state: { ...state, inner: 0 }, effect: 'highlight' };
-  if (state.inner === rowLength - 1) return { state: { ...state, inner: null }, effect: 'highlight' };
-  return { state: switchCount === 1 ? { ...state, phase: 'choosing' } : state, effect: 'choose' };
+function choose(state: ScanState, { targets, resume }: ScanRound): ScanStep {
+  const target = findTarget(targets, state.focus)?.target;
+  if (!target) return highlighting(state, resume);
+  if ('targets' in target) return highlighting(state, target.targets[0]?.id ?? resume);
+  if ('leadsTo' in target) return highlighting(state, target.leadsTo);
+  return { state, effect: 'choose' };
 }
 
-function press(before: ScanState, which: 'A' | 'B', world: ScanWorld): ScanStep {
+function press(before: ScanState, which: 'A' | 'B', conditions: ScanConditions): ScanStep {
   const state = { ...before, idleSteps: 0 };
-  if (world.switchCount === 2) return which === 'A' ? advance(state, world.shape) : choose(state, world);
-  if (world.message !== 'none')
-    return { state, effect: world.message === 'stoppable' ? 'stop-message' : undefined };
-  if (state.phase === 'resting') return { state: { ...state, phase: 'moving' }, effect: 'highlight' };
-  return state.phase === 'moving' ? choose(state, world) : { state };
+  const { switchCount, message } = conditions;
+  if (switchCount === 2) return which === 'A' ? advance(state, conditions) : choose(state, conditions);
+  if (message !== 'none') return { state, effect: message === 'stoppable' ? 'stop-message' : undefined };
+  return state.resting ? highlighting({ ...state, resting: false }, state.focus) : choose(state, conditions);
 }
 
-export function stepScan(state: ScanState, event: ScanEvent, world: ScanWorld): ScanStep {
-  switch (event.type) {
-    case 'press':
-      return press(state, event.which, world);
-    case 'chosen': {
-      if (state.phase !== 'choosing') return { state };
-      const moving: ScanState = { ...state, phase: 'moving' };
-      return event.moveOn ? advance(moving, world.shape) : { state: moving };
-    }
-    case 'tick': {
-      if (!wantsTick(state, world)) return { state };
-      const step = advance({ ...state, idleSteps: state.idleSteps + 1 }, world.shape);
-      if (step.state.idleSteps < IDLE_LAPS * lapLength(state, world.shape)) return step;
-      return { state: { ...step.state, inner: null, phase: 'resting' } };
-    }
-  }
+export function stepScan(state: ScanState, event: ScanEvent, conditions: ScanConditions): ScanStep {
+  if (event.type === 'press') return press(state, event.which, conditions);
+  if (state.resting || conditions.message !== 'none') return { state };
+  const group = findTarget(conditions.targets, state.focus)?.group;
+  const step = advance({ ...state, idleSteps: state.idleSteps + 1 }, conditions);
+  if (step.state.idleSteps < IDLE_LAPS * (group ?? conditions).targets.length) return step;
+  return highlighting({ ...step.state, resting: true }, group?.id ?? step.state.focus);
 }

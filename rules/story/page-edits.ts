@@ -22,7 +22,7 @@ export const spliced = (cells: Cell[], start: number, count: number, added: Cell
 ];
 
 /** The story with its last page filled up with blank places, as a Swipe page has. */
-function withWholePages(story: Story, context: EditContext): Story {
+export function withWholePages(story: Story, context: EditContext): Story {
   const missing = pageCount(story) * cellsPerPage(story.style) - story.line.length;
   return { ...story, line: [...story.line, ...blankCells(missing, context)] };
 }

@@ -1,15 +1,10 @@
 import { DEFAULT_SETTINGS } from '@/types/settings';
 import { HOME_COLUMN } from '@/rules/story/links';
 import { countTo } from '@/rules/numbers';
-import {
-  needsNextButton,
-  startPlayer,
-  stepPlayer,
-  type PlayerEvent,
-  type PlayerConditions,
-} from '@/rules/player/player';
+import { needsNextButton, stepPlayer, type PlayerEvent } from '@/rules/player/player';
+import { startPlayer } from '@/rules/player/player-state';
 import { screensOf, swipeTarget, viewAt } from '@/rules/player/player-view';
-import { playerTargets } from '@/rules/scanning/scan-targets';
+import { playerRound } from '@/rules/scanning/player-round';
 import { maskSettingsOf } from '@/rules/visibility/visibility';
 import { VISIBILITIES, type Story, type Style, type Visibility } from '@/types/story';
 
@@ -23,26 +18,19 @@ const MIXES = countTo(3 ** 8).map((mix) =>
 
 const masked = (story: Story, mix: Visibility[]): Story => ({
   ...story,
-  basePages: story.basePages.map((page) => ({
-    ...page,
-    cells: page.cells.map((cell, index) => ({ ...cell, visibility: present(mix[page.order + index]) })),
-  })),
+  line: story.line.map((cell, index) => ({ ...cell, visibility: present(mix[index]) })),
 });
 
 /** Taps all that is drawn, and moves on only by the means that the style gives the communicator. */
 function retell(story: Story, dimmedActive: boolean, wide: boolean) {
-  const world: PlayerConditions = {
+  const world = {
     stories: { [story.id]: story },
     maskSettings: maskSettingsOf({ ...DEFAULT_SETTINGS, dimmedActive }),
     editing: false,
-    scanning: false,
-    mustWait: false,
-    now: 0,
   };
-  let state = startPlayer({ storyId: story.id, sidePageId: null, position: 1 }, world.now);
+  let state = startPlayer({ storyId: story.id, sidePageId: null, position: 1 });
   const view = () => present(viewAt(state.place, world));
   function send(event: PlayerEvent) {
-    world.now += 1000;
     const step = stepPlayer(state, event, world);
     state = step.state;
     return step.say;
@@ -78,7 +66,7 @@ function retell(story: Story, dimmedActive: boolean, wide: boolean) {
       });
   }
 
-  const scanned = playerTargets(opening, world.maskSettings, false);
+  const scanned = playerRound(opening, { ...world, canRetrace: false, phrases: null, toldUpTo: 1 }).targets;
   return {
     drawn,
     spoken,
