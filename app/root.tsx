@@ -2,12 +2,13 @@ import { hide } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
-import { AppState, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { AppState, StyleSheet, useWindowDimensions } from 'react-native';
 import { SafeAreaProvider, initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/layout';
 import { NoticeBar } from '@/components/ui/notice-bar';
+import { PressSurface } from '@/components/ui/presses/press-surface';
 import { COLORS } from '@/constants/theme';
 import { AppContext, useApp, useAppState } from '@/hooks/use-app';
 import { MetricsContext, metricsFor } from '@/hooks/use-metrics';
@@ -46,7 +47,7 @@ function Ground() {
   }, [status]);
   return (
     <MetricsContext value={metrics}>
-      <View role="main" style={styles.ground}>
+      <PressSurface role="main" style={styles.ground}>
         {status === 'ready' && (
           <CrashBoundary app={app}>
             <Shell />
@@ -63,7 +64,7 @@ function Ground() {
           </EmptyState>
         )}
         <NoticeBar />
-      </View>
+      </PressSurface>
     </MetricsContext>
   );
 }

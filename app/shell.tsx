@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { TouchSwitches } from '@/components/scanning/touch-switches';
 import { Fill } from '@/components/ui/layout';
-import { unreachableProps } from '@/components/ui/platform-props';
+import { coveredProps } from '@/components/ui/platform-props';
 import { COLORS } from '@/constants/theme';
 import { EditingContext, MaskSettingsContext, useApp, useAppState } from '@/hooks/use-app';
 import { maskSettingsOf } from '@/rules/visibility/visibility';
@@ -58,5 +58,5 @@ export function Shell() {
 }
 
 function BelowOverlays({ children }: { children: ReactNode }) {
-  return <Fill {...unreachableProps(useAppState(isCovered))}>{children}</Fill>;
+  return <Fill {...coveredProps(useAppState(isCovered))}>{children}</Fill>;
 }

@@ -1,5 +1,3 @@
-import type { Range } from './limits';
-
 /** Distances are in points. */
 export const PRESS = {
   /** The default repeat time, and always the editor's. */
@@ -16,5 +14,8 @@ export const PRESS = {
   longDrag: 200,
 } as const;
 
-export const REPEAT_GUARDS = [0, PRESS.repeatMs, 1000, 2000] as const;
-export const HOLD_TO_PRESS: Range = { min: 0, max: 2000, step: 250 };
+/** Wide enough to show around a fingertip. Its dark edge sets it off from a card and from the ground alike. */
+export const HOLD_RING = { size: 112, width: 14, edge: 3, segments: 36 } as const;
+
+/** Half a slider's thumb, whose middle stops this far short of each end. */
+export const SLIDER_INSET = 12;

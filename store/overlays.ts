@@ -25,6 +25,7 @@ export function createOverlays({ state, services }: Core) {
     if (sheet && !editing) state.setState({ sheet: null, question: null });
   }
 
+  const renewTimeLimit = () => limitTimer.start(TIMING.lockedDialog, closeIfLocked);
   const keepSheetAwake = () => idleTimer.start(TIMING.idleDialog, closeIfLocked);
 
   return {
@@ -38,9 +39,11 @@ export function createOverlays({ state, services }: Core) {
     clearNotice,
     /** Puts off closing an idle sheet, but never past its time limit. */
     keepSheetAwake,
+    /** Only for someone who has shown that they are an editor. */
+    renewTimeLimit,
     closeSheet,
     openSheet(sheet: Sheet) {
-      if (!state.getState().sheet) limitTimer.start(TIMING.lockedDialog, closeIfLocked);
+      if (!state.getState().sheet) renewTimeLimit();
       state.setState({ sheet });
       keepSheetAwake();
     },

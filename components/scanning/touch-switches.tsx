@@ -27,7 +27,8 @@ export function TouchSwitches() {
       steady
       ownPressEffect
       aria-label={t('scanSetup.switch', { which })}
-      onPressChange={(pressed) => pressed && keys.pressSwitch(which)}
+      layer={Number.MAX_SAFE_INTEGER}
+      aim={() => () => keys.pressSwitch(which)}
       style={[styles.zone, place]}
     />
   ));

@@ -1,13 +1,14 @@
-import { useDeferredValue, type ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { useDeferredValue, type ComponentPropsWithRef, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { COLORS, FORM_WIDTH, RADIUS, SPACE } from '@/constants/theme';
 import { t } from '@/locales';
 
 import { AppText, Hint } from './app-text';
 import { Icon, type IconName } from './icon';
+import { Scroller } from './scroller';
 
-export function Row({ style, ...rest }: ViewProps) {
+export function Row({ style, ...rest }: ComponentPropsWithRef<typeof View>) {
   return <View style={[styles.row, style]} {...rest} />;
 }
 
@@ -17,11 +18,7 @@ export function Fill({ style, ...rest }: ViewProps) {
 
 /** A column that scrolls, and keeps to a readable width on a tablet. */
 export function Form({ children }: { children: ReactNode }) {
-  return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layoutStyles.column}>
-      {children}
-    </ScrollView>
-  );
+  return <Scroller contentContainerStyle={layoutStyles.column}>{children}</Scroller>;
 }
 
 export function Section({ title, children }: { title: string; children: ReactNode }) {

@@ -1,32 +1,51 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
 
 import { COLORS, FORM_WIDTH, RADIUS, SPACE } from '@/constants/theme';
 import { useAppState } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
+import type { Notice } from '@/types/overlay';
 
 import { AppText } from './app-text';
 import { Icon } from './icon';
 import { Row } from './layout';
 
+/** Where the open sheet's header lies, with its Undo, Redo and Done. */
+export const useSheetHeader = create<{ place: { top: number; bottom: number } | null }>(() => ({
+  place: null,
+}));
+
 /** Lets every touch through, so that it is never in the communicator's way. */
 export function NoticeBar() {
   const notice = useAppState((state) => state.notice);
-  const { insets, headerHeight } = useMetrics();
   useEffect(() => {
     if (notice) AccessibilityInfo.announceForAccessibility(notice.text);
   }, [notice]);
-  if (!notice) return null;
-  const isProblem = notice.tone === 'problem';
+  return notice && <Bar {...notice} />;
+}
+
+/** It lies under the screen's header, or under a sheet's if it does not fit between the two. */
+function Bar({ text, tone }: Notice) {
+  const { insets, headerHeight } = useMetrics();
+  const sheetHeader = useSheetHeader((header) => header.place);
+  const [height, setHeight] = useState(headerHeight);
+  const usualTop = insets.top + headerHeight;
+  const top =
+    sheetHeader && usualTop + height > sheetHeader.top ? Math.max(usualTop, sheetHeader.bottom) : usualTop;
+  const isProblem = tone === 'problem';
   return (
-    <View style={[styles.place, { top: insets.top + headerHeight }]}>
+    <View
+      style={[styles.place, { top }]}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
       <Row style={[styles.bar, isProblem && styles.problem]}>
         <Icon
           name={isProblem ? 'alert-circle' : 'information-circle'}
           color={isProblem ? 'warning' : 'accent'}
         />
         <AppText role="alert" testID="notice" style={styles.text}>
-          {notice.text}
+          {text}
         </AppText>
       </Row>
     </View>

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { COLORS, FORM_WIDTH, RADIUS, SPACE } from '@/constants/theme';
 import { useApp } from '@/hooks/use-app';
@@ -9,10 +9,15 @@ import { t } from '@/locales';
 import { AppText } from './app-text';
 import { Button } from './button';
 import { Row } from './layout';
+import { useSheetHeader } from './notice-bar';
+import { Scroller } from './scroller';
+import { Touchable } from './touchable';
 
 // Drawn in the tree rather than in a Modal, which on Android would keep switch keys from the app.
 function Backdrop({ onPress }: { onPress(): void }) {
-  return <Pressable aria-hidden tabIndex={-1} onPress={onPress} style={styles.backdrop} />;
+  return (
+    <Touchable isBackdrop ownPressEffect role="none" aria-hidden onPress={onPress} style={styles.backdrop} />
+  );
 }
 
 interface DialogProps {
@@ -41,9 +46,7 @@ export function Dialog({ label, wide, onDismiss, children }: DialogProps) {
           },
         ]}
       >
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.dialogContent}>
-          {children}
-        </ScrollView>
+        <Scroller contentContainerStyle={styles.dialogContent}>{children}</Scroller>
       </View>
     </KeyboardAvoidingView>
   );
@@ -69,6 +72,10 @@ export function BottomSheet({ title, actions, wide, tall, children }: SheetProps
   const { overlays } = useApp();
   const { insets } = useMetrics();
   const width = useSheetWidth(wide) + 2 * SPACE.m;
+  const header = useRef<View>(null);
+  const reportHeader = () =>
+    useSheetHeader.setState({ place: header.current?.getBoundingClientRect() ?? null });
+  useEffect(() => () => useSheetHeader.setState({ place: null }), []);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.bottom}>
       <Backdrop onPress={overlays.closeSheet} />
@@ -76,13 +83,14 @@ export function BottomSheet({ title, actions, wide, tall, children }: SheetProps
         role="dialog"
         aria-modal
         aria-label={title}
+        onLayout={reportHeader}
         style={[
           styles.sheet,
           { width, marginTop: insets.top + SPACE.s, paddingBottom: insets.bottom },
           tall && styles.tall,
         ]}
       >
-        <Row style={styles.sheetHeader}>
+        <Row ref={header} style={styles.sheetHeader}>
           <AppText role="heading" bold compact size="lead" numberOfLines={2} style={styles.title}>
             {title}
           </AppText>

@@ -1,30 +1,17 @@
-import type { TouchEvent } from 'react';
-
-/**
- * A browser sends no click after a slow or drifting touch, so this acts on the touch's end. That also
- * keeps a late click from landing on whatever the tap has opened.
- */
-export const useSteadyTouch = (onTap: (pageX: number) => void) => ({
-  delayPressIn: 0,
-  dataSet: { steady: true },
-  onContextMenu: (event: Event) => event.preventDefault(),
-  onTouchEnd(event: TouchEvent<HTMLElement>) {
-    if (event.cancelable) event.preventDefault();
-    const touch = event.changedTouches[0];
-    const { left, right, top, bottom } = event.currentTarget.getBoundingClientRect();
-    if (
-      touch &&
-      touch.clientX >= left &&
-      touch.clientX <= right &&
-      touch.clientY >= top &&
-      touch.clientY <= bottom
-    ) {
-      onTap(touch.pageX);
-    }
-  },
-});
+/** The page's style sheet has the rule for this. */
+export const steadyProps = { dataSet: { steady: true } };
 
 export const unreachableProps = (unreachable: boolean) => ({
   'aria-hidden': unreachable || undefined,
   inert: unreachable,
 });
+
+/** A browser will not hide from a screen reader what holds the focus. */
+function dropFocus(screens: HTMLElement | null) {
+  const focused = document.activeElement;
+  if (focused instanceof HTMLElement && screens?.contains(focused)) focused.blur();
+}
+
+/** `inert` would restyle every screen. The backdrop stops pointers, and the press input keeps keys out. */
+export const coveredProps = (covered: boolean) =>
+  covered ? { 'aria-hidden': true, dataSet: { covered }, ref: dropFocus } : {};

@@ -3,12 +3,16 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Range } from '@/constants/limits';
+import { SLIDER_INSET } from '@/constants/presses';
 import { COLORS, SPACE } from '@/constants/theme';
 import { useMetrics } from '@/hooks/use-metrics';
 import { t } from '@/locales';
 import { snapToRange } from '@/rules/numbers';
+import type { Drag } from '@/types/presses';
 
 import { AppText } from './app-text';
+import { unreachableProps } from './platform-props';
+import { usePressTarget } from './presses/use-press-target';
 import { RoundButton } from './round-button';
 
 interface Props {
@@ -24,10 +28,13 @@ interface Props {
   name: string;
 }
 
+function valueAt({ point, bounds }: Drag, { min, max }: Range) {
+  return min + ((max - min) * (point.x - bounds.left - SLIDER_INSET)) / (bounds.width - 2 * SLIDER_INSET);
+}
+
 export function StepSlider({ label, range, value, format, onPreview, onCommit, name }: Props) {
   const { target } = useMetrics();
   const [unsaved, setUnsaved] = useState<number | null>(null);
-  const [dragging, setDragging] = useState(false);
   const shown = unsaved ?? value;
 
   function preview(raw: number) {
@@ -39,12 +46,22 @@ export function StepSlider({ label, range, value, format, onPreview, onCommit, n
 
   async function commit(raw: number) {
     const snapped = preview(raw);
-    setDragging(false);
     await onCommit(snapped);
     // A quicker second press may be on its way to storage.
     setUnsaved((latest) => (latest === snapped ? null : latest));
     onPreview?.(null);
   }
+
+  function callOff() {
+    setUnsaved(null);
+    onPreview?.(null);
+  }
+
+  const track = usePressTarget({
+    kind: 'slider',
+    onDrag: (drag) => preview(valueAt(drag, range)),
+    onDrop: (drag) => (drag ? void commit(valueAt(drag, range)) : callOff()),
+  });
 
   return (
     <View>
@@ -56,31 +73,30 @@ export function StepSlider({ label, range, value, format, onPreview, onCommit, n
       </View>
       <View style={styles.row}>
         <RoundButton
+          repeatable
           icon="remove"
           label={t('slider.less', { label })}
           testID={`${name}-less`}
           disabled={shown <= range.min}
           onPress={() => void commit(shown - range.step)}
         />
-        {/* Screen readers get the two buttons: the slider's own steps would never be saved on Android. */}
-        <View aria-hidden style={styles.fill}>
-          <Slider
-            testID={`${name}-slider`}
-            style={{ height: target }}
-            minimumValue={range.min}
-            maximumValue={range.max}
-            step={range.step}
-            value={dragging ? value : shown}
-            tapToSeek
-            minimumTrackTintColor={COLORS.accent}
-            maximumTrackTintColor={COLORS.outline}
-            thumbTintColor={COLORS.text}
-            onSlidingStart={() => setDragging(true)}
-            onValueChange={preview}
-            onSlidingComplete={(raw) => void commit(raw)}
-          />
+        {/* Screen readers and keyboards get the two buttons. */}
+        <View aria-hidden testID={`${name}-slider`} style={styles.track} {...track}>
+          {/* It only draws: left to itself it would take a scroll or a bounce for a new value. */}
+          <View {...unreachableProps(true)}>
+            <Slider
+              style={{ height: target }}
+              minimumValue={range.min}
+              maximumValue={range.max}
+              value={shown}
+              minimumTrackTintColor={COLORS.accent}
+              maximumTrackTintColor={COLORS.outline}
+              thumbTintColor={COLORS.text}
+            />
+          </View>
         </View>
         <RoundButton
+          repeatable
           icon="add"
           label={t('slider.more', { label })}
           testID={`${name}-more`}
@@ -96,4 +112,5 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
   fill: { flex: 1 },
+  track: { flex: 1, cursor: 'pointer', touchAction: 'pan-y', userSelect: 'none' },
 });

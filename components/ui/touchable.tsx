@@ -1,81 +1,79 @@
-import { useEffect, useRef } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { SWIPE_DISTANCE } from '@/constants/limits';
+import { PRESS } from '@/constants/presses';
 import { OPACITY } from '@/constants/theme';
-import { useApp } from '@/hooks/use-app';
 
-import { useSteadyTouch } from './platform-props';
+import { steadyProps } from './platform-props';
+import type { Control } from './presses/press-target';
+import { usePressTarget } from './presses/use-press-target';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'onLongPress'> {
-  onPress?(): void;
-  onPressChange?(pressed: boolean): void;
+export interface TouchableProps
+  extends
+    ViewProps,
+    Pick<Control, 'disabled' | 'accepts' | 'aim' | 'isBackdrop' | 'layer' | 'onPress' | 'onPressChange'> {
   hold?: { ms: number; label: string; onHold(): void };
-  /** For the communicator's controls, which never scroll: a slow or drifting press is still a tap. */
+  /** For the communicator's controls, which never scroll: a press that slides a little way off still counts. */
   steady?: boolean;
-  /** It lies on a page that swipes, and a swipe is no tap. */
+  /** For a story's cell: a press that began on it and was no swipe is a tap, wherever it ends. */
+  keepsPress?: boolean;
+  /** The same as `keepsPress`. */
   swipeable?: boolean;
-  /** Quick presses of it, or of its like beside it, all count: keypad digits, − and +, Earlier and Later. */
-  repeatable?: boolean;
+  /** Quick presses of it, or of its like, all count: − and +, Earlier and Later, or the keys of a keypad. */
+  repeatable?: boolean | 'keypad';
   /** It shows a press in its own way. */
   ownPressEffect?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
+/** Every control in the app. It only describes itself: the press rule decides what a press on it does. */
 export function Touchable({
+  disabled,
+  accepts,
+  aim,
+  isBackdrop,
+  layer,
   onPress,
   onPressChange,
   hold,
   steady,
   swipeable,
-  repeatable: _repeatable,
+  keepsPress,
+  repeatable,
   ownPressEffect,
   style,
   ...rest
 }: TouchableProps) {
-  const { clock } = useApp().services;
-  const press = useRef<{ startX: number; held: boolean; cancelHold?: () => void } | null>(null);
-  useEffect(() => () => press.current?.cancelHold?.(), []);
-
-  // Timed here, since Pressable gives up a long press when the finger drifts and has none for keys.
-  function begin(startX: number) {
-    press.current?.cancelHold?.();
-    const begun: NonNullable<typeof press.current> = { startX, held: false };
-    begun.cancelHold =
-      hold &&
-      clock.after(hold.ms, () => {
-        begun.held = true;
-        hold.onHold();
-      });
-    press.current = begun;
-    onPressChange?.(true);
-  }
-
-  function finish(endX: number) {
-    const ended = press.current;
-    press.current = null;
-    ended?.cancelHold?.();
-    const wasSwipe = swipeable && ended && Math.abs(endX - ended.startX) >= SWIPE_DISTANCE;
-    if (!rest.disabled && !ended?.held && !wasSwipe) onPress?.();
-  }
-
-  const steadyTouch = useSteadyTouch(finish);
+  const [dimmed, setDimmed] = useState(false);
+  const target = usePressTarget({
+    kind: 'control',
+    slack: keepsPress || swipeable ? Infinity : steady ? PRESS.slack : PRESS.stillness,
+    repeats: repeatable,
+    holdMs: hold?.ms,
+    isSwitch: !!aim,
+    isBackdrop,
+    layer,
+    disabled,
+    accepts,
+    aim,
+    onPress,
+    onHold: hold?.onHold,
+    onPressChange(pressed) {
+      if (!ownPressEffect) setDimmed(pressed);
+      onPressChange?.(pressed);
+    },
+  });
   return (
-    <Pressable
+    <View
       role="button"
+      aria-disabled={disabled}
       accessibilityActions={hold && [{ name: 'longpress', label: hold.label }]}
       onAccessibilityAction={hold?.onHold}
+      {...(steady && steadyProps)}
+      {...target}
       {...rest}
-      {...(steady && steadyTouch)}
-      onPressIn={({ nativeEvent }) => begin(nativeEvent.pageX)}
-      onPressOut={() => {
-        press.current?.cancelHold?.();
-        onPressChange?.(false);
-      }}
-      onPress={({ nativeEvent }) => finish(nativeEvent.pageX)}
-      style={ownPressEffect ? style : ({ pressed }) => [style, pressed && styles.pressed]}
+      style={[!disabled && styles.enabled, style, dimmed && styles.pressed]}
     />
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: OPACITY.pressed } });
+const styles = StyleSheet.create({ enabled: { cursor: 'pointer' }, pressed: { opacity: OPACITY.pressed } });

@@ -1,19 +1,27 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { LABELS, makeContent } from '@/__tests__/support/stories';
+import { REPEAT_GUARDS_MS } from '@/constants/limits';
 import { TIMING } from '@/constants/timing';
+import type { Point } from '@/types/presses';
 import type { Settings } from '@/types/settings';
 import type { Story, Style } from '@/types/story';
 
 import { installFakeSound, type FakeSound } from './fake-sound';
+import { timeNextPress } from './pointer-time';
 import { CODE, storedData } from './stored-data';
 
-interface Point {
-  x: number;
-  y: number;
+/** No press that comes this long after the last is a bounce. */
+const PAUSE_MS = Math.max(...REPEAT_GUARDS_MS);
+
+interface Stroke {
+  to?: Point;
+  heldMs?: number;
+  /** Runs while the finger is down. */
+  during?(): Promise<unknown>;
 }
 
-/** Uses the built app as a person would, by touch. */
+/** Uses the built app as a steady person would, by touch, with a pause before each press. */
 export class Driver {
   constructor(readonly page: Page) {}
 
@@ -45,8 +53,11 @@ export class Driver {
     await this.get('set-arrows').waitFor();
   }
 
-  async tap(...testIDs: string[]) {
-    for (const testID of testIDs) await this.get(testID).tap();
+  async tap(...targets: (string | Locator)[]) {
+    for (const target of targets) {
+      await timeNextPress(this.page, PAUSE_MS);
+      await (typeof target === 'string' ? this.get(target) : target).tap();
+    }
   }
 
   async box(testID: string) {
@@ -64,7 +75,8 @@ export class Driver {
   }
 
   /** A raw touch, which also lands on what is disabled or covered. */
-  async touch(from: Point, { to = from, during }: { to?: Point; during?: () => Promise<unknown> } = {}) {
+  async touch(from: Point, { to = from, heldMs, during }: Stroke = {}) {
+    await timeNextPress(this.page, PAUSE_MS, heldMs);
     const session = await this.page.context().newCDPSession(this.page);
     await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [from] });
     const steps = to === from ? 0 : 8;
@@ -81,16 +93,23 @@ export class Driver {
   }
 
   async holdUntil(testID: string, shows: string) {
-    await this.touch(await this.centre(testID), { during: () => this.get(shows).waitFor() });
+    await this.touch(await this.centre(testID), { heldMs: TIMING.lockHold });
+    await this.get(shows).waitFor();
   }
 
   /** 1 goes on in the story. */
   async swipe(direction: 1 | -1 = 1) {
-    await this.page.getByTestId('__CAROUSEL_ITEM_0__').waitFor({ state: 'attached' });
     const { width, height } = this.page.viewportSize() ?? { width: 0, height: 0 };
     const at = (side: number) => ({ x: width / 2 + side * width * 0.25, y: height / 2 });
     await this.touch(at(direction), { to: at(-direction) });
-    await this.page.waitForTimeout(TIMING.pageTurn + 100);
+    await this.pagesAtRest();
+  }
+
+  async pagesAtRest() {
+    await this.settle();
+    const cells = await this.page.getByTestId(/^cell-\d+$/).elementHandles();
+    // A cell that slides out of range is taken down, and is then at rest too.
+    await Promise.allSettled(cells.map((cell) => cell.waitForElementState('stable')));
   }
 
   async enterCode(code = CODE) {
@@ -110,16 +129,15 @@ export class Driver {
     await expect(this.get('editing')).toHaveCount(0);
   }
 
-  /** Waits out the moment in which cells ignore taps. */
+  /** Waits until the page has nothing left to do, before checking that something did not happen. */
   async settle() {
-    await this.page.waitForTimeout(TIMING.ignoreTaps + 100);
+    await this.page.evaluate("scheduler.postTask(() => {}, { priority: 'background' })");
   }
 
   /** From the Library. */
   async openStory(style: Style, slot = 1) {
     await this.tap(`set-${style}`, `slot-${slot}`);
     await this.get('home').waitFor();
-    await this.settle();
   }
 
   /** From the Library, unlocked. Ends in the player. */
@@ -129,7 +147,6 @@ export class Driver {
     for (const [index, label] of labels.entries()) await this.get(`story-label-${index + 1}`).fill(label);
     await this.tap('save');
     await this.get('strip-1').waitFor();
-    await this.settle();
   }
 
   /** Goes on by the style's own means until this cell is on the screen. */

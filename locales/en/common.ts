@@ -18,5 +18,16 @@ export const commonText = {
     showingEverything: 'Showing everything',
     tracking: 'Activity is being tracked',
   },
+  presses: {
+    repeats: 'Ignore repeat presses',
+    repeatsHint: 'For a hand or a switch that bounces. A second press this soon does nothing.',
+    hold: 'Hold to press',
+    holdHint: 'For a hand that brushes the screen. Shorter touches do nothing.',
+    swiping: 'Swiping turns pages',
+    swipingHint: 'Turn it off for a hand that drags. Buttons then turn the pages.',
+    swipingHeld: 'Off while Hold to press is on. Buttons turn the pages.',
+    off: 'Off',
+    seconds: '{{seconds}} s',
+  },
   slider: { less: '{{label}}: less', more: '{{label}}: more' },
 };
