@@ -5,17 +5,19 @@ import { usePressTarget } from './presses/use-press-target';
 
 interface SwipeAreaProps extends ViewProps {
   pageWidth: number;
+  onLand?(): void;
   /** A finger is this far to the right of where it landed. It may yet turn out to be a tap. */
   onDrag(dx: number): void;
   /** The drag is over: 1 is a swipe on to the next page, -1 a swipe back, and 0 no swipe. */
   onRelease(turn: 1 | -1 | 0): void;
 }
 
-/** Pages that a finger turns. While swiping is off it hears nothing, and every press in it is a tap. */
-export function SwipeArea({ pageWidth, onDrag, onRelease, ...rest }: SwipeAreaProps) {
+/** Pages that a finger turns. While swiping is off every press in it is a tap. */
+export function SwipeArea({ pageWidth, onLand, onDrag, onRelease, ...rest }: SwipeAreaProps) {
   const target = usePressTarget({
     kind: 'pages',
     pageWidth,
+    onLand,
     onDrag: ({ dx }) => onDrag(dx),
     onDrop: (drag) => onRelease(!drag ? 0 : drag.dx < 0 ? 1 : -1),
   });

@@ -25,6 +25,7 @@ export interface Control extends Omit<PressedControl<PressView>, 'view' | 'bound
 }
 
 export interface DragArea extends Omit<DraggedArea<PressView>, 'view' | 'bounds'> {
+  onLand?(): void;
   onDrag(drag: Drag): void;
   /** Null when the drag came to nothing. */
   onDrop(drag: Drag | null): void;

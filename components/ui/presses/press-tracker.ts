@@ -102,6 +102,7 @@ export function createPressTracker(clock: Clock, currentSettings: () => PressSet
     const control = touched && !touched.disabled && touched.accepts?.() !== false ? touched : null;
     const area = point && targets.areaAt(view);
     send({ type: 'down', id, at, point, control, area, settings: currentSettings() });
+    area?.onLand?.();
 
     const wait = pressOf(id)?.wait;
     function endWait() {
@@ -130,6 +131,7 @@ export function createPressTracker(clock: Clock, currentSettings: () => PressSet
     cancel,
     move: (id: PressId, point: Point) => send({ type: 'move', id, point }),
     cancelAll: () => state.down.forEach(({ id }) => cancel(id)),
+    isIdle: () => state.down.length === 0,
     typed: () => send({ type: 'typed' }),
     /** A screen reader's press, which has no place and no length. */
     click(view: PressView | null, at: number) {
