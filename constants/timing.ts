@@ -9,7 +9,6 @@ export const TIMING = {
   idleDialog: 20_000,
   /** The longest that a dialog covers the locked app: under 30 s even if its timer runs late. */
   lockedDialog: 29_000,
-  ignoreTaps: 400,
   messageGuard: 1000,
   keyBurst: 250,
   pageTurn: 200,

@@ -27,8 +27,8 @@ export function TouchSwitches() {
       steady
       ownPressEffect
       aria-label={t('scanSetup.switch', { which })}
-      layer={Number.MAX_SAFE_INTEGER}
-      aim={() => () => keys.pressSwitch(which)}
+      layer={3}
+      aim={() => keys.aimSwitch(which)}
       style={[styles.zone, place]}
     />
   ));
