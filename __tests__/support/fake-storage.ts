@@ -1,11 +1,12 @@
 import type { MediaFiles } from '@/services/interfaces/media';
-import type { Backup, Store, Vault } from '@/services/interfaces/storage';
+import type { Backup, MainStore, Store, Vault } from '@/services/interfaces/storage';
 
 /** What outlives a relaunch. */
-export type Disk = Record<'store' | 'log' | 'vault' | 'media', Map<string, string>>;
+export type Disk = Record<'store' | 'spare' | 'log' | 'vault' | 'media', Map<string, string>>;
 
 export const copyOf = (disk: Partial<Disk> = {}): Disk => ({
   store: new Map(disk.store),
+  spare: new Map(disk.spare),
   log: new Map(disk.log),
   vault: new Map(disk.vault),
   media: new Map(disk.media),
@@ -16,8 +17,10 @@ export interface Fault {
   after: number;
   /** The write that fails has reached the disk all the same. */
   lands: boolean;
-  /** Which later writes fail too. With `all`, storage is cut off. */
-  then: 'none' | 'store' | 'all';
+  /** Which later writes fail too. With `all`, storage is cut off; with `additions`, it can still remove. */
+  then: 'none' | 'store' | 'additions' | 'all';
+  /** What the failure says. By default, that the device is full. */
+  message?: string;
 }
 
 export const FULL_DEVICE: Fault = { after: 0, lands: false, then: 'all' };
@@ -27,17 +30,20 @@ export function createFakeStorage(disk: Disk) {
   let writes = 0;
   let onLanded: (() => void) | undefined;
 
+  function land(area: keyof Disk, key: string, value: string | null) {
+    if (value === null) disk[area].delete(key);
+    else disk[area].set(key, value);
+    onLanded?.();
+  }
+
   async function write(area: keyof Disk, key: string, value: string | null) {
+    if (fault?.then === 'additions' && value === null) return land(area, key, value);
     const sinceFault = fault ? writes - fault.after : -1;
     const isFirstFailure = sinceFault === 0;
-    const fails = isFirstFailure || (sinceFault > 0 && (fault?.then === 'all' || fault?.then === area));
+    const fails = isFirstFailure || (sinceFault > 0 && ['all', 'additions', area].includes(fault?.then ?? ''));
     writes += 1;
-    if (!fails || (isFirstFailure && fault?.lands)) {
-      if (value === null) disk[area].delete(key);
-      else disk[area].set(key, value);
-      onLanded?.();
-    }
-    if (fails) throw new Error('No space left on device');
+    if (!fails || (isFirstFailure && fault?.lands)) land(area, key, value);
+    if (fails) throw new Error(fault?.message ?? 'No space left on device');
   }
 
   // Key by key, since only Android removes several in one step.
@@ -50,6 +56,13 @@ export function createFakeStorage(disk: Disk) {
     remove: removeFrom(area),
     list: async (prefix) => [...disk[area].keys()].filter((key) => key.startsWith(prefix)),
   });
+  const store: MainStore = {
+    ...storeOn('store'),
+    async setMany(entries) {
+      for (const [key, value] of entries) await write('store', key, value);
+    },
+    isAtomic: false,
+  };
   const vault: Vault = {
     read: async (key) => disk.vault.get(key) ?? null,
     write: (key, value) => write('vault', key, value),
@@ -69,7 +82,7 @@ export function createFakeStorage(disk: Disk) {
   };
 
   return {
-    services: { store: storeOn('store'), logStore: storeOn('log'), vault, media, backup },
+    services: { store, spareStore: storeOn('spare'), logStore: storeOn('log'), vault, media, backup },
     /** Writes tried since launch, or since the last `setFault`. */
     writes: () => writes,
     setFault(next: Fault | null) {

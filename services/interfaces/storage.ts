@@ -9,6 +9,16 @@ export interface Store {
   list(prefix: string): Promise<string[]>;
 }
 
+export type Entry = [key: string, value: string];
+
+/** The store of the records, of which one change can write thousands. */
+export interface MainStore extends Store {
+  /** If it fails or is cut off, some entries may have landed, but none without the first. */
+  setMany(entries: Entry[]): Promise<void>;
+  /** Whether `setMany` is in fact all or nothing. */
+  isAtomic: boolean;
+}
+
 /** The device's keychain. */
 export interface Vault {
   read(key: string): Promise<string | null>;
@@ -24,7 +34,9 @@ export interface Backup {
 }
 
 export interface StorageServices {
-  store: Store;
+  store: MainStore;
+  /** Files beside the media, for a copy of the records. Null where both would be lost together. */
+  spareStore: Store | null;
   /** Room of its own for the activity log, so that the log cannot crowd out a story. */
   logStore: Store;
   vault: Vault;

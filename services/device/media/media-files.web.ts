@@ -2,7 +2,7 @@ import type { MediaFiles } from '@/services/interfaces/media';
 
 import { openBrowserDatabase } from '../storage/browser-database';
 
-const blobs = openBrowserDatabase<Blob>('story-voice-media');
+const blobs = openBrowserDatabase<Blob>('story-voice-media', 'strict');
 const addresses = new Map<string, string>();
 
 function forgetAddress(name: string) {

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { Store } from '@/services/interfaces/storage';
+import type { MainStore } from '@/services/interfaces/storage';
 
 /** `multiGet` takes time by the square of its keys, and merges calls that are made together. */
 const BATCH_SIZE = 250;
@@ -18,7 +18,7 @@ async function readBatch(keys: string[]) {
   }
 }
 
-export const asyncStore: Store = {
+export const asyncStore: MainStore = {
   async get(keys) {
     const values: (string | null)[] = [];
     for (let start = 0; start < keys.length; start += BATCH_SIZE) {
@@ -28,6 +28,12 @@ export const asyncStore: Store = {
   },
 
   set: (key, value) => AsyncStorage.setItem(key, value),
+
+  async setMany(entries) {
+    if (entries.length > 0) await AsyncStorage.multiSet(entries);
+  },
+  // It is on Android, but not on iOS.
+  isAtomic: false,
 
   async remove(keys) {
     if (keys.length > 0) await AsyncStorage.multiRemove(keys);
