@@ -1,119 +1,146 @@
-import * as v from 'valibot';
-
-import { seal, unseal } from '@/rules/storage/envelope';
-import { recordSchema, type StoredRecord } from '@/rules/storage/record-schema';
+import { seal } from '@/rules/storage/envelope';
+import { UnstorableChange } from '@/rules/storage/failure';
+import { isStorable } from '@/rules/storage/record-schema';
 import type { RecordChanges } from '@/rules/storage/records';
+import { UNFINISHED, sortOut, versionKey, type ReadRecord } from '@/rules/storage/versions';
 
-import type { Store } from './interfaces/storage';
+import type { Entry, MainStore } from './interfaces/storage';
+import { POINTER, readRecords } from './read-records';
+import type { SpareCopy } from './spare-copy';
 
-// A record lives at `record/<name>/<revision>`. One pointer holds the revision that is committed, so a
-// change is its new keys and then the pointer. See docs/formats.md.
-const POINTER = 'revision';
-const PREFIX = 'record/';
-const recordOrRemoval = v.nullable(recordSchema);
+/** In characters, of up to three bytes each. Android cannot read back a value of about 2 MB. */
+const LONGEST_VALUE = 330_000;
 
 /** A change failed and could not be taken back, so the next launch may find it made. Its files must stay. */
-export class UnsettledCommit extends Error {}
-
-export interface RecordStore {
-  records: StoredRecord[];
-  /** Nothing has ever been stored. */
-  isNew: boolean;
-  unreadable: number;
-  /** A later release wrote here, so this one must not. */
-  isNewer: boolean;
-  /** Marks a new store as in use, and clears what an interrupted change left. */
-  settle(): Promise<void>;
-  /** All or nothing. Calls must not overlap. */
-  commit(changes: RecordChanges): Promise<void>;
+export class UnsettledCommit extends Error {
+  constructor(override readonly cause: unknown) {
+    super();
+  }
 }
 
-function parseKey(key: string) {
-  const [, name = '', revision = ''] = key.split('/');
-  return { key, name, revision: Number(revision) || 0 };
+const entriesOf = (versions: { key: string; value: string }[]) =>
+  versions.map(({ key, value }): Entry => [key, value]);
+
+function versionsOf(changes: RecordChanges, revision: number) {
+  return [...changes].map(([name, record]) => {
+    const value = seal(record);
+    if (record && (value.length > LONGEST_VALUE || !isStorable(record))) throw new UnstorableChange(name);
+    return { name, key: versionKey(name, revision), value, isRemoval: record === null };
+  });
 }
 
-export async function openRecordStore(store: Store): Promise<RecordStore> {
-  const versions = (await store.list(PREFIX)).map(parseKey).sort((a, b) => a.revision - b.revision);
-  const [storedPointer, ...values] = await store.get([POINTER, ...versions.map(({ key }) => key)]);
-  const pointer = unseal(storedPointer, v.number());
-
-  // Without a pointer, the latest of each record is the best there is.
-  let revision = pointer.status === 'read' ? pointer.data : (versions.at(-1)?.revision ?? 0);
-  let pointerIsSure = pointer.status === 'read';
-  let uncommitted: string[] = [];
-  let superseded: string[] = [];
-  const removals = new Set<string>();
+/** Named records that change all or nothing. Calls must not overlap. See docs/formats.md. */
+export async function openRecordStore(store: MainStore, openingSpare?: Promise<SpareCopy>) {
+  const { spare, isNew, isNewer, ...found } = await readRecords(store, openingSpare);
+  const { current, superseded, unreadable } = sortOut(found.versions);
+  let { revision, restored, unwanted, pointerIsRight } = found;
+  const records = new Map<string, ReadRecord>();
   const currentKeys = new Map<string, string>();
+  const removals: string[] = [];
+  let uncopied = entriesOf(current);
+  let tidying: Promise<unknown> = Promise.resolve();
 
   function adopt(name: string, key: string, isRemoval: boolean) {
     const earlier = currentKeys.get(name);
     if (earlier) superseded.push(earlier);
-    currentKeys.set(name, key);
-    if (isRemoval) removals.add(key);
+    currentKeys.delete(name);
+    if (isRemoval) removals.push(key);
+    else currentKeys.set(name, key);
   }
 
-  const records = new Map<string, StoredRecord | null>();
-  let unreadable = 0;
-  let isNewer = pointer.status === 'newer';
-  versions.forEach(({ key, name, revision: writtenAt }, index) => {
-    const opened = unseal(values[index], recordOrRemoval);
-    if (opened.status === 'newer') isNewer = true;
-    else if (writtenAt > revision) uncommitted.push(key);
-    else if (opened.status !== 'read') unreadable += 1;
-    else {
-      adopt(name, key, opened.data === null);
-      records.set(name, opened.data);
-    }
-  });
+  for (const { name, key, opened } of current) {
+    const record = opened.status === 'read' ? opened.data : null;
+    adopt(name, key, record === null);
+    if (record) records.set(name, record);
+  }
+
+  async function removeUnwanted() {
+    if (unwanted.length > 0) await store.remove(unwanted);
+    unwanted = [];
+  }
 
   async function settle() {
-    // The pointer first: while it might name the failed change, that change must stay whole.
-    if (!pointerIsSure) await store.set(POINTER, seal(revision));
-    pointerIsSure = true;
-    if (uncommitted.length > 0) await store.remove(uncommitted);
-    uncommitted = [];
+    if (restored.length > 0) {
+      // The pointer is about to rise, and must not take in what was never committed.
+      await removeUnwanted();
+      await store.setMany(entriesOf(restored));
+      restored = [];
+    }
+    // The pointer first: while it might name a failed change, that change must stay whole.
+    if (!pointerIsRight) await store.set(POINTER, seal(revision));
+    pointerIsRight = true;
+    await removeUnwanted();
   }
 
   async function tidy() {
     // A removal outlives the versions it hides, or one of them would come back.
-    if (superseded.length > 0) await store.remove(superseded);
-    superseded = [];
-    if (removals.size > 0) await store.remove([...removals]);
-    removals.clear();
+    const batches = store.isAtomic ? [[...superseded, ...removals]] : [superseded, removals];
+    for (const keys of batches) if (keys.length > 0) await store.remove([...keys]);
+    superseded.length = removals.length = 0;
   }
 
-  let tidying: Promise<unknown> = Promise.resolve();
+  function updateSpare(fresh: Entry[] = []) {
+    spare?.update(revision, [...currentKeys.values()], [...uncopied, ...fresh]);
+    uncopied = [];
+  }
 
-  async function commit(changes: RecordChanges) {
-    await tidying;
-    await settle();
-    const next = revision + 1;
-    const writes = [...changes].map(([name, record]) => ({ name, record, key: `${PREFIX}${name}/${next}` }));
-    uncommitted = writes.map(({ key }) => key);
+  async function writeThenPoint(entries: Entry[], next: number) {
+    const unfinished = versionKey(UNFINISHED, next);
+    unwanted = [...entries.map(([key]) => key), unfinished];
     try {
-      const results = await Promise.allSettled(writes.map(({ key, record }) => store.set(key, seal(record))));
-      const failure = results.find((result) => result.status === 'rejected');
-      if (failure) throw failure.reason;
-      pointerIsSure = false;
+      await store.setMany([[unfinished, seal(null)], ...entries]);
+      pointerIsRight = false;
       await store.set(POINTER, seal(next));
     } catch (error) {
       await settle().catch(() => undefined);
-      throw pointerIsSure ? error : new UnsettledCommit();
+      throw pointerIsRight ? error : new UnsettledCommit(error);
     }
-    revision = next;
-    pointerIsSure = true;
-    uncommitted = [];
-    for (const { name, key, record } of writes) adopt(name, key, record === null);
-    tidying = tidy().catch(() => undefined);
+    pointerIsRight = true;
+    unwanted = [];
+    removals.push(unfinished);
   }
 
   return {
-    records: [...records.values()].filter((record) => record !== null),
-    isNew: storedPointer === null && versions.length === 0,
+    records,
     unreadable,
+    /** Nothing has ever been stored. */
+    isNew,
+    /** A later release wrote here, so this one must not. */
     isNewer,
+    /** Marks a new store as in use, writes back what was restored, and clears what an interrupted change left. */
     settle,
-    commit,
+    updateSpare,
+
+    async commit(changes: RecordChanges) {
+      const next = revision + 1;
+      const versions = versionsOf(changes, next);
+      const entries = entriesOf(versions);
+      await tidying;
+      await settle();
+      await (store.isAtomic
+        ? store.setMany([...entries, [POINTER, seal(next)]])
+        : writeThenPoint(entries, next));
+      revision = next;
+      for (const { name, key, isRemoval } of versions) adopt(name, key, isRemoval);
+      tidying = tidy().catch(() => undefined);
+      updateSpare(entries);
+    },
+
+    /** Makes sure that records deleted forever leave the spare copy, even if it has no room to be updated. */
+    forgetSpare: (names: string[]) => void spare?.forget(names).catch(() => undefined),
+
+    /** Removes records without a commit, for a device that is too full to write one. */
+    async erase(names: string[]) {
+      await tidying;
+      await tidy();
+      // The copy first, or it would take them for lost and bring them back.
+      await spare?.forget(names);
+      const keys = new Set(names.flatMap((name) => currentKeys.get(name) ?? []));
+      await store.remove([...keys]);
+      for (const name of names) currentKeys.delete(name);
+      restored = restored.filter(({ key }) => !keys.has(key));
+    },
   };
 }
+
+export type RecordStore = Awaited<ReturnType<typeof openRecordStore>>;

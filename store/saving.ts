@@ -1,16 +1,18 @@
 import { t } from '@/locales';
-import { masksChanged } from '@/rules/visibility/masking';
-import { unusedFiles } from '@/rules/story/media';
-import { changedRecords, contentFrom } from '@/rules/storage/records';
-import { Refusal } from '@/rules/story/refusal';
+import { NewerFormat, causeOf } from '@/rules/storage/failure';
+import { filesLetGo } from '@/rules/storage/files';
 import type { History } from '@/rules/story/history';
+import { Refusal } from '@/rules/story/refusal';
+import { masksChanged } from '@/rules/visibility/masking';
+import { openContentStore, type ContentStore } from '@/services/content-store';
 import { createQueue } from '@/services/queue';
-import { openRecordStore, type RecordStore } from '@/services/record-store';
 import type { Content, EditContext } from '@/types/content';
 
 import { contentOf, type Core } from './app-state';
 import type { Media } from './media';
 import type { Overlays } from './overlays';
+import { createSavedFiles } from './saved-files';
+import { HEALTHY_STORAGE } from './storage-health';
 
 export interface Change {
   content: Content;
@@ -22,38 +24,53 @@ interface Needs extends Core {
   media: Media;
 }
 
+const TASK = 'save';
+
 /** The one way that content changes: a pure function, then storage, and only then the screen. */
 export function createSaving({ state, services, overlays, media }: Needs) {
   const inTurn = createQueue();
-  let records: RecordStore | undefined;
+  const files = createSavedFiles({ state, services, inTurn, writable });
+  let stored: ContentStore | undefined;
+
+  function writable(): ContentStore {
+    if (!stored || stored.isNewer) throw new NewerFormat();
+    return stored;
+  }
+
+  function explain(error: unknown) {
+    overlays.warn(t(`storage.${causeOf(error)}`), TASK);
+    return null;
+  }
+
+  async function commit(
+    before: Content,
+    { content, history }: Change,
+  ): Promise<Content> {
+    const store = writable();
+    try {
+      // An earlier failure is taken back before any file is touched, since it may refer to the same files.
+      await store.settle();
+      return await media.commitWithFiles(content, (complete) => store.commit(before, complete));
+    } catch (error) {
+      if (causeOf(error) !== 'full' || !(await store.erase(before, content))) throw error;
+      files.deleteNow(filesLetGo(before, content), history);
+      return content;
+    }
+  }
 
   async function apply(change: (before: Change, context: EditContext) => Change): Promise<Content | null> {
-    const store = records;
-    if (!store || store.isNewer) {
-      overlays.warn(t('storage.newerFormat'));
-      return null;
-    }
+    const { history, unreadableSlots } = state.getState();
     const before = contentOf(state.getState());
-    const context = {
-      now: new Date(services.clock.now()).toISOString(),
-      newId: services.device.newId,
-      reservedSlots: [],
-    };
-    const next = change({ content: before, history: state.getState().history }, context);
+    const now = new Date(services.clock.now()).toISOString();
+    const context = { now, newId: services.device.newId, reservedSlots: unreadableSlots };
+    const next = change({ content: before, history }, context);
     if (next.content === before) {
       state.setState({ history: next.history });
       return before;
     }
-    const commit = (content: Content) => store.commit(changedRecords(before, content));
-    // An earlier failure is taken back before any file is touched, since it may refer to the same files.
-    const saved = await store
-      .settle()
-      .then(() => media.commitWithFiles(next.content, commit))
-      .catch(() => null);
-    if (!saved) {
-      overlays.warn(t('storage.full'));
-      return null;
-    }
+    const saved = await commit(before, next).catch(explain);
+    if (!saved) return null;
+    overlays.succeeded(TASK);
     state.setState(({ showEverything }) => ({
       ...saved,
       history: next.history,
@@ -63,31 +80,47 @@ export function createSaving({ state, services, overlays, media }: Needs) {
   }
 
   return {
-    async open(): Promise<RecordStore> {
-      records = await openRecordStore(services.store);
+    async open(): Promise<Pick<ContentStore, 'isNew' | 'settle'>> {
+      stored = await openContentStore(services);
+      const { content, damage, wasRestored, isNewer } = stored;
       state.setState({
-        ...contentFrom(records.records),
-        unreadableRecords: records.unreadable,
-        isNewerFormat: records.isNewer,
+        ...content,
+        unreadableRecords: isNewer ? 0 : damage.length,
+        unreadableSlots: damage.flatMap(({ slot }) => slot ?? []),
+        wasRestored,
+        isNewerFormat: isNewer,
       });
-      return records;
+      return stored;
     },
 
     /** Gives the content as it was saved, or null when nothing could be, which a notice has then explained. */
     save: (change: (before: Change, context: EditContext) => Change): Promise<Content | null> =>
       inTurn(() => apply(change)).catch((error: unknown) => {
         if (!(error instanceof Refusal)) throw error;
-        overlays.warn(t(`refusal.${error.reason}`));
+        overlays.warn(t(`refusal.${error.reason}`), TASK);
         return null;
       }),
 
-    /** Only at launch, when no undo step can refer to a file, and only if every record could be read. */
-    sweepMedia: () =>
+    /** Once, just after launch. No save waits for the part of it that touches files. */
+    async tidyUp() {
+      if (!stored || stored.isNewer) return;
+      stored.updateSpare();
+      await Promise.allSettled([inTurn(stored.settle), files.deleteReleased(), files.findStrays()]);
+    },
+    sweepMedia() {
+      return this.tidyUp();
+    },
+
+    expectFiles: files.expect,
+    dropFiles: files.drop,
+
+    /** An editor has seen what launch found. Nothing is deleted, but it is no longer reported and holds no slot. */
+    acknowledgeHealth: () =>
       inTurn(async () => {
-        if (!records || records.isNewer || records.unreadable > 0) return;
-        const unused = unusedFiles(contentOf(state.getState()), await services.media.list());
-        if (unused.length > 0) await services.media.remove(unused);
-      }),
+        const store = writable();
+        await store.note([...store.damage.map(({ id }) => id), ...state.getState().strayFiles]);
+        state.setState(HEALTHY_STORAGE);
+      }).catch(explain),
   };
 }
 

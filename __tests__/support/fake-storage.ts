@@ -40,7 +40,8 @@ export function createFakeStorage(disk: Disk) {
     if (fault?.then === 'additions' && value === null) return land(area, key, value);
     const sinceFault = fault ? writes - fault.after : -1;
     const isFirstFailure = sinceFault === 0;
-    const fails = isFirstFailure || (sinceFault > 0 && ['all', 'additions', area].includes(fault?.then ?? ''));
+    const fails =
+      isFirstFailure || (sinceFault > 0 && ['all', 'additions', area].includes(fault?.then ?? ''));
     writes += 1;
     if (!fails || (isFirstFailure && fault?.lands)) land(area, key, value);
     if (fails) throw new Error(fault?.message ?? 'No space left on device');
@@ -70,6 +71,14 @@ export function createFakeStorage(disk: Disk) {
   const media: MediaFiles = {
     keep: (temporaryUri, name) => write('media', name, temporaryUri),
     locate: async (name) => (disk.media.has(name) ? `file:///media/${name}` : null),
+    read: async (names) =>
+      names.map((name) => {
+        const held = disk.media.get(name);
+        return held === undefined ? null : new Uint8Array(Buffer.from(held, 'latin1'));
+      }),
+    async write(files) {
+      for (const { name, bytes } of files) await write('media', name, Buffer.from(bytes).toString('latin1'));
+    },
     remove: removeFrom('media'),
     list: async () => [...disk.media.keys()],
     discard: () => undefined,

@@ -17,7 +17,7 @@ export function BackupToggle() {
         testID="cloud-backup"
         label={t('settings.backup')}
         hint={t(
-          backup.unavailable ? `settings.backupUnavailable.${backup.unavailable}` : 'settings.backupHint',
+          backup.unavailable ? `storage.noBackup.${backup.unavailable}` : 'settings.backupHint',
         )}
         disabled={backup.unavailable !== null}
         value={enabled}

@@ -15,6 +15,7 @@ export function detailsOf(fact: Fact): Omit<ActivityEvent, 'timestamp' | 'utcOff
     type: fact.type,
     text: textOf(fact),
     storyId: story?.id,
+    step: story?.plan?.step,
     cellId: cell?.id,
     visibility: cell?.visibility,
     position: fact.type === 'page' ? fact.position : undefined,

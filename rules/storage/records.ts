@@ -1,71 +1,62 @@
-import { DEFAULT_SETTINGS } from '@/types/settings';
+import { CELLS_PER_STORY } from '@/constants/limits';
+import { countTo } from '@/rules/numbers';
 import type { Content } from '@/types/content';
-import type { BinnedPage, ImageAsset, SidePage, Story } from '@/types/story';
+import type { Story } from '@/types/story';
 
-import { byDeletion } from '@/rules/story/bin';
-import { byOrder } from '@/rules/story/page-edits';
-import type { StoredRecord } from './record-schema';
+import { nameOf, type StoredRecord } from './record-schema';
 
 /** Records by name. Null removes one. */
 export type RecordChanges = Map<string, StoredRecord | null>;
 
-function diff<T>(
-  before: Map<string, T>,
-  after: Map<string, T>,
-  visit: (id: string, item: T | undefined) => void,
-) {
-  for (const id of new Set([...before.keys(), ...after.keys()])) {
-    if (before.get(id) !== after.get(id)) visit(id, after.get(id));
-  }
+/** With the longest text that a cell may hold, a run is about a quarter of a megabyte. */
+const CELLS_PER_RUN = 100;
+
+export const putting = (records: StoredRecord[]): RecordChanges =>
+  new Map(records.map((record) => [nameOf(record), record]));
+export const removing = (names: string[]): RecordChanges => new Map(names.map((name) => [name, null]));
+
+/** A story in pieces, its own record first, so that no record grows with the story. */
+export function recordsOf({ line, sidePages, binnedPages, ...rest }: Story): StoredRecord[] {
+  const { id: storyId, style, slotIndex, deletedAt } = rest;
+  const more = line.slice(CELLS_PER_STORY);
+  const runs = Math.ceil(more.length / CELLS_PER_RUN);
+  const cellsOfRun = (index: number) => more.slice(index * CELLS_PER_RUN, (index + 1) * CELLS_PER_RUN);
+  return [
+    { kind: 'story', story: { ...rest, line: line.slice(0, CELLS_PER_STORY) }, runs },
+    ...(deletedAt ? [] : [{ kind: 'slot', storyId, slot: { style, slotIndex } } as const]),
+    ...countTo(runs).map((index) => ({ kind: 'run', storyId, index, cells: cellsOfRun(index) }) as const),
+    ...sidePages.map((page) => ({ kind: 'side', storyId, page }) as const),
+    ...binnedPages.map((page) => ({ kind: 'binned', storyId, page }) as const),
+  ];
 }
 
-const entries = <T>(record: Readonly<Record<string, T>>) => new Map(Object.entries(record));
+const isObject = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null;
 
-/** Each of these is a record of its own, so that no record grows with the number of pages. */
-const loosePages = (story: Story | undefined) =>
-  new Map([...(story?.sidePages ?? []), ...(story?.binnedPages ?? [])].map((page) => [page.id, page]));
-
-function storyRecord({ sidePages: _side, binnedPages: _binned, ...story }: Story): StoredRecord {
-  return { kind: 'story', story };
+/** Quick, since an edit leaves the cells and pages that it did not change the same objects. */
+function isSame(a: unknown, b: unknown): boolean {
+  if (a === b) return true;
+  if (!isObject(a) || !isObject(b)) return false;
+  const keys = Object.keys(a);
+  return keys.length === Object.keys(b).length && keys.every((key) => isSame(a[key], b[key]));
 }
+
+/** The ids of the items that were added, changed or removed. */
+export const changedIds = <T>(before: Readonly<Record<string, T>>, after: Readonly<Record<string, T>>) =>
+  before === after ? [] : Object.keys({ ...before, ...after }).filter((id) => before[id] !== after[id]);
 
 export function changedRecords(before: Content, after: Content): RecordChanges {
-  const changes: RecordChanges = new Map();
-  if (before.settings !== after.settings)
-    changes.set('settings', { kind: 'settings', settings: after.settings });
-  if (before.images !== after.images) {
-    diff(entries(before.images), entries(after.images), (id, image) =>
-      changes.set(`image-${id}`, image ? { kind: 'image', image } : null),
-    );
-  }
-  diff(entries(before.stories), entries(after.stories), (storyId, story) => {
-    changes.set(`story-${storyId}`, story ? storyRecord(story) : null);
-    diff(loosePages(before.stories[storyId]), loosePages(story), (id, page) =>
-      changes.set(`page-${id}`, page ? { kind: 'page', storyId, page } : null),
-    );
-  });
-  return changes;
-}
-
-export function contentFrom(records: StoredRecord[]): Content {
-  const stories: Record<string, Story> = {};
-  const images: Record<string, ImageAsset> = {};
-  const pages: { storyId: string; page: SidePage | BinnedPage }[] = [];
-  let settings = DEFAULT_SETTINGS;
-  for (const record of records) {
-    if (record.kind === 'story')
-      stories[record.story.id] = { ...record.story, sidePages: [], binnedPages: [] };
-    else if (record.kind === 'page') pages.push(record);
-    else if (record.kind === 'image') images[record.image.id] = record.image;
-    else settings = record.settings;
-  }
-  for (const { storyId, page } of pages) {
-    if ('origin' in page) stories[storyId]?.binnedPages.push(page);
-    else stories[storyId]?.sidePages.push(page);
-  }
-  for (const { sidePages, binnedPages } of Object.values(stories)) {
-    sidePages.sort(byOrder);
-    binnedPages.sort(byDeletion);
-  }
-  return { stories, images, settings };
+  const storyIds = changedIds(before.stories, after.stories);
+  const imageIds = changedIds(before.images, after.images);
+  const touchedIn = ({ stories, images, settings }: Content) =>
+    putting([
+      ...storyIds.flatMap((id) => stories[id] ?? []).flatMap(recordsOf),
+      ...imageIds.flatMap((id) => images[id] ?? []).map((image) => ({ kind: 'image', image }) as const),
+      { kind: 'settings', settings },
+    ]);
+  const [old, next] = [touchedIn(before), touchedIn(after)];
+  return new Map([
+    ...removing([...old.keys()].filter((name) => !next.has(name))),
+    ...[...next].filter(([name, record]) => !isSame(old.get(name), record)),
+  ]);
 }

@@ -27,7 +27,7 @@ export interface Vault {
 
 export interface Backup {
   /** Why the switch cannot work here, or null where it can. */
-  unavailable: 'web' | 'expo-go' | null;
+  unavailable: 'web' | 'expo-go' | 'build' | null;
   setEnabled(enabled: boolean): Promise<void>;
   /** Whether the data is past the size at which Android stops backing an app up. */
   isTooLarge(): Promise<boolean>;

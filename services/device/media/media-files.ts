@@ -1,3 +1,5 @@
+import type { File } from 'expo-file-system';
+
 import type { MediaFiles } from '@/services/interfaces/media';
 
 import { loadFileSystem, SCRATCH_FOLDER, scratchFile } from './file-system';
@@ -22,19 +24,35 @@ function deleteIfPresent(entry: { exists: boolean; delete(): void }) {
   if (entry.exists) entry.delete();
 }
 
+/** Filled aside and then moved, so that half a file never bears a saved name. */
+async function saveWhole(name: string, fill: (file: File) => unknown) {
+  const file = await scratchFile(name);
+  try {
+    await fill(file);
+    (await mediaFolder()).create({ idempotent: true });
+    await file.move(await savedFile(name), { overwrite: true });
+  } catch (error) {
+    deleteIfPresent(file);
+    throw error;
+  }
+}
+
 export const mediaFiles: MediaFiles = {
   async keep(temporaryUri, name) {
     const { File } = await loadFileSystem();
-    // Copied aside and then moved, so that half a file never bears a saved name.
-    const copy = await scratchFile(name);
-    try {
-      await new File(temporaryUri).copy(copy, { overwrite: true });
-      (await mediaFolder()).create({ idempotent: true });
-      await copy.move(await savedFile(name), { overwrite: true });
-    } catch (error) {
-      deleteIfPresent(copy);
-      throw error;
-    }
+    await saveWhole(name, (copy) => new File(temporaryUri).copy(copy, { overwrite: true }));
+  },
+
+  read: (names) =>
+    Promise.all(
+      names.map(async (name) => {
+        const file = await savedFile(name);
+        return file.exists ? file.bytes() : null;
+      }),
+    ),
+
+  async write(files) {
+    for (const { name, bytes } of files) await saveWhole(name, (file) => file.write(bytes));
   },
 
   async locate(name) {

@@ -24,6 +24,11 @@ export const mediaFiles: MediaFiles = {
     return addresses.get(name) ?? null;
   },
 
+  read: async (names) =>
+    Promise.all((await blobs.get(names)).map(async (blob) => blob && new Uint8Array(await blob.arrayBuffer()))),
+
+  write: (files) => blobs.setMany(files.map(({ name, type, bytes }) => [name, new Blob([bytes], { type })])),
+
   async remove(names) {
     await blobs.remove(names);
     names.forEach(forgetAddress);

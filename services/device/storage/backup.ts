@@ -1,4 +1,4 @@
-import { requireOptionalNativeModule } from 'expo';
+import { isRunningInExpoGo, requireOptionalNativeModule } from 'expo';
 import { Platform } from 'react-native';
 
 import type { Backup } from '@/services/interfaces/storage';
@@ -6,8 +6,10 @@ import type { Backup } from '@/services/interfaces/storage';
 /** From modules/device-backup, which neither the web nor Expo Go contains. */
 const deviceBackup = requireOptionalNativeModule<Omit<Backup, 'unavailable'>>('DeviceBackup');
 
+const whyMissing = () => (Platform.OS === 'web' ? 'web' : isRunningInExpoGo() ? 'expo-go' : 'build');
+
 export const backup: Backup = {
-  unavailable: deviceBackup ? null : Platform.OS === 'web' ? 'web' : 'expo-go',
+  unavailable: deviceBackup ? null : whyMissing(),
   setEnabled: async (enabled) => deviceBackup?.setEnabled(enabled),
   isTooLarge: async () => deviceBackup?.isTooLarge() ?? false,
 };
