@@ -49,7 +49,9 @@ export function createSavedFiles({ state, services, inTurn, writable }: Needs) {
       const photos = recordlessPhotos(content.images, files, new Date(services.clock.now()).toISOString());
       const strayFiles = unusedFiles(content, files).filter((file) => !isNoted(file));
       if (strayFiles.length > 0 || Object.keys(photos).length > 0)
-        await inTurn(async () => state.setState(({ images }) => ({ strayFiles, images: { ...photos, ...images } })));
+        await inTurn(async () =>
+          state.setState(({ images }) => ({ strayFiles, images: { ...photos, ...images } })),
+        );
     },
 
     /** Notes files that are about to be written. A later launch deletes those that no edit has named by then. */

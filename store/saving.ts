@@ -42,10 +42,7 @@ export function createSaving({ state, services, overlays, media }: Needs) {
     return null;
   }
 
-  async function commit(
-    before: Content,
-    { content, history }: Change,
-  ): Promise<Content> {
+  async function commit(before: Content, { content, history }: Change): Promise<Content> {
     const store = writable();
     try {
       // An earlier failure is taken back before any file is touched, since it may refer to the same files.

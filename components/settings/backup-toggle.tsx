@@ -16,9 +16,7 @@ export function BackupToggle() {
       <Toggle
         testID="cloud-backup"
         label={t('settings.backup')}
-        hint={t(
-          backup.unavailable ? `storage.noBackup.${backup.unavailable}` : 'settings.backupHint',
-        )}
+        hint={t(backup.unavailable ? `storage.noBackup.${backup.unavailable}` : 'settings.backupHint')}
         disabled={backup.unavailable !== null}
         value={enabled}
         onChange={setCloudBackup}

@@ -25,7 +25,9 @@ export const mediaFiles: MediaFiles = {
   },
 
   read: async (names) =>
-    Promise.all((await blobs.get(names)).map(async (blob) => blob && new Uint8Array(await blob.arrayBuffer()))),
+    Promise.all(
+      (await blobs.get(names)).map(async (blob) => blob && new Uint8Array(await blob.arrayBuffer())),
+    ),
 
   write: (files) => blobs.setMany(files.map(({ name, type, bytes }) => [name, new Blob([bytes], { type })])),
 
