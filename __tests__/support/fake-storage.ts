@@ -41,7 +41,8 @@ export function createFakeStorage(disk: Disk) {
     const sinceFault = fault ? writes - fault.after : -1;
     // The spare copy is written in its own time, so it is not counted, and fails only with everything else.
     const isFirstFailure = sinceFault === 0 && area !== 'spare';
-    const fails = isFirstFailure || (sinceFault >= 0 && ['all', 'additions', area].includes(fault?.then ?? ''));
+    const fails =
+      isFirstFailure || (sinceFault >= 0 && ['all', 'additions', area].includes(fault?.then ?? ''));
     if (area !== 'spare') writes += 1;
     if (!fails || (isFirstFailure && fault?.lands)) land(area, key, value);
     if (fails) throw new Error(fault?.message ?? 'No space left on device');
