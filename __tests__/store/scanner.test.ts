@@ -1,47 +1,11 @@
 import fc from 'fast-check';
 
-import type { Settings } from '@/types/settings';
-import { STYLES, type Style } from '@/types/story';
+import { STYLES } from '@/types/story';
 
 import { settled } from '../support/manual-clock';
-import { LABELS, makeStory, type StoryPlan } from '../support/stories';
-import { launchWith, type TestApp } from '../support/test-app';
-
-const STEP = 1500;
-const [A, B] = ['Space', 'Enter'];
-
-async function scanning(
-  style: Style,
-  settings: Partial<Settings> = {},
-  plans: StoryPlan[] = [{ id: 'park' }],
-) {
-  const stories = plans.map((plan) => makeStory(style, plan));
-  const test = await launchWith(stories, { scanning: true, ...settings });
-  const focus = () => test.state().scanFocus;
-  const step = () => (settings.switchCount === 2 ? test.pressKey(A) : test.clock.advance(STEP));
-  return {
-    ...test,
-    focus,
-    step,
-    select: () => test.pressKey(settings.switchCount === 2 ? B : A),
-    /** What is highlighted now and at each further step. */
-    async watch(steps: number) {
-      const seen = [focus()];
-      for (let taken = 0; taken < steps; taken += 1) {
-        await step();
-        seen.push(focus());
-      }
-      return seen;
-    },
-  };
-}
-
-async function inPlayer(style: Style, settings?: Partial<Settings>, plan?: StoryPlan) {
-  const test = await scanning(style, settings, [{ id: 'park', ...plan }]);
-  await test.clock.advance(1000);
-  test.app.player.show('park');
-  return test;
-}
+import { A, B, GUARD, STEP, inPlayer, scanning } from '../support/scanning';
+import { LABELS } from '../support/stories';
+import type { TestApp } from '../support/test-app';
 
 describe.each(STYLES)('scanning in %s', (style) => {
   it.each([1, 2] as const)('with %i switch(es) goes from launch through a story and back', async (count) => {
@@ -146,7 +110,7 @@ describe('the one-switch timer', () => {
 
   it.each<[string, (test: TestApp) => unknown, (test: TestApp) => unknown]>([
     ['in the background', ({ app }) => app.setInBackground(true), ({ app }) => app.setInBackground(false)],
-    ['in edit mode', ({ app }) => app.lock.chooseCode('1234'), ({ app }) => app.lock.leaveEditMode()],
+    ['in edit mode', ({ unlock }) => unlock(), ({ app }) => app.lock.leaveEditMode()],
     [
       'under a dialog, which a press closes',
       ({ app }) => app.overlays.openSheet({ kind: 'unlock' }),
@@ -180,8 +144,8 @@ describe('the one-switch timer', () => {
       for (const index of run) {
         await happenings[index]?.(test);
         await settled();
-        const { inBackground, messageSince, scanFocus } = test.state();
-        const isMoving = !inBackground && messageSince === null && scanFocus !== null;
+        const { inBackground, scanFocus } = test.state();
+        const isMoving = !inBackground && !test.sound.speech.sounding() && scanFocus !== null;
         expect(test.clock.pendingTimers()).toBe(isMoving ? 1 : 0);
       }
     });
@@ -201,8 +165,8 @@ describe('while a message is spoken', () => {
   it('a press stops it only after its first second', async () => {
     const test = await inPlayer('arrows');
     await test.select();
-    await test.clock.advance(999);
-    await test.select();
+    await test.clock.advance(999 - GUARD);
+    await test.pressKey(A);
     expect(test.sound.speech.sounding()).toBe('We went out');
     await test.clock.advance(1);
     await test.select();
@@ -217,7 +181,7 @@ describe('while a message is spoken', () => {
     expect(test.sound.speech.calls.at(-1)).toEqual({ what: 'We went out', volume: 1 });
     expect(test.sound.speech.sounding()).toBe('We went out');
     const events = await test.app.activity.read(null);
-    expect(events.filter(({ kind }) => kind === 'speak')).toMatchObject([{ method: 'scan' }]);
+    expect(events.filter(({ type }) => type === 'cell')).toMatchObject([{ method: 'scan' }]);
   });
 
   it('a failure leaves the highlight on the cell, to try again', async () => {

@@ -57,6 +57,10 @@ export async function launch(disk: Disk = copyOf(), now?: number) {
     state,
     content: () => contentOf(state()),
     story: (id: string) => present(state().stories[id]),
+    async unlock() {
+      app.state.setState({ editing: true });
+      await settled();
+    },
     notice: () => state().notice?.text,
   };
 }
