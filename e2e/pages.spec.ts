@@ -32,7 +32,7 @@ test.describe('links', () => {
   test('check 3: forward on cell 8 goes to the linked page, and back goes to cell 7', async ({ app }) => {
     await app.launch([makeStory('arrows', { sides: { more: [{ label: 'One more thing' }] } })]);
     await app.unlock();
-    await app.tap('set-arrows', 'slot-1', 'strip-8', 'edit-cell', 'choose-link', 'page-9', 'save');
+    await app.tap('set-arrows', 'slot-1', 'strip-8', 'edit-cell', 'choose-link', 'side-1', 'save');
     await expectCell(app, 8, 'The end');
     await app.lock();
 
@@ -49,7 +49,8 @@ test.describe('links', () => {
     await app.launch([makeStory('arrows'), zoo]);
     await app.unlock();
     await app.tap('set-arrows', 'slot-1', 'edit-cell', 'choose-link');
-    await app.get('link-story').filter({ hasText: 'The zoo' }).tap();
+    await app.get('link-search').fill(' ZOO');
+    await expect(app.get('link-story')).toHaveText(['The zoo · Pages 1']);
     await app.tap('page-1', 'choose-link');
     await expectPage(app, 1, /Lions/);
     await expect(app.get('page-1')).toBeChecked();
@@ -80,7 +81,7 @@ test.describe('links', () => {
     });
     await app.launch([story]);
     await openPages(app);
-    await app.tap('page-9', 'delete-page', 'back');
+    await app.tap('side-1', 'delete-page', 'back');
     await expect(page.getByText('Link leads nowhere')).toBeVisible();
     await app.lock();
     await app.settle();
@@ -98,17 +99,33 @@ test.describe('links', () => {
 });
 
 test.describe('Page Manager', () => {
-  test('an added page is linked from the last cell', async ({ app }) => {
+  test('added pages are told in the order listed, and an abandoned one leaves nothing', async ({ app }) => {
     await app.launch([makeStory('arrows')]);
     await openPages(app);
     await app.tap('add-page');
-    await app.get('cell-label').fill('We went home');
-    await app.tap('save');
-    await expectPage(app, 9, /^Linked page 9, We went home$/);
+    await expect(app.page.getByRole('heading', { name: 'Cell 9' })).toBeVisible();
+    await app.tap('back');
+    for (const label of ['Apples', 'Bread']) {
+      await app.tap('add-page');
+      await app.get('cell-label').fill(label);
+      await app.tap('save');
+    }
+    await app.tap('page-earlier');
+    await expectPage(app, 9, /^Page 9, Bread$/);
+    await expect(app.get('page-11')).toHaveCount(0);
     await app.tap('page-8', 'open-page');
     await app.lock();
-    await app.tap('next');
-    await expectCell(app, 1, 'We went home');
+    await app.tap('next', 'cell-9', 'next', 'cell-10');
+    await app.expectSpoken(['The park', 'Bread', 'Apples']);
+  });
+
+  test('a side page is listed apart, and can join the line', async ({ app }) => {
+    await app.launch([makeStory('arrows', { sides: { a: [{ label: 'More' }] } })]);
+    await openPages(app);
+    await expect(app.get('side-1')).toHaveAccessibleName('Side page 1, Unreachable, More');
+    await app.tap('side-1', 'join-line');
+    await expectPage(app, 9, /^Page 9, More$/);
+    await expect(app.get('side-1')).toHaveCount(0);
   });
 
   test('a page moves with its visibility, and Undo says what it undid', async ({ app }) => {
@@ -126,6 +143,8 @@ test.describe('Page Manager', () => {
     await app.tap('undo');
     await expect(app.get('notice')).toHaveText('Undid a reorder in “The park”.');
     await expectPage(app, 2, /It was sunny, hidden/);
+    await app.tap('redo');
+    await expectPage(app, 3, /It was sunny, hidden/);
   });
 
   test('the cells of a Swipe page can be reordered', async ({ app }) => {
@@ -136,9 +155,8 @@ test.describe('Page Manager', () => {
   });
 
   test('a second tap on Delete takes no other page', async ({ app }) => {
-    await app.launch([makeStory('arrows', { sides: { a: [{ label: 'More' }] } })]);
+    await app.launch([makeStory('arrows', { more: [{ label: 'More' }] })]);
     await openPages(app);
-    await expectPage(app, 9, /Unreachable/);
     await app.tap('page-9', 'delete-page');
     await expect(app.get('page-9')).toHaveCount(0);
     await expect(app.get('delete-page')).toBeDisabled();
@@ -147,8 +165,8 @@ test.describe('Page Manager', () => {
   test('of 1,000 pages only those in sight are drawn, and a new one is brought into sight', async ({
     app,
   }) => {
-    const sides = Object.fromEntries(countTo(1000).map((n) => [`p${n}`, [{ label: `Extra ${n}` }]]));
-    await app.launch([makeStory('arrows', { sides })]);
+    const more = countTo(1000).map((n) => ({ label: `Extra ${n}` }));
+    await app.launch([makeStory('arrows', { more })]);
     await openPages(app);
     await expect(app.get('page-9')).toBeVisible();
     expect(await app.get(/^page-\d+$/).count()).toBeLessThan(100);
@@ -236,7 +254,7 @@ test.describe('slot menu', () => {
     await app.tap('back');
     await slotMenu(app, 13, 'slot-delete');
     await app.tap('open-bin');
-    await app.get('restore', app.get('bin-item').filter({ hasText: 'The zoo' })).tap();
+    await app.tap(app.get('restore', app.get('bin-item').filter({ hasText: 'The zoo' })));
     await app.tap('back');
     await expect(app.get('slot-13')).toHaveAccessibleName('The zoo');
   });

@@ -18,7 +18,11 @@ export function createApp(services: Services, navigator: Navigator) {
   let leftAt = 0;
   const setSearchQuery = (searchQuery: string) => state.setState({ searchQuery });
   handOverAtTheLock(parts);
-  watch(state, (now) => isScanning(now) || now.screen.name === 'Player', (awake) => services.device.keepAwake(awake));
+  watch(
+    state,
+    (now) => isScanning(now) || now.screen.name === 'Player',
+    (awake) => services.device.keepAwake(awake),
+  );
 
   /** None of this may hold up the first screen, and each part may fail without the others. */
   function tidyUp() {
@@ -34,16 +38,15 @@ export function createApp(services: Services, navigator: Navigator) {
     try {
       state.setState({ status: 'loading' });
       if (!(await services.device.claimData())) return state.setState({ status: 'open-elsewhere' });
-      const records = await saving.open();
-      await lock.load(records.isNew);
-      if (records.isNew) await records.settle().catch(() => undefined);
+      const { isNew } = await saving.open();
+      await lock.load(isNew);
     } catch {
       return state.setState({ status: 'failed' });
     }
     state.setState({ status: 'ready' });
     keys.listen();
     keepVoiceAlive({ ...parts, hasDraft: () => Object.keys(state.getState().drafts).length > 0 });
-    saving.sweepMedia().catch(() => undefined);
+    void saving.tidyUp();
     services.clock.after(TIMING.afterLaunch, tidyUp);
   }
 

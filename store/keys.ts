@@ -83,7 +83,6 @@ export function createKeys({ state, services, overlays, scanner, player }: Needs
 
   return {
     aimSwitch,
-    pressSwitch,
     listen() {
       const problem = switchInput.problem?.();
       const { scanning, scanInput } = state.getState().settings;

@@ -1,6 +1,6 @@
 import { clamp } from '@/rules/numbers';
 
-import type { Core } from './app-state';
+import { watch, type Core } from './app-state';
 import { createTimer } from './timer';
 import type { Voice } from './voice';
 
@@ -32,10 +32,14 @@ export function createScanPace({ state, services, voice }: Core & { voice: Voice
       });
     } else if (settings.switchCount === 1) {
       const guardLeft = clamp(selectedAt + settings.repeatGuardMs - clock.now(), 0, settings.repeatGuardMs);
-      timer.start(guardLeft + Math.max(settings.scanIntervalMs, timed.held ? settings.scanPauseMs : 0), onStep);
+      timer.start(
+        guardLeft + Math.max(settings.scanIntervalMs, timed.held ? settings.scanPauseMs : 0),
+        onStep,
+      );
     }
   }
 
+  watch(state, (now) => now.messageSince, timer.stop);
   voice.onMessageEnded((outcome) => {
     if (stop) stop.held = outcome === 'finished';
     keepTime();

@@ -184,7 +184,7 @@ describe('Delete forever', () => {
   );
 
   it('refuses a photo that a cell uses, and takes it once none does', async () => {
-    const test = await launchWith([park('arrows')]);
+    const test = await launchWith([park('arrows', { coverImageId: 'library:1F415' })]);
     const { edits, media } = test.app;
     const cellId = cellAt(test.story('park'), 1).id;
     const imageId = await media.attachPhoto('draft', 'file:///tmp/photo', 'user');

@@ -38,7 +38,9 @@ it.each<[string, (test: TestApp) => Promise<unknown>, string[]]>([
   test.app.player.show('park');
   await edit(test);
   for (const direction of ['undo', 'redo'] as const) {
-    const offered = Object.entries(SCREENS).filter(([, screen]) => stepInSight({ ...test.state(), screen }, direction));
+    const offered = Object.entries(SCREENS).filter(([, screen]) =>
+      stepInSight({ ...test.state(), screen }, direction),
+    );
     expect(offered.map(([name]) => name)).toEqual(expected);
     test.app.setScreen(present(SCREENS['scan setup']));
     expect(await test.app.history[direction]()).toBe(false);
@@ -79,7 +81,9 @@ it.each<[string, (test: TestApp) => Promise<unknown>]>([
 });
 
 it('the first picture saved in a cell that is not hidden becomes the cover, and stays it', async () => {
-  const test = await launchWith([makeStory('arrows', { id: 'park', cells: { 1: { visibility: 'hidden' } } })]);
+  const test = await launchWith([
+    makeStory('arrows', { id: 'park', cells: { 1: { visibility: 'hidden' } } }),
+  ]);
   const covers = [];
   for (const [position, change] of [
     [1, { imageId: 'library:hidden' }],
@@ -87,7 +91,9 @@ it('the first picture saved in a cell that is not hidden becomes the cover, and 
     [2, { imageId: 'library:sun' }],
     [3, { visibility: 'hidden' }],
   ] as const) {
-    covers.push((await test.app.edits.saveCell('park', cellAt(test.story('park'), position).id, change))?.coverImageId);
+    covers.push(
+      (await test.app.edits.saveCell('park', cellAt(test.story('park'), position).id, change))?.coverImageId,
+    );
   }
   expect(covers).toEqual([null, 'library:dog', 'library:dog', 'library:dog']);
 });

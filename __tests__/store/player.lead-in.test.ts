@@ -78,7 +78,9 @@ it('a telling is finished once for each time that every cell has been said in on
     }
     return (await test.app.activity.read(null)).filter(({ type }) => type === 'finish').length;
   };
-  expect([await finished(7, 7), await finished(8), await finished(8), await finished(7, 7)]).toEqual([0, 1, 1, 2]);
+  expect([await finished(7, 7), await finished(8), await finished(8), await finished(7, 7)]).toEqual([
+    0, 1, 1, 2,
+  ]);
   test.app.player.open(test.story('park'));
   expect(await finished(8)).toBe(2);
 });

@@ -102,25 +102,28 @@ describe('by hand, while scanning by key', () => {
 });
 
 describe('the talk bar', () => {
-  it.each([1, 2] as const)('with %i switch(es) follows the next cell, and returns to it', async (switchCount) => {
-    const test = await inPlayer('pages', { talkBar: true, switchCount, tracking: true });
-    await test.tell();
-    if (switchCount === 2) await test.step();
-    expect(await test.watch(1)).toEqual(['cell-2', 'talk-bar']);
-    await test.select();
-    expect(await test.watch(4)).toEqual(['say-again', 'phrase-1', 'phrase-2', 'phrase-3', 'leave-bar']);
-    await test.select();
-    for (const steps of [0, 1]) {
+  it.each([1, 2] as const)(
+    'with %i switch(es) follows the next cell, and returns to it',
+    async (switchCount) => {
+      const test = await inPlayer('pages', { talkBar: true, switchCount, tracking: true });
+      await test.tell();
+      if (switchCount === 2) await test.step();
       expect(await test.watch(1)).toEqual(['cell-2', 'talk-bar']);
       await test.select();
-      await test.watch(steps);
-      await test.tell();
-    }
-    expect(await test.watch(2)).toEqual(['cell-2', 'talk-bar', 'cell-3']);
-    expect(test.sound.said()).toEqual(['We went out', 'We went out', 'Wait a moment']);
-    const logged = (await test.app.activity.read(null)).filter(({ type }) => type === 'phrase');
-    expect(logged.map(({ text }) => text)).toEqual(['We went out', 'Wait a moment']);
-  });
+      expect(await test.watch(4)).toEqual(['say-again', 'phrase-1', 'phrase-2', 'phrase-3', 'leave-bar']);
+      await test.select();
+      for (const steps of [0, 1]) {
+        expect(await test.watch(1)).toEqual(['cell-2', 'talk-bar']);
+        await test.select();
+        await test.watch(steps);
+        await test.tell();
+      }
+      expect(await test.watch(2)).toEqual(['cell-2', 'talk-bar', 'cell-3']);
+      expect(test.sound.said()).toEqual(['We went out', 'We went out', 'Wait a moment']);
+      const logged = (await test.app.activity.read(null)).filter(({ type }) => type === 'phrase');
+      expect(logged.map(({ text }) => text)).toEqual(['We went out', 'Wait a moment']);
+    },
+  );
 
   it('comes first after the last cell, and leaves out a blank phrase', async () => {
     const test = await inPlayer('arrows', { talkBar: true, phrases: ['', 'No', ''] });
@@ -149,32 +152,40 @@ describe('a bouncing switch', () => {
 
   it('tells each sentence once, and ends on the Home Grid', async () => {
     const counts = fc.constantFrom(1 as const, 2 as const);
-    const property = fc.asyncProperty(fc.constantFrom(...STYLES), counts, presses, async (style, switchCount, all) => {
-      const test = await scanning(style, { switchCount });
-      await test.watch(STYLES.indexOf(style));
-      for (const gaps of all) {
-        const isOnCell = test.focus()?.startsWith('cell');
-        for (const gap of [0, ...gaps]) {
-          await test.clock.advance(gap);
-          await test.pressKey(switchCount === 2 ? B : A);
-          await test.sound.finish();
+    const property = fc.asyncProperty(
+      fc.constantFrom(...STYLES),
+      counts,
+      presses,
+      async (style, switchCount, all) => {
+        const test = await scanning(style, { switchCount });
+        await test.watch(STYLES.indexOf(style));
+        for (const gaps of all) {
+          const isOnCell = test.focus()?.startsWith('cell');
+          for (const gap of [0, ...gaps]) {
+            await test.clock.advance(gap);
+            await test.pressKey(switchCount === 2 ? B : A);
+            await test.sound.finish();
+          }
+          await test.clock.advance(GUARD);
+          if (switchCount === 2 && isOnCell) await test.step();
         }
-        await test.clock.advance(GUARD);
-        if (switchCount === 2 && isOnCell) await test.step();
-      }
-      expect([test.sound.said(), test.state().screen.name]).toEqual([['The park', ...LABELS], 'HomeGrid']);
-    });
+        expect([test.sound.said(), test.state().screen.name]).toEqual([['The park', ...LABELS], 'HomeGrid']);
+      },
+    );
     await fc.assert(property, { seed: 12, numRuns: 40 });
   });
 
   it.each([
     [350, 'cell-3'],
     [1000, 'cell-2'],
-  ] as const)('with a repeat time of %i ms, two quick presses of A end on %s', async (repeatGuardMs, focus) => {
-    const test = await inPlayer('arrows', { switchCount: 2, repeatGuardMs });
-    for (const key of [A, A]) await test.pressKey(key);
-    expect(test.focus()).toBe(focus);
-  });
+  ] as const)(
+    'with a repeat time of %i ms, two quick presses of A end on %s',
+    async (repeatGuardMs, focus) => {
+      const test = await inPlayer('arrows', { switchCount: 2, repeatGuardMs });
+      for (const key of [A, A]) await test.pressKey(key);
+      expect(test.focus()).toBe(focus);
+    },
+  );
 
   it('leaves a whole step after the repeat time in which to choose', async () => {
     const test = await scanning('arrows', { repeatGuardMs: 2000 });

@@ -51,7 +51,10 @@ const EDITS: Record<string, Edit> = {
     if (blank >= 0) list.splice(blank, 1);
     list.splice(index, 0, { label, mask: 'shown' });
     const cell = makeCell({ label });
-    return app.edits.editStory('editStory', 'park', (story) => ({ ...story, line: insertCell(story.line, index, cell) }));
+    return app.edits.editStory('editStory', 'park', (story) => ({
+      ...story,
+      line: insertCell(story.line, index, cell),
+    }));
   },
   fill(test, { list }, pick, label) {
     present(list[pick % list.length]).label = label;
@@ -74,7 +77,8 @@ const EDITS: Record<string, Edit> = {
     const index = pageStart(model, pick);
     const entries = model.list.slice(index, index + pageSize(model));
     // Several binned extra pages have a property of their own, below.
-    if (entries.every(({ label }) => !label) || (index >= 8 && model.bin.some((page) => page.index >= 8))) return null;
+    if (entries.every(({ label }) => !label) || (index >= 8 && model.bin.some((page) => page.index >= 8)))
+      return null;
     model.bin.push({ entries, index, earlier: model.list.slice(8, index) });
     model.list.splice(index, entries.length, ...blanks(index < 8 ? entries.length : 0));
     return test.app.edits.deletePage('park', idAt(test, index));
@@ -84,14 +88,17 @@ const EDITS: Record<string, Edit> = {
     if (!page) return null;
     const { list } = model;
     const { entries, index, earlier } = page;
-    const isFree = (at: number) => at + entries.length <= 8 && list.slice(at, at + entries.length).every(({ label }) => !label);
+    const isFree = (at: number) =>
+      at + entries.length <= 8 && list.slice(at, at + entries.length).every(({ label }) => !label);
     const place = [index, 0, 1, 2, 3, 4, 5, 6, 7].find(isFree);
     const nearest = earlier.findLast((entry) => list.includes(entry));
     if (index >= 8) list.splice(Math.max(8, nearest ? list.indexOf(nearest) + 1 : 0), 0, ...entries);
     else if (place === undefined) append(model, entries);
     else list.splice(place, entries.length, ...entries);
     const name = entries.find(({ label }) => label)?.label;
-    const binned = test.story('park').binnedPages.find(({ cells }) => cells.some(({ label }) => label === name));
+    const binned = test
+      .story('park')
+      .binnedPages.find(({ cells }) => cells.some(({ label }) => label === name));
     return test.app.edits.restorePage('park', present(binned).id);
   },
   restyle({ app }, model, pick) {
@@ -164,7 +171,9 @@ it('extra pages that are deleted and restored in any order return to the order t
   const names = ['A', 'B', 'C', 'D', 'E', 'F'];
   const orders = fc
     .shuffledSubarray(names, { minLength: 2 })
-    .chain((deleted) => fc.tuple(fc.constant(deleted), fc.shuffledSubarray(deleted, { minLength: deleted.length })));
+    .chain((deleted) =>
+      fc.tuple(fc.constant(deleted), fc.shuffledSubarray(deleted, { minLength: deleted.length })),
+    );
   const property = fc.asyncProperty(orders, async ([deleted, restored]) => {
     const story = makeStory('arrows', { id: 'park', more: names.map((id) => ({ id, label: id })) });
     const test = await launchWith([story]);
@@ -173,7 +182,12 @@ it('extra pages that are deleted and restored in any order return to the order t
       const page = test.story('park').binnedPages.find(({ cells }) => cells[0]?.id === id);
       await test.app.edits.restorePage('park', present(page).id);
     }
-    expect(test.story('park').line.slice(8).map(({ label }) => label)).toEqual(names);
+    expect(
+      test
+        .story('park')
+        .line.slice(8)
+        .map(({ label }) => label),
+    ).toEqual(names);
   });
   await fc.assert(property, { seed: 4, numRuns: 150 });
 }, 60_000);

@@ -46,7 +46,11 @@ export function bySwitch(test: TestApp) {
   };
 }
 
-export async function scanning(style: Style, settings: Partial<Settings> = {}, plans: StoryPlan[] = [{ id: 'park' }]) {
+export async function scanning(
+  style: Style,
+  settings: Partial<Settings> = {},
+  plans: StoryPlan[] = [{ id: 'park' }],
+) {
   const stories = plans.map((plan) => makeStory(style, plan));
   return bySwitch(await launchWith(stories, { scanning: true, ...settings }));
 }

@@ -13,6 +13,7 @@ import type { ScreenProps } from '@/hooks/use-routes';
 
 import { BackupToggle } from './backup-toggle';
 import { DimmingSection } from './dimming-section';
+import { PressSettings } from './press-settings';
 import { VoiceSection } from './voice-section';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
@@ -42,6 +43,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             testID="open-scan-setup"
             onPress={() => navigation.navigate('ScanSetup')}
           />
+          <PressSettings />
           <TalkBarSettings />
         </Section>
         <Section title={t('settings.words')}>

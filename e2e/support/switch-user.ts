@@ -1,12 +1,13 @@
-import type { Settings } from '@/types/settings';
+import { DEFAULT_SETTINGS, type Settings } from '@/types/settings';
 import type { Story } from '@/types/story';
 
 import type { Driver } from './driver';
+import { timeNextPress } from './pointer-time';
 import { expect } from './test';
 
 export const STEP_MS = 1500;
-/** Long enough for the stand-in voice to say anything, and well short of a step. */
-const SENTENCE_MS = 100;
+/** Long enough for the stand-in voice to say anything too. The next step is timed from its end. */
+const REPEAT_MS = DEFAULT_SETTINGS.repeatGuardMs;
 const FRAMES_MS = 50;
 const KEYS = { A: 'Space', B: 'Enter' };
 
@@ -36,13 +37,14 @@ export class SwitchUser {
     this.drawingMs = 0;
     if (this.settings.scanInput !== 'touch') return page.keyboard.press(KEYS[which]);
     const { width = 0, height = 0 } = page.viewportSize() ?? {};
+    await timeNextPress(page, STEP_MS);
     await page.touchscreen.tap(width * (which === 'A' ? 0.25 : 0.75), height / 2);
   }
 
   /** Selects, and hears out whatever that says. */
   async select() {
     await this.press(this.settings.switchCount === 2 ? 'B' : 'A');
-    await this.wait(SENTENCE_MS);
+    await this.wait(REPEAT_MS);
   }
 
   async isOn(testID: string | null) {

@@ -11,10 +11,6 @@ export const settingsText = {
     trackingHint: 'Logs what is said for 30 days. A red dot shows that it is on.',
     backup: 'Cloud backup',
     backupHint: 'Puts stories, photos, recordings and the log in this device’s own backup.',
-    backupUnavailable: {
-      web: 'A browser has no device backup. This works in the phone app.',
-      'expo-go': 'Expo Go cannot change the backup. This works in the installed app.',
-    },
     backupTooLarge:
       'The data is over Android’s limit of 25 MB, so it is not being backed up. Delete photos or recordings that you no longer need.',
     backupFailed: 'The backup setting could not be changed.',
