@@ -1,8 +1,7 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
-import { AppText, Hint } from '@/components/ui/app-text';
+import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { Dialog } from '@/components/ui/overlay-frame';
@@ -11,49 +10,24 @@ import { CODE_LENGTH } from '@/constants/limits';
 import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { useApp, useAppState } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
-import { useNow } from '@/hooks/use-now';
-import { lockOutLeft } from '@/rules/lock/lock';
+import { t } from '@/locales';
+import type { EntryStep } from '@/rules/lock/code-entry';
+import { spellNumber } from '@/rules/lock/spelled-number';
 import { countTo } from '@/rules/numbers';
 
+import { EntryMessage } from './entry-message';
 import { Keypad } from './keypad';
-import { useHoursUntilCleared } from './lock-button';
+import { useCodeReset } from './use-lock-note';
 
-/** Asks for the code, or for a new one twice. */
 export function CodeDialog({ changing }: { changing: boolean }) {
-  const { t } = useTranslation();
   const { lock, overlays } = useApp();
   const { landscape } = useMetrics();
-  const record = useAppState((state) => state.lock);
-  const [digits, setDigits] = useState('');
-  const [firstEntry, setFirstEntry] = useState<string | null>(null);
-  const [problem, setProblem] = useState<'wrong' | 'mismatch' | null>(null);
-  const [explaining, setExplaining] = useState(false);
-  const choosing = changing || !record.code;
-  const lockedOut = record.lockedOutAt !== null;
-  const title = t(!choosing ? 'lock.enter' : firstEntry === null ? 'lock.choose' : 'lock.repeat');
+  const lockedOut = useAppState((state) => state.lock.lockedOutAt !== null);
+  const entry = useStore(lock.entry);
+  const { step, digits } = entry;
+  if (step.name === 'confirmWait') return <ConfirmWait />;
 
-  async function submit(code: string) {
-    if (!choosing) return setProblem((await lock.unlock(code)) ? null : 'wrong');
-    setFirstEntry(firstEntry === null ? code : null);
-    if (firstEntry === null) return;
-    if (firstEntry !== code) setProblem('mismatch');
-    else if ((await lock.chooseCode(code)) && changing) overlays.notify(t('lock.changed'));
-  }
-
-  function add(digit: string) {
-    const code = digits + digit;
-    overlays.keepSheetAwake();
-    setProblem(null);
-    setDigits(code.length < CODE_LENGTH ? code : '');
-    if (code.length === CODE_LENGTH) void submit(code);
-  }
-
-  function explain(shown: boolean) {
-    overlays.keepSheetAwake();
-    setExplaining(shown);
-  }
-
-  if (explaining) return <ForgottenCode onClose={() => explain(false)} />;
+  const title = t(`lock.${step.name}`);
   return (
     <Dialog label={title} wide={landscape}>
       <View style={[styles.parts, landscape && styles.sideBySide]}>
@@ -69,6 +43,11 @@ export function CodeDialog({ changing }: { changing: boolean }) {
               onPress={overlays.closeSheet}
             />
           </Row>
+          {step.name === 'number' && (
+            <AppText aria-live="polite" bold centered color="accent" testID="number-words">
+              {spellNumber(step.number)}
+            </AppText>
+          )}
           <Row
             accessible
             role="img"
@@ -80,51 +59,45 @@ export function CodeDialog({ changing }: { changing: boolean }) {
             ))}
           </Row>
           <View style={styles.message}>
-            {lockedOut ? (
-              <LockOutCountdown />
-            ) : problem ? (
-              <Problem text={t(`lock.${problem}`)} />
-            ) : record.forgottenAt !== null ? (
-              <WaitNote />
-            ) : (
-              <Hint centered>{t(choosing ? 'lock.chooseHint' : 'lock.enterHint')}</Hint>
-            )}
+            <EntryMessage {...entry} changing={changing} />
           </View>
-          {!choosing && record.forgottenAt === null && (
-            <Button label={t('lock.forgot')} testID="forgot-code" onPress={() => explain(true)} />
-          )}
+          <OtherWayIn step={step} />
         </View>
-        <Keypad disabled={lockedOut} onDigit={add} onErase={() => setDigits(digits.slice(0, -1))} />
+        <Keypad
+          disabled={lockedOut}
+          onDigit={(digit) => void lock.press({ type: 'digit', digit })}
+          onErase={() => void lock.press({ type: 'erase' })}
+        />
       </View>
     </Dialog>
   );
 }
 
-function Problem({ text }: { text: string }) {
+/** Leads from the code to replacing it, and back. */
+function OtherWayIn({ step }: { step: EntryStep }) {
+  const { press } = useApp().lock;
+  const hasCode = useAppState((state) => state.lock.code !== null);
+  const reset = useCodeReset();
+  if (step.name === 'number' && hasCode)
+    return (
+      <Button
+        label={t('lock.remembered')}
+        testID="remembered-code"
+        onPress={() => void press({ type: 'startOver' })}
+      />
+    );
+  if (step.name !== 'enter' || reset?.stage === 'waiting') return null;
   return (
-    <AppText role="alert" testID="notice" centered size="small" color="warningText">
-      {text}
-    </AppText>
+    <Button
+      label={t(reset ? 'lock.chooseNew' : 'lock.forgot')}
+      testID="forgot-code"
+      onPress={() => void press({ type: 'forgot' })}
+    />
   );
 }
 
-function LockOutCountdown() {
-  const { t } = useTranslation();
-  const left = lockOutLeft(
-    useAppState((state) => state.lock),
-    useNow(1000),
-  );
-  return <Problem text={t('lock.lockedOut', { count: Math.max(1, Math.ceil(left / 1000)) })} />;
-}
-
-function WaitNote() {
-  const { t } = useTranslation();
-  return <Hint centered>{t('lock.waiting', { count: useHoursUntilCleared() })}</Hint>;
-}
-
-function ForgottenCode({ onClose }: { onClose(): void }) {
-  const { t } = useTranslation();
-  const { lock } = useApp();
+function ConfirmWait() {
+  const { press } = useApp().lock;
   return (
     <Dialog label={t('lock.forgot')} wide>
       <AppText role="heading" bold size="lead">
@@ -135,9 +108,9 @@ function ForgottenCode({ onClose }: { onClose(): void }) {
         tone="accent"
         label={t('lock.startWait')}
         testID="confirm"
-        onPress={() => void lock.forgetCode().then(onClose)}
+        onPress={() => void press({ type: 'startWait' })}
       />
-      <Button label={t('common.cancel')} onPress={onClose} />
+      <Button label={t('common.cancel')} testID="cancel" onPress={() => void press({ type: 'startOver' })} />
     </Dialog>
   );
 }

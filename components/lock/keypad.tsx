@@ -39,7 +39,7 @@ export function Keypad({ disabled, onDigit, onErase }: Props) {
 }
 
 function Key(props: TouchableProps) {
-  return <Touchable style={[styles.key, props.disabled && styles.inactive]} {...props} />;
+  return <Touchable repeatable="keypad" style={[styles.key, props.disabled && styles.inactive]} {...props} />;
 }
 
 const styles = StyleSheet.create({

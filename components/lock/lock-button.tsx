@@ -4,22 +4,15 @@ import { AppText } from '@/components/ui/app-text';
 import { RoundButton } from '@/components/ui/round-button';
 import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { TIMING } from '@/constants/timing';
-import { useApp, useAppState, useEditing } from '@/hooks/use-app';
-import { useNow } from '@/hooks/use-now';
+import { useApp, useEditing } from '@/hooks/use-app';
 import { t } from '@/locales';
-import { forgottenWaitLeft } from '@/rules/lock/lock';
+
+import { useCodeReset } from './use-lock-note';
 
 export function LockButton() {
   const { lock, overlays } = useApp();
   const editing = useEditing();
-  const isForgotten = useAppState((state) => state.lock.forgottenAt !== null);
-
-  function askForCode() {
-    lock.refresh();
-    overlays.clearNotice();
-    overlays.openSheet({ kind: 'unlock' });
-  }
-
+  const reset = useCodeReset();
   return (
     <RoundButton
       steady
@@ -27,21 +20,19 @@ export function LockButton() {
       accent={editing}
       icon={editing ? 'lock-open' : 'lock-closed'}
       label={t(editing ? 'lock.finishEditing' : 'lock.holdToEdit')}
-      hold={editing ? undefined : { ms: TIMING.lockHold, label: t('lock.unlock'), onHold: askForCode }}
+      hold={
+        editing
+          ? undefined
+          : { ms: TIMING.lockHold, label: t('lock.unlock'), onHold: () => lock.askForCode() }
+      }
       onPress={editing ? lock.leaveEditMode : () => overlays.notify(t('lock.holdHint'))}
     >
-      {isForgotten && <WaitBadge />}
+      {reset?.stage === 'waiting' && <WaitBadge hours={reset.hoursLeft} />}
     </RoundButton>
   );
 }
 
-export function useHoursUntilCleared(): number {
-  const lock = useAppState((state) => state.lock);
-  return Math.ceil((forgottenWaitLeft(lock, useNow(60_000)) ?? 0) / 3_600_000);
-}
-
-function WaitBadge() {
-  const hours = useHoursUntilCleared();
+function WaitBadge({ hours }: { hours: number }) {
   return (
     <View style={styles.badge}>
       <AppText bold compact size="caption" color="ink" numberOfLines={1}>

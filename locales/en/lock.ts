@@ -8,6 +8,7 @@ export const lockText = {
     enterHint: 'For parents, teachers and therapists.',
     choose: 'Choose a 4-digit code',
     chooseHint: 'It keeps stories from being changed by accident.',
+    changeHint: 'The old code works until the new one is saved.',
     repeat: 'Enter it once more',
     changed: 'The edit code is changed.',
     wrong: 'That is not the code. Try again.',
@@ -16,10 +17,30 @@ export const lockText = {
     digits: '{{count}} of 4 digits entered',
     erase: 'Erase a digit',
     forgot: 'Forgot the code',
+    remembered: 'I know the code',
+    number: 'Type this number',
+    numberHint: 'Only an editor should choose a code.',
+    wrongNumber: 'That was not it. Here is another.',
+    numberNames: {
+      ones: 'one two three four five six seven eight nine',
+      tens: 'ten twenty thirty forty fifty sixty seventy eighty ninety',
+      whole: '{{thousands}} thousand\n{{hundreds}} hundred {{tens}}-{{ones}}',
+    },
     forgotDetail:
-      'The stories are safe, and can be told as usual. After a 24-hour wait the code is cleared, and you can choose a new one. The right code cancels the wait. Do not reinstall the app: that would erase the stories.',
+      'The stories are safe, and can be told as usual. After a 24-hour wait you have one day to choose a new code. The old code works until you do, and cancels the wait. Do not reinstall the app: that would erase the stories.',
     startWait: 'Start the 24-hour wait',
-    waiting: 'The code will be cleared in {{count}} h. The right code cancels that.',
+    chooseNew: 'Choose a new code',
+    resetHint: {
+      waiting: 'A new code can be chosen in {{time}}. The old code cancels the wait.',
+      open: 'The wait is over. The old code still works.',
+    },
+    note: {
+      waiting:
+        '“Forgot the code” was chosen. A new code can be set in {{time}}. The old code cancels the wait.',
+      open: 'The wait is over. Hold the lock within {{time}} to choose a new code. The old one still works.',
+    },
+    hours_one: '1 hour',
+    hours_other: '{{count}} hours',
     hoursLeft: '{{hours}} h',
   },
 };
