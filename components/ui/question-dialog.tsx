@@ -7,21 +7,31 @@ import { AppText } from './app-text';
 import { Button } from './button';
 import { Dialog } from './overlay-frame';
 
-export function QuestionDialog({ title, detail, confirmLabel, onConfirm }: Question) {
+export function QuestionDialog({ title, detail, confirmLabel, cancelLabel, onConfirm, onDiscard }: Question) {
   const { t } = useTranslation();
   const { overlays } = useApp();
-  function confirm() {
+  const answer = (act: () => void) => () => {
     overlays.closeTop();
-    onConfirm();
-  }
+    act();
+  };
   return (
     <Dialog label={title}>
       <AppText role="heading" bold size="lead">
         {title}
       </AppText>
       <AppText color="softText">{detail}</AppText>
-      <Button tone="warning" label={confirmLabel} testID="confirm" onPress={confirm} />
-      <Button label={t('common.cancel')} testID="cancel" onPress={overlays.closeTop} />
+      <Button
+        tone={onDiscard ? 'accent' : 'warning'}
+        label={confirmLabel}
+        testID="confirm"
+        onPress={answer(onConfirm)}
+      />
+      {onDiscard && (
+        <Button tone="warning" label={t('common.discard')} testID="discard" onPress={answer(onDiscard)} />
+      )}
+      {cancelLabel !== null && (
+        <Button label={cancelLabel ?? t('common.cancel')} testID="cancel" onPress={overlays.closeTop} />
+      )}
     </Dialog>
   );
 }

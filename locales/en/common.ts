@@ -6,6 +6,7 @@ export const commonText = {
     clear: 'Clear',
     close: 'Close',
     delete: 'Delete',
+    discard: 'Discard',
     done: 'Done',
     loading: 'Loading',
     save: 'Save',
