@@ -1,69 +1,46 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { useStore } from 'zustand';
 
-import { patched, without } from '@/rules/story/story-edits';
+import { itemIn } from '@/rules/drafts/items';
+import { openDraftOf, type DraftsState } from '@/store/drafts/draft-shelf';
+import type { Draft, FormScreen } from '@/types/draft';
 
-import { useApp, useAppState } from './use-app';
+import { useApp } from './use-app';
+import { useRoutes } from './use-routes';
 
-const NO_STEPS: object[] = [];
+export function useDraftsState<T>(select: (state: DraftsState) => T): T {
+  return useStore(useApp().drafts.store, select);
+}
 
-/**
- * A form's unsaved changes, laid over what is saved. They live in the store, so locking keeps them,
- * and leaving the screen asks first.
- */
-export function useDraft<Values extends object>(key: string, saved: Values) {
-  const { t } = useTranslation();
-  const app = useApp();
-  const navigation = useNavigation();
-  const steps = useAppState((state) => state.drafts[key] ?? NO_STEPS);
-  const changes: Partial<Values> = Object.assign({}, ...steps);
-  const values = patched(saved, changes);
-  const setSteps = (update: (steps: object[]) => object[]) =>
-    app.state.setState(({ drafts }) => ({ drafts: { ...drafts, [key]: update(drafts[key] ?? []) } }));
-
-  function discard() {
-    app.media.discardAttachments(key);
-    app.words.forgetPicks(key);
-    app.state.setState(({ drafts }) => ({ drafts: without(drafts, key) }));
-  }
-
-  usePreventRemove(steps !== NO_STEPS, ({ data }) => {
-    const leave = () => {
-      discard();
-      navigation.dispatch(data.action);
-    };
-    const { drafts, editing } = app.state.getState();
-    if (!editing) return navigation.dispatch(data.action);
-    if (!drafts[key] || values === saved) return leave();
-    app.overlays.ask({
-      title: t('draft.leaveTitle'),
-      detail: t('draft.leaveDetail'),
-      confirmLabel: t('draft.discard'),
-      onConfirm: leave,
-    });
+/** Part of the open draft. Undefined once it has closed. */
+export function useDraft<T>(select: (draft: Draft) => T): T | undefined {
+  return useDraftsState((state) => {
+    const draft = openDraftOf(state);
+    return draft && select(draft);
   });
+}
 
-  function change<Name extends keyof Values>(field: Name, value: Values[Name]) {
-    setSteps((earlier) => [...earlier, { [field]: value }]);
-  }
+export const useDraftItem = (itemId: string) => useDraft(({ now }) => itemIn(now.story, itemId));
 
-  /** Typing on in the same field is one step. */
-  function type(field: keyof Values & string, text: string) {
-    setSteps((earlier) => [
-      ...(field in (earlier.at(-1) ?? {}) ? earlier.slice(0, -1) : earlier),
-      { [field]: text },
-    ]);
-  }
+/** Opens a form's draft. Every kind of Back then goes through the draft. */
+export function useFormDraft(form: FormScreen) {
+  const { drafts } = useApp();
+  const routes = useRoutes();
+  const open = useEffectEvent(() => drafts.open(form));
 
-  const undo = () => setSteps((earlier) => earlier.slice(0, -1));
+  useLayoutEffect(() => {
+    const draftId = open();
+    if (!draftId) routes.goBack();
+    return () => drafts.putAside(draftId);
+  }, [drafts, routes, form.params]);
 
-  return {
-    values,
-    changes,
-    discard,
-    change,
-    type,
-    /** Undefined when there is no unsaved change to take back. */
-    undo: steps.length > 0 ? undo : undefined,
-  };
+  useEffect(
+    () =>
+      routes.addListener('beforeRemove', (event) => {
+        if (!drafts.current()) return;
+        event.preventDefault();
+        drafts.back(() => routes.dispatch(event.data.action));
+      }),
+    [drafts, routes],
+  );
 }

@@ -14,17 +14,3 @@ export function useSuggestions(prefix: string): string[] {
   useEffect(() => void words.load(), [words]);
   return useLazy(prediction)?.suggestWords(prefix, learned) ?? [];
 }
-
-/** Counts each use of a word in a form once: when it is picked, or else when it is saved. */
-export function useWordCounting(draftKey: string) {
-  const { words, activity } = useApp();
-  return {
-    countPick(word: string) {
-      activity.record('word', word);
-      void words.countPick(draftKey, word);
-    },
-    countSaved(before: string[], after: string[]) {
-      void words.countSaved(draftKey, before.join('\n'), after.join('\n'));
-    },
-  };
-}

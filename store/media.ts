@@ -1,5 +1,6 @@
 import { libraryPictureId, mediaInStories } from '@/rules/story/media';
 import type { TemporaryFile } from '@/services/interfaces/media';
+import type { PreparedPhoto } from '@/services/interfaces/photos';
 import { UnsettledCommit } from '@/services/record-store';
 import type { Content } from '@/types/content';
 import type { AudioAsset, ImageAsset } from '@/types/story';
@@ -7,18 +8,30 @@ import type { AudioAsset, ImageAsset } from '@/types/story';
 import type { Core, LoadedPicture } from './app-state';
 
 interface Attachment {
-  draftKey: string;
+  /** The draft or the import that it belongs to. */
+  owner: string;
   temporaryUri: string;
   image?: ImageAsset;
 }
 
-/** Finds pictures and recordings. A new one stays a temporary file of its draft until a save refers to it. */
+/** Finds pictures and recordings. A new one stays a temporary file of its owner until a save refers to it. */
 export function createMedia({ state, services }: Core) {
   const attachments = new Map<string, Attachment>();
   const requested = new Set<string>();
   let arrivals: Record<string, LoadedPicture | null> | null = null;
 
   const nameFor = (file: TemporaryFile) => `${services.device.newId()}.${file.extension}`;
+
+  const imageRecord = (imageId: string) =>
+    attachments.get(imageId)?.image ?? state.getState().images[imageId];
+
+  function attachImage(owner: string, photo: PreparedPhoto, source: ImageAsset['source']): string {
+    const id = nameFor(photo);
+    const createdAt = new Date(services.clock.now()).toISOString();
+    const image = { id, source, width: photo.width, height: photo.height, createdAt };
+    attachments.set(id, { owner, temporaryUri: photo.uri, image });
+    return id;
+  }
 
   async function locate(name: string): Promise<string | null> {
     return attachments.get(name)?.temporaryUri ?? services.media.locate(name).catch(() => null);
@@ -31,7 +44,7 @@ export function createMedia({ state, services }: Core) {
       return source === undefined ? null : { source, aspect: 1 };
     }
     const source = await locate(imageId);
-    const image = attachments.get(imageId)?.image ?? state.getState().images[imageId];
+    const image = imageRecord(imageId);
     return source === null ? null : { source, aspect: image ? image.width / image.height : 1 };
   }
 
@@ -67,29 +80,29 @@ export function createMedia({ state, services }: Core) {
     reportBrokenPicture: (imageId: string) => publish(imageId, null),
 
     /** Gives the photo's image id. Rejects when `uri` is no picture. */
-    async attachPhoto(draftKey: string, uri: string, source: ImageAsset['source']): Promise<string> {
-      const photo = await services.photos.prepare(uri, source === 'camera' ? 'square' : 'none');
-      const id = nameFor(photo);
-      const createdAt = new Date(services.clock.now()).toISOString();
-      const image = { id, source, width: photo.width, height: photo.height, createdAt };
-      attachments.set(id, { draftKey, temporaryUri: photo.uri, image });
-      return id;
+    attachPhoto: async (owner: string, uri: string, source: ImageAsset['source']) =>
+      attachImage(owner, await services.photos.prepare(uri, source === 'camera' ? 'square' : 'none'), source),
+
+    /** Gives the image id of a copy that is turned clockwise. Rejects when the photo's file is gone. */
+    async attachTurned(owner: string, imageId: string, quarterTurns: number): Promise<string> {
+      const uri = await locate(imageId);
+      if (uri === null) throw new Error('The photo is gone.');
+      const photo = await services.photos.turn(uri, quarterTurns);
+      return attachImage(owner, photo, imageRecord(imageId)?.source ?? 'user');
     },
 
-    attachRecording(draftKey: string, recording: TemporaryFile & { durationMs: number }): AudioAsset {
+    attachRecording(owner: string, recording: TemporaryFile & { durationMs: number }): AudioAsset {
       const localUri = nameFor(recording);
-      attachments.set(localUri, { draftKey, temporaryUri: recording.uri });
+      attachments.set(localUri, { owner, temporaryUri: recording.uri });
       return { localUri, durationMs: recording.durationMs };
     },
 
     /** The photos of a draft that are not saved yet. */
-    attachedPhotos: (draftKey: string): ImageAsset[] =>
-      [...attachments.values()].flatMap((each) => (each.draftKey === draftKey && each.image) || []),
+    attachedPhotos: (owner: string): ImageAsset[] =>
+      [...attachments.values()].flatMap((each) => (each.owner === owner && each.image) || []),
 
-    discardAttachment: release,
-
-    discardAttachments(draftKey: string) {
-      for (const [name, attachment] of attachments) if (attachment.draftKey === draftKey) release(name);
+    discardAttachments(owner: string) {
+      for (const [name, attachment] of attachments) if (attachment.owner === owner) release(name);
     },
 
     /** Saves the new files that `content` refers to, then runs `commit`. If that fails, no file stays. */

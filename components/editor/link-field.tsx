@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
-
 import { pageName } from '@/components/pages/page-name';
 import { PagePreview } from '@/components/pages/page-preview';
 import { AppText, Hint } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Fill, Row } from '@/components/ui/layout';
 import { useApp, useAppState } from '@/hooks/use-app';
+import { useDraft } from '@/hooks/use-draft';
+import { t } from '@/locales';
 import { pageOf } from '@/rules/story/pages';
-import { findCellIn } from '@/rules/story/story';
+import { findCell, findCellIn } from '@/rules/story/story';
 
 interface Props {
   storyId: string;
@@ -16,12 +16,10 @@ interface Props {
 }
 
 export function LinkField({ storyId, cellId, onPick }: Props) {
-  const { t } = useTranslation();
-  const { overlays, navigator } = useApp();
-  const stories = useAppState((state) => state.stories);
-  const target = cellId ? findCellIn(stories, cellId) : undefined;
+  const { overlays, drafts } = useApp();
+  const inDraft = useDraft(({ now }) => findCell(now.story, cellId ?? ''));
+  const target = useAppState(({ stories }) => inDraft ?? (cellId ? findCellIn(stories, cellId) : undefined));
   const page = target && pageOf(target.story, target.cell.id);
-  const onNewPage = () => navigator.push({ name: 'CellEditor', params: { storyId, side: true } });
   return (
     <>
       {target && page ? (
@@ -41,7 +39,9 @@ export function LinkField({ storyId, cellId, onPick }: Props) {
           icon="link"
           label={t('link.choose')}
           testID="choose-link"
-          onPress={() => overlays.openSheet({ kind: 'link', storyId, cellId, onPick, onNewPage })}
+          onPress={() =>
+            overlays.openSheet({ kind: 'link', storyId, cellId, onPick, onNewPage: drafts.addSidePage })
+          }
         />
         {cellId && (
           <Button

@@ -1,60 +1,60 @@
-import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { AppText, Hint } from '@/components/ui/app-text';
+import { Hint } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
-import { SystemSettingsButton } from '@/components/ui/system-settings-button';
-import { MAX_RECORDING_MS } from '@/constants/limits';
 import { useApp } from '@/hooks/use-app';
-import { useNow } from '@/hooks/use-now';
-import type { RecorderControls } from '@/hooks/use-recorder';
+import { useDraft } from '@/hooks/use-draft';
+import { usePlayback } from '@/hooks/use-playback';
+import { t } from '@/locales';
 import type { AudioAsset } from '@/types/story';
 
-const asMinutes = (ms: number) => new Date(Math.max(0, ms)).toISOString().slice(15, 19);
+import { LevelMeter, asMinutes } from './level-meter';
+import { MicrophoneDenied, useMicrophoneDenied } from './microphone-denied';
 
 interface Props {
-  recorder: RecorderControls;
+  itemId: string;
   audio: AudioAsset | null;
-  onDelete(): void;
 }
 
-export function RecordingControls({ recorder, audio, onDelete }: Props) {
-  const { t } = useTranslation();
-  const { state } = recorder;
-
-  if (state.phase === 'recording') {
-    return (
-      <>
-        <RunningTime since={state.since} />
-        <Row>
-          <Button
-            stacked
-            tone="warning"
-            icon="stop"
-            label={t('audio.stop')}
-            testID="record-stop"
-            onPress={() => void recorder.stop()}
-          />
-          <Button
-            stacked
-            icon="close"
-            label={t('common.cancel')}
-            testID="record-cancel"
-            onPress={() => void recorder.cancel()}
-          />
-        </Row>
-      </>
-    );
-  }
-
+/** Records, plays and deletes the recording of one cell or title. */
+export function RecordingControls({ itemId, audio }: Props) {
+  const { recording } = useApp().drafts;
+  const since = useDraft(({ take }) => (take?.itemId === itemId ? take.since : null));
+  if (!since) return <AtRest key={audio?.localUri} itemId={itemId} audio={audio} />;
   return (
     <>
-      {state.phase === 'denied' ? (
-        <AppText testID="microphone-denied" size="small" color="warningText">
-          {t('audio.denied')}
-        </AppText>
+      <LevelMeter since={since} />
+      <Row>
+        <Button
+          stacked
+          tone="warning"
+          icon="stop"
+          label={t('audio.stop')}
+          testID="record-stop"
+          onPress={recording.stop}
+        />
+        <Button
+          stacked
+          icon="close"
+          label={t('common.cancel')}
+          testID="record-cancel"
+          onPress={recording.cancel}
+        />
+      </Row>
+    </>
+  );
+}
+
+function AtRest({ itemId, audio }: Props) {
+  const { drafts } = useApp();
+  const isDenied = useMicrophoneDenied();
+  const isInUse = useDraft(({ take }) => take !== null);
+  const { isPlaying, isMissing, setPlaying } = usePlayback(audio);
+  return (
+    <>
+      {isMissing ? (
+        <Hint testID="recording-missing" color="warningText">
+          {t('audio.missing')}
+        </Hint>
       ) : (
         <Hint>
           {audio
@@ -68,55 +68,29 @@ export function RecordingControls({ recorder, audio, onDelete }: Props) {
           icon="mic"
           label={t(audio ? 'audio.recordAgain' : 'audio.record')}
           testID="record"
-          disabled={state.phase !== 'idle'}
-          onPress={() => void recorder.start()}
+          disabled={isDenied || isInUse}
+          onPress={() => void drafts.recording.start(itemId)}
         />
-        {audio && <PlayButton key={audio.localUri} audio={audio} />}
+        {audio && !isMissing && (
+          <Button
+            stacked
+            icon={isPlaying ? 'stop' : 'play'}
+            label={t(isPlaying ? 'audio.stop' : 'audio.play')}
+            testID="record-play"
+            onPress={() => setPlaying(!isPlaying)}
+          />
+        )}
         {audio && (
-          <Button stacked icon="trash" label={t('common.delete')} testID="record-delete" onPress={onDelete} />
+          <Button
+            stacked
+            icon="trash"
+            label={t('common.delete')}
+            testID="record-delete"
+            onPress={() => drafts.set(itemId, { audio: null })}
+          />
         )}
       </Row>
-      {state.phase === 'denied' && <SystemSettingsButton />}
+      {isDenied && <MicrophoneDenied itemId={itemId} />}
     </>
-  );
-}
-
-/** The sound ends with the button, so it never outlasts its recording or the editor. */
-function PlayButton({ audio }: { audio: AudioAsset }) {
-  const { t } = useTranslation();
-  const { voice } = useApp();
-  const [playing, setPlaying] = useState(false);
-  useEffect(() => {
-    if (!playing) return;
-    let ended = false;
-    void voice.say({ text: '', audio }).then(() => {
-      ended = true;
-      setPlaying(false);
-    });
-    return () => {
-      if (!ended) voice.stop();
-    };
-  }, [voice, audio, playing]);
-  return (
-    <Button
-      stacked
-      icon={playing ? 'stop' : 'play'}
-      label={t(playing ? 'audio.stop' : 'audio.play')}
-      testID="record-play"
-      onPress={() => setPlaying(!playing)}
-    />
-  );
-}
-
-function RunningTime({ since }: { since: number }) {
-  const { t } = useTranslation();
-  const elapsed = useNow(250) - since;
-  return (
-    <Row>
-      <Icon name="mic" color="warning" />
-      <AppText role="timer">
-        {t('audio.running', { elapsed: asMinutes(elapsed), limit: asMinutes(MAX_RECORDING_MS) })}
-      </AppText>
-    </Row>
   );
 }

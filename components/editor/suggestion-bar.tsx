@@ -1,35 +1,41 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
 import { COLORS, FORM_WIDTH, RADIUS, SPACE } from '@/constants/theme';
+import { useApp } from '@/hooks/use-app';
+import { useDraft } from '@/hooks/use-draft';
 import { useMetrics } from '@/hooks/use-metrics';
 import { useScrollToStart } from '@/hooks/use-scroll-to-start';
 import { useSuggestions } from '@/hooks/use-word-help';
+import { t } from '@/locales';
+import { textIn } from '@/rules/drafts/items';
+import { completeWord, wordAtCursor } from '@/rules/words/typed-words';
 
-interface Props {
-  fields: { prefix: string; complete(word: string): void };
-  onPicked(word: string): void;
-}
+import { formFocus, useFormFocus } from './form-focus';
 
 /** Lies at the foot of a form, which is just above the keyboard. */
-export function SuggestionBar({ fields, onPicked }: Props) {
-  const { t } = useTranslation();
+export function SuggestionBar() {
+  const { drafts } = useApp();
   const { target, body } = useMetrics();
-  const suggestions = useSuggestions(fields.prefix);
+  const field = useFormFocus((focus) => focus.field);
+  const text = useDraft(({ now }) => field && textIn(now.story, field)) ?? '';
+  const caret = useFormFocus((focus) => Math.min(focus.caret, text.length));
+  const prefix = wordAtCursor(text, caret);
+  const suggestions = useSuggestions(prefix);
 
   function pick(word: string) {
-    fields.complete(word);
-    onPicked(word);
+    if (!field) return;
+    const completed = completeWord(text, caret, word);
+    drafts.type(field, completed.text);
+    drafts.pickWord(word);
+    formFocus.setState({ caret: completed.cursor, isCaretMoved: true, isWanted: true });
   }
 
   const scroller = useRef<ScrollView>(null);
   // Long words overflow a phone.
-  const onScroll = useScrollToStart(fields.prefix, () =>
-    scroller.current?.scrollTo({ x: 0, animated: false }),
-  );
+  const onScroll = useScrollToStart(prefix, () => scroller.current?.scrollTo({ x: 0, animated: false }));
   return (
     <View
       role="toolbar"

@@ -1,55 +1,59 @@
 import { useEffect, useRef, useState } from 'react';
-import type { CameraType, CameraView } from 'expo-camera';
+import type { CameraType } from 'expo-camera';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/ui/button';
 import { EmptyState, Loading } from '@/components/ui/layout';
 import { RoundButton } from '@/components/ui/round-button';
 import { SystemSettingsButton } from '@/components/ui/system-settings-button';
 import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { useApp, useAppState } from '@/hooks/use-app';
-import { lazyModule, useLazy } from '@/hooks/use-lazy';
+import { useLazy } from '@/hooks/use-lazy';
 import { useMetrics } from '@/hooks/use-metrics';
-import type { PictureRequest } from '@/types/overlay';
 
-import { usePictureRequest } from './use-picture-request';
+import { cameraLibrary } from './lazy-camera';
+import { useItemPicture } from './use-item-picture';
+import { Viewfinder } from './viewfinder';
 
-const cameraLibrary = lazyModule(() => import('expo-camera'));
-
-export function CameraScreen(request: PictureRequest) {
+export function CameraScreen({ itemId }: { itemId: string }) {
   const { t } = useTranslation();
-  const { overlays } = useApp();
-  const { pickPhoto } = usePictureRequest(request);
+  const { overlays, drafts } = useApp();
+  const { closeOnceAdded } = useItemPicture(itemId);
   const { window, insets, landscape } = useMetrics();
   const library = useLazy(cameraLibrary);
   const inBackground = useAppState((state) => state.inBackground);
-  const camera = useRef<CameraView>(null);
-  const asked = useRef(false);
+  const promptsMade = useRef(0);
+  const [promptsWanted, setPromptsWanted] = useState(1);
   const [access, setAccess] = useState<'asking' | 'granted' | 'denied' | 'broken'>('asking');
   const [facing, setFacing] = useState<CameraType>('back');
-  const [ready, setReady] = useState(false);
+  const [camera, setCamera] = useState<{ shoot(): Promise<string> } | null>(null);
+  const [isShooting, setShooting] = useState(false);
 
-  // It prompts once, and looks again on return from the system's settings.
+  // It prompts only when asked to, and merely looks again on return from the system's settings.
   useEffect(() => {
     if (!library || inBackground) return;
-    const answer = asked.current
-      ? library.Camera.getCameraPermissionsAsync()
-      : library.Camera.requestCameraPermissionsAsync();
-    asked.current = true;
+    const answer =
+      promptsMade.current === promptsWanted
+        ? library.Camera.getCameraPermissionsAsync()
+        : library.Camera.requestCameraPermissionsAsync();
+    promptsMade.current = promptsWanted;
     answer.then(
       ({ granted }) => setAccess(granted ? 'granted' : 'denied'),
       () => setAccess('broken'),
     );
-  }, [library, inBackground]);
+  }, [library, inBackground, promptsWanted]);
 
   async function capture() {
-    if (!camera.current) return;
-    setReady(false);
-    await pickPhoto(
-      camera.current.takePictureAsync({ quality: 0.9 }).then(({ uri }) => uri),
-      'camera',
-    );
-    setReady(true);
+    if (!camera) return;
+    setShooting(true);
+    await closeOnceAdded(drafts.photos.addFromCamera(itemId, camera.shoot()));
+    setShooting(false);
+  }
+
+  function flip() {
+    setCamera(null);
+    setFacing(facing === 'back' ? 'front' : 'back');
   }
 
   const side = Math.min(window.width, window.height);
@@ -61,17 +65,22 @@ export function CameraScreen(request: PictureRequest) {
       {access === 'denied' && (
         <EmptyState icon="camera-outline" testID="camera-denied" title={t('camera.denied')}>
           <SystemSettingsButton testID="camera-settings" />
+          <Button
+            icon="camera"
+            label={t('permissions.askAgain')}
+            testID="camera-ask"
+            onPress={() => setPromptsWanted(promptsWanted + 1)}
+          />
         </EmptyState>
       )}
-      {access === 'granted' && library && (
+      {access === 'granted' && (
         // The preview fills its view, so a square one shows just what the crop will keep.
         <View style={[styles.viewfinder, { width: side, height: side }]}>
-          <library.CameraView
-            ref={camera}
+          <Viewfinder
+            key={facing}
             facing={facing}
-            style={StyleSheet.absoluteFill}
-            onCameraReady={() => setReady(true)}
-            onMountError={() => setAccess('broken')}
+            onReady={(shoot) => setCamera({ shoot })}
+            onBroken={() => setAccess('broken')}
           />
         </View>
       )}
@@ -90,7 +99,7 @@ export function CameraScreen(request: PictureRequest) {
               icon="camera"
               label={t('camera.capture')}
               testID="capture"
-              disabled={!ready}
+              disabled={!camera || isShooting}
               style={styles.shutter}
               onPress={capture}
             />
@@ -98,7 +107,9 @@ export function CameraScreen(request: PictureRequest) {
               icon="camera-reverse"
               label={t('camera.flip')}
               style={styles.onPreview}
-              onPress={() => setFacing(facing === 'back' ? 'front' : 'back')}
+              testID="flip-camera"
+              disabled={isShooting}
+              onPress={flip}
             />
           </>
         )}

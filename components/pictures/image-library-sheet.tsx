@@ -7,22 +7,26 @@ import { EmptyState, Loading } from '@/components/ui/layout';
 import { BottomSheet, useSheetWidth } from '@/components/ui/overlay-frame';
 import { TileGrid } from '@/components/ui/tile-grid';
 import { Touchable } from '@/components/ui/touchable';
+import { MAX_LABEL_LENGTH } from '@/constants/limits';
 import { SPACE } from '@/constants/theme';
+import { useDraft } from '@/hooks/use-draft';
 import { useLazy } from '@/hooks/use-lazy';
 import { useMetrics } from '@/hooks/use-metrics';
+import { textIn } from '@/rules/drafts/items';
 import { libraryImageId } from '@/rules/story/media';
-import type { PictureRequest } from '@/types/overlay';
+import { tidyText } from '@/rules/words/text';
 
 import { pictureSearch } from './lazy-search';
 import { PictureTile } from './picture-tile';
-import { usePictureRequest } from './use-picture-request';
+import { useItemPicture } from './use-item-picture';
 
-export function ImageLibrarySheet(request: PictureRequest) {
+export function ImageLibrarySheet({ itemId }: { itemId: string }) {
   const { t } = useTranslation();
-  const { pick } = usePictureRequest(request);
+  const { pick } = useItemPicture(itemId);
+  const label = useDraft(({ now }) => textIn(now.story, { itemId, name: 'label' })) ?? '';
   const { scale } = useMetrics();
   const width = useSheetWidth();
-  const [query, setQuery] = useState(request.label.trim());
+  const [query, setQuery] = useState(tidyText(label).slice(0, MAX_LABEL_LENGTH));
   const pictures = useLazy(pictureSearch)?.searchPictures(query);
   return (
     <BottomSheet tall title={t('pictures.library')}>

@@ -1,29 +1,20 @@
-import { Keyboard } from 'react-native';
-
 import { RoundButton } from '@/components/ui/round-button';
 import { Touchable } from '@/components/ui/touchable';
 import { useApp } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
-import type { PictureRequest } from '@/types/overlay';
 
 import { PictureTile } from './picture-tile';
+import { useItemPicture } from './use-item-picture';
 
-export function PictureButton({
-  name,
-  testID,
-  ...request
-}: PictureRequest & { name: string; testID: string }) {
+export function PictureButton({ itemId, name, testID }: { itemId: string; name: string; testID: string }) {
   const { overlays } = useApp();
   const { target } = useMetrics();
-  function choose() {
-    Keyboard.dismiss();
-    overlays.openSheet({ ...request, kind: 'picture-source' });
-  }
-  if (!request.imageId)
-    return <RoundButton icon="image-outline" label={name} testID={testID} onPress={choose} />;
+  const { imageId } = useItemPicture(itemId);
+  const choose = () => overlays.openSheet({ kind: 'picture-source', itemId });
+  if (!imageId) return <RoundButton icon="image-outline" label={name} testID={testID} onPress={choose} />;
   return (
     <Touchable aria-label={name} testID={testID} onPress={choose}>
-      <PictureTile imageId={request.imageId} side={target} />
+      <PictureTile imageId={imageId} side={target} />
     </Touchable>
   );
 }

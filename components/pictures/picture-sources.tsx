@@ -1,36 +1,23 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Form, Row } from '@/components/ui/layout';
 import { BottomSheet } from '@/components/ui/overlay-frame';
+import { LARGE_CARD } from '@/constants/theme';
 import { useApp } from '@/hooks/use-app';
-import type { PictureRequest } from '@/types/overlay';
+import { useDraft } from '@/hooks/use-draft';
+import { t } from '@/locales';
+import { libraryPictureId } from '@/rules/story/media';
+import type { PictureSheetKind } from '@/types/draft';
 
-import { usePictureRequest } from './use-picture-request';
+import { PictureTile } from './picture-tile';
+import { useItemPicture } from './use-item-picture';
 
-interface Props extends PictureRequest {
-  onImportingChange?(importing: boolean): void;
-}
-
-export function PictureSources({ onImportingChange, ...request }: Props) {
-  const { t } = useTranslation();
-  const { overlays, services } = useApp();
-  const { pick, pickPhoto } = usePictureRequest(request);
-  const [importing, setImporting] = useState(false);
-  const open = (kind: 'camera' | 'image-library' | 'user-images') => overlays.openSheet({ ...request, kind });
-
-  function showImporting(now: boolean) {
-    setImporting(now);
-    onImportingChange?.(now);
-  }
-
-  async function importPhoto() {
-    const picking = services.photos.pick().finally(() => showImporting(true));
-    await pickPhoto(picking, 'user');
-    showImporting(false);
-  }
-
+export function PictureSources({ itemId }: { itemId: string }) {
+  const { overlays, drafts } = useApp();
+  const { imageId, pick, closeOnceAdded } = useItemPicture(itemId);
+  const isAdding = useDraft(({ photos }) => photos !== null);
+  const open = (kind: PictureSheetKind) => overlays.openSheet({ kind, itemId });
   return (
     <>
       <Row>
@@ -53,10 +40,10 @@ export function PictureSources({ onImportingChange, ...request }: Props) {
         <Button
           stacked
           icon="images"
-          label={t(importing ? 'pictures.importing' : 'pictures.device')}
+          label={t(isAdding ? 'pictures.importing' : 'pictures.device')}
           testID="source-device"
-          disabled={importing}
-          onPress={importPhoto}
+          disabled={isAdding}
+          onPress={() => void closeOnceAdded(drafts.photos.pick(itemId))}
         />
         <Button
           stacked
@@ -66,25 +53,44 @@ export function PictureSources({ onImportingChange, ...request }: Props) {
           onPress={() => open('user-images')}
         />
       </Row>
-      {request.imageId && (
-        <Button
-          icon="close"
-          label={t('pictures.remove')}
-          testID="remove-picture"
-          onPress={() => pick(null)}
-        />
+      {imageId && (
+        <Row>
+          {libraryPictureId(imageId) === null && (
+            <Button
+              stacked
+              icon="refresh"
+              label={t('pictures.turn')}
+              testID="turn-picture"
+              onPress={() => void drafts.photos.turn(itemId)}
+            />
+          )}
+          <Button
+            stacked
+            icon="close"
+            label={t('pictures.remove')}
+            testID="remove-picture"
+            onPress={() => pick(null)}
+          />
+        </Row>
       )}
     </>
   );
 }
 
-export function PictureSourceSheet(request: PictureRequest) {
-  const { t } = useTranslation();
+export function PictureSourceSheet({ itemId }: { itemId: string }) {
+  const { imageId } = useItemPicture(itemId);
   return (
     <BottomSheet title={t('pictures.title')}>
       <Form>
-        <PictureSources {...request} />
+        {imageId && (
+          <View testID="picture-preview" style={styles.preview}>
+            <PictureTile imageId={imageId} side={LARGE_CARD} />
+          </View>
+        )}
+        <PictureSources itemId={itemId} />
       </Form>
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({ preview: { alignSelf: 'center' } });

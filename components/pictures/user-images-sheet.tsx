@@ -8,27 +8,28 @@ import { TileGrid } from '@/components/ui/tile-grid';
 import { Touchable } from '@/components/ui/touchable';
 import { COLORS } from '@/constants/theme';
 import { useApp, useAppState } from '@/hooks/use-app';
+import { useDraft, useDraftsState } from '@/hooks/use-draft';
 import { dateAndTime } from '@/rules/dates';
-import { mediaInStories } from '@/rules/story/media';
-import type { PictureRequest } from '@/types/overlay';
+import { mediaInDraft } from '@/rules/drafts/draft';
+import { mediaInStories, mediaOf } from '@/rules/story/media';
 
 import { PictureTile } from './picture-tile';
-import { usePictureRequest } from './use-picture-request';
+import { useItemPicture } from './use-item-picture';
 
-export function UserImagesSheet(request: PictureRequest) {
+export function UserImagesSheet({ itemId }: { itemId: string }) {
   const { t } = useTranslation();
   const { overlays, edits, media } = useApp();
-  const { pick } = usePictureRequest(request);
+  const { pick } = useItemPicture(itemId);
   const stories = useAppState((state) => state.stories);
-  const drafts = useAppState((state) => state.drafts);
   const saved = useAppState((state) => state.images);
-  const images = [...Object.values(saved), ...media.attachedPhotos(request.draftKey)].sort(
+  const drafts = useDraftsState((state) => state.drafts);
+  const open = useDraft((draft) => draft);
+  const inForm = new Set(open && mediaOf(open.now.story));
+  const unsaved = media.attachedPhotos(open?.id ?? '').filter(({ id }) => inForm.has(id));
+  const images = [...Object.values(saved), ...unsaved].sort(
     (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt),
   );
-  const inDrafts = Object.values(drafts).flatMap((steps) =>
-    steps.flatMap((step): unknown[] => Object.values(step)),
-  );
-  const used = new Set([...mediaInStories({ stories }), ...inDrafts]);
+  const used = new Set([...mediaInStories({ stories }), ...drafts.flatMap(mediaInDraft)]);
 
   const askToDelete = (imageId: string) =>
     overlays.ask({

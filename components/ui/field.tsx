@@ -1,10 +1,18 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, Text, TextInput, View, type TextInputProps } from 'react-native';
 
+import { MAX_PASTE_LENGTH } from '@/constants/limits';
 import { COLORS, RADIUS, SPACE, TEXT_SIZE } from '@/constants/theme';
+import { useApp } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
+import { t } from '@/locales';
 
 import { AppText, Hint, fontFamily } from './app-text';
+
+const BORDER = 2;
+const MOST_LINES = 14;
+/** The platform cuts a huge paste down to this before it lays it out. That is still too long, and is refused. */
+const CUT_OFF = MAX_PASTE_LENGTH + 100;
 
 export interface FieldProps extends TextInputProps {
   label: string;
@@ -17,36 +25,73 @@ export interface FieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function Field({ label, labelHidden, error, hint, before, after, onFocus, ...input }: FieldProps) {
+/** A multiline field grows with its text. Every field refuses a paste that would freeze the app. */
+export function Field({
+  label,
+  labelHidden,
+  error,
+  hint,
+  before,
+  after,
+  onFocus,
+  onChangeText,
+  ...input
+}: FieldProps) {
+  const { overlays } = useApp();
   const { target, scale } = useMetrics();
   const [focused, setFocused] = useState(false);
+  const lineHeight = target / 2;
+  const text = {
+    fontSize: Math.round(TEXT_SIZE.lead * scale),
+    minHeight: target,
+    ...(input.multiline && {
+      lineHeight,
+      paddingVertical: lineHeight / 2 - BORDER,
+      maxHeight: MOST_LINES * lineHeight,
+    }),
+  };
+  const needsSizer = input.multiline && Platform.OS === 'web';
+
+  function accept(typed: string) {
+    if (typed.length <= MAX_PASTE_LENGTH) {
+      overlays.succeeded('paste');
+      onChangeText?.(typed);
+    } else overlays.warn(t('form.pasteTooLong', { limit: MAX_PASTE_LENGTH.toLocaleString('en') }), 'paste');
+  }
+
   return (
     <View style={styles.field}>
       {!labelHidden && <Hint aria-hidden>{label}</Hint>}
       <View style={styles.row}>
         {before}
-        <TextInput
-          aria-label={label}
-          aria-invalid={!!error}
-          placeholderTextColor={COLORS.softText}
-          selectionColor={COLORS.accent}
-          disableFullscreenUI
-          style={[
-            styles.input,
-            {
-              minHeight: input.multiline ? target * 1.5 : target,
-              fontSize: Math.round(TEXT_SIZE.lead * scale),
-            },
-            focused && styles.focused,
-            !!error && styles.wrong,
-          ]}
-          onFocus={(event) => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={() => setFocused(false)}
-          {...input}
-        />
+        <View style={styles.box}>
+          {/* A browser's text area does not grow by itself, so an unseen copy of the text sets its height. */}
+          {needsSizer && (
+            <Text aria-hidden style={[styles.input, text, styles.sizer]}>{`${input.value} `}</Text>
+          )}
+          <TextInput
+            aria-label={label}
+            aria-invalid={!!error}
+            placeholderTextColor={COLORS.softText}
+            selectionColor={COLORS.accent}
+            disableFullscreenUI
+            maxLength={CUT_OFF}
+            style={[
+              styles.input,
+              text,
+              needsSizer && StyleSheet.absoluteFill,
+              focused && styles.focused,
+              !!error && styles.wrong,
+            ]}
+            onFocus={(event) => {
+              setFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={() => setFocused(false)}
+            onChangeText={accept}
+            {...input}
+          />
+        </View>
         {after}
       </View>
       {error && (
@@ -61,10 +106,10 @@ export function Field({ label, labelHidden, error, hint, before, after, onFocus,
 
 const styles = StyleSheet.create({
   field: { gap: SPACE.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.xs },
+  box: { flex: 1, minWidth: 0 },
+  sizer: { opacity: 0 },
   input: {
-    flex: 1,
-    minWidth: 0,
     paddingHorizontal: SPACE.m,
     paddingVertical: SPACE.s,
     borderRadius: RADIUS.thumbnail,

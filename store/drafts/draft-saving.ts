@@ -1,0 +1,77 @@
+import { t } from '@/locales';
+import { applied } from '@/rules/drafts/applying';
+import { isEmptyPage, stepActionOf } from '@/rules/drafts/draft';
+import { rewrittenFields, textIn } from '@/rules/drafts/items';
+import { firstProblem } from '@/rules/drafts/text-errors';
+import type { Edits } from '@/store/edits';
+import type { Overlays } from '@/store/overlays';
+import type { createWords } from '@/store/words';
+import type { Draft } from '@/types/draft';
+import type { Story } from '@/types/story';
+
+import type { DraftPhotos } from './draft-photos';
+import type { DraftRecording } from './draft-recording';
+import type { DraftShelf } from './draft-shelf';
+
+interface Needs {
+  shelf: DraftShelf;
+  photos: DraftPhotos;
+  recording: DraftRecording;
+  edits: Edits;
+  overlays: Overlays;
+  words: ReturnType<typeof createWords>;
+}
+
+/** Turns a draft into one saved edit. */
+export function createDraftSaving({ shelf, photos, recording, edits, overlays, words }: Needs) {
+  /** What follows each draft's save that is under way. A second request replaces it, and saves nothing twice. */
+  const sequels = new Map<string, (saved: Story) => void>();
+
+  function isReady({ id, now }: Draft): boolean {
+    const problem = firstProblem(now);
+    const reason = problem?.text ?? (isEmptyPage(now) ? t('refusal.blankPage') : null);
+    if (problem) shelf.update(id, () => ({ problem }));
+    if (reason) overlays.warn(reason, 'draft');
+    else overlays.succeeded('draft');
+    return !reason;
+  }
+
+  function commit({ form, now }: Draft): Promise<Story | null> {
+    if (form.name === 'StoryForm' && !form.params.storyId) {
+      return edits.addStory(form.params, ({ id, createdAt }, context) => ({
+        ...applied(now, now.base, context),
+        id,
+        createdAt,
+      }));
+    }
+    return edits.editStory(stepActionOf(now), now.base.id, (saved, context) => applied(now, saved, context));
+  }
+
+  function learnWords({ now, pickedWords }: Draft) {
+    const fields = rewrittenFields(now);
+    const textOf = (story: Story) => fields.map((field) => textIn(story, field)).join('\n');
+    void words.learnSaved(textOf(now.base), textOf(now.story), pickedWords);
+  }
+
+  return {
+    isSaving: (draftId: string) => sequels.has(draftId),
+
+    /** Waits for what is under way. If nothing is saved, a notice says why and the draft stays as it is. */
+    async save(draftId: string, sequel: (saved: Story) => void) {
+      const isUnderWay = sequels.has(draftId);
+      sequels.set(draftId, sequel);
+      if (isUnderWay) return;
+      try {
+        if (shelf.find(draftId)?.take) await recording.stop();
+        while (shelf.find(draftId)?.photos) await photos.settled();
+        const draft = shelf.find(draftId);
+        const saved = draft && isReady(draft) && (await commit(draft));
+        if (!saved) return;
+        sequels.get(draftId)?.(saved);
+        learnWords(draft);
+      } finally {
+        sequels.delete(draftId);
+      }
+    },
+  };
+}
