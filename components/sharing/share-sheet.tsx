@@ -1,66 +1,59 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
 
 import { Hint } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
-import { Loading } from '@/components/ui/layout';
-import { Dialog } from '@/components/ui/overlay-frame';
-import { MAX_SHARED_CELLS } from '@/constants/limits';
+import { Form } from '@/components/ui/layout';
+import { BottomSheet } from '@/components/ui/overlay-frame';
+import { TaskButton } from '@/components/ui/task-button';
 import { useApp, useAppState, useMaskSettings } from '@/hooks/use-app';
-import { cellsToShare, fileNameFor } from '@/rules/exchange/sharing';
+import { t } from '@/locales';
+import { cellsToShare, storyFileCautions } from '@/rules/exchange/sharing';
 import type { Story } from '@/types/story';
 
-import { capturePng } from './capture';
-import { StoryPoster } from './story-poster';
+import { PictureMaker } from './picture-maker';
+import { PrintControls } from './print-controls';
+import { ShareGroup } from './share-group';
 
-/** Draws the story out of sight, takes its picture and hands that to the system's share sheet. */
+const CAUTIONS = ['hiddenCells', 'unreachablePages', 'outsideLinks'] as const;
+
+/** The three ways in which a story leaves the device. */
 export function ShareSheet({ story }: { story: Story }) {
-  const { t } = useTranslation();
-  const { services, overlays } = useApp();
-  const poster = useRef<View>(null);
-  const everyCell = cellsToShare(story, useMaskSettings());
-  const cells = everyCell.slice(0, MAX_SHARED_CELLS);
-  const [laidOut, setLaidOut] = useState(false);
-  const [drawn, setDrawn] = useState<string[]>([]);
-  const picturesReady = useAppState(({ pictures }) =>
-    cells.every(({ id, imageId }) => !imageId || pictures[imageId] === null || drawn.includes(id)),
-  );
+  const { exchange, overlays } = useApp();
+  const stories = useAppState((state) => state.stories);
+  const maskSettings = useMaskSettings();
+  const [isMakingPicture, setMakingPicture] = useState(false);
+  const cells = cellsToShare(stories, story, maskSettings);
+  const cautions = storyFileCautions(stories, story, maskSettings);
 
-  const share = useEffectEvent(async () => {
-    if (cells.length === 0) return overlays.warn(t('share.nothing'));
-    const image = poster.current && (await capturePng(poster.current));
-    // Closing the dialog, or locking, calls the sharing off.
-    if (!image || !poster.current) return;
-    await services.sharing.shareImage(fileNameFor(story.title, 'png'), image);
-    if (everyCell.length > cells.length) overlays.notify(t('share.cut', { count: cells.length }));
-  });
-
-  const ready = laidOut && picturesReady;
-  useEffect(() => {
-    if (!ready) return;
-    void share()
-      .catch(() => overlays.warn(t('share.failed')))
-      .then(() => poster.current && overlays.closeSheet());
-  }, [ready, overlays, t]);
-
+  if (isMakingPicture) return <PictureMaker title={story.title} everyCell={cells} />;
   return (
-    <>
-      <View aria-hidden style={styles.outOfSight} onLayout={() => setLaidOut(true)}>
-        <StoryPoster
-          ref={poster}
-          title={story.title}
-          cells={cells}
-          onPictureDrawn={(cellId) => setDrawn((earlier) => [...earlier, cellId])}
-        />
-      </View>
-      <Dialog label={t('share.title')}>
-        <Loading />
-        <Hint centered>{t('share.making')}</Hint>
-        <Button label={t('common.cancel')} testID="cancel" onPress={overlays.closeSheet} />
-      </Dialog>
-    </>
+    <BottomSheet title={t('share.title')}>
+      <Form>
+        <ShareGroup>
+          <Button
+            icon="image"
+            label={t('share.picture')}
+            testID="share-picture"
+            onPress={() => (cells.length > 0 ? setMakingPicture(true) : overlays.warn(t('share.nothing')))}
+          />
+          <Hint>{t('share.aboutPicture')}</Hint>
+        </ShareGroup>
+        <ShareGroup>
+          <TaskButton
+            icon="document"
+            label={t('share.file')}
+            testID="share-file"
+            onPress={() => exchange.shareStory(story)}
+          />
+          <Hint>{t('share.aboutFile')}</Hint>
+          {CAUTIONS.filter((name) => cautions[name] > 0).map((name) => (
+            <Hint key={name} color="warningText" testID="share-caution">
+              {t(`share.cautions.${name}`, { count: cautions[name] })}
+            </Hint>
+          ))}
+        </ShareGroup>
+        <PrintControls story={story} />
+      </Form>
+    </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({ outOfSight: { position: 'absolute', top: 0, left: '100%' } });

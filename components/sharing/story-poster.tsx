@@ -5,21 +5,18 @@ import { CellFace } from '@/components/cell/cell-face';
 import { AppText } from '@/components/ui/app-text';
 import { CELLS_PER_STORY } from '@/constants/limits';
 import { COLORS, SPACE } from '@/constants/theme';
-import { useMaskSettings } from '@/hooks/use-app';
+import type { SharedCell } from '@/rules/exchange/sharing';
 import { faceOf } from '@/rules/story/face';
-import { appearanceOf, asSaved } from '@/rules/visibility/visibility';
-import type { Cell } from '@/types/story';
 
 interface Props {
   title: string;
-  cells: Cell[];
+  cells: SharedCell[];
   onPictureDrawn(cellId: string): void;
   ref: Ref<View>;
 }
 
 /** The image that is shared. */
 export function StoryPoster({ title, cells, onPictureDrawn, ref }: Props) {
-  const maskSettings = asSaved(useMaskSettings());
   const isLong = cells.length > 2 * CELLS_PER_STORY;
   const columns = isLong ? 6 : cells.length <= 4 ? 2 : cells.length <= 6 ? 3 : 4;
   const side = isLong ? 160 : 260;
@@ -33,7 +30,7 @@ export function StoryPoster({ title, cells, onPictureDrawn, ref }: Props) {
         {title}
       </AppText>
       <View style={styles.cells}>
-        {cells.map((cell) => (
+        {cells.map(({ cell, opacity }) => (
           <View key={cell.id}>
             <CellFace
               face={{ ...faceOf(cell), hasLink: false }}
@@ -41,7 +38,7 @@ export function StoryPoster({ title, cells, onPictureDrawn, ref }: Props) {
               height={side}
               onPictureDrawn={() => onPictureDrawn(cell.id)}
             />
-            <View style={[styles.veil, { opacity: 1 - appearanceOf(cell, maskSettings).opacity }]} />
+            <View style={[styles.veil, { opacity: 1 - opacity }]} />
           </View>
         ))}
       </View>

@@ -1,27 +1,38 @@
-import type { Cell, Story } from '@/types/story';
-
-import { liveCells } from '@/rules/story/story';
+import { unreachablePages } from '@/rules/story/links';
+import { cellsOf, findCell, findCellIn, liveCells } from '@/rules/story/story';
 import { appearanceOf, asSaved, type MaskSettings } from '@/rules/visibility/visibility';
+import type { Paper } from '@/types/exchange';
+import type { Cell, Stories, Story } from '@/types/story';
 
-/** "Show everything for now" never leaves the device. */
-export function cellsToShare(story: Story, maskSettings: MaskSettings): Cell[] {
-  return liveCells(story).filter((cell) => appearanceOf(cell, asSaved(maskSettings)).drawn);
+export interface SharedCell {
+  cell: Cell;
+  opacity: number;
 }
 
-// 50 characters of up to four bytes each stay under the 255 bytes that a file name may take.
-const MAX_NAME_LENGTH = 50;
-
-/** A title as a file name, in its own script, without what a file system or a file URL would trip on. */
-export function fileNameFor(title: string, extension: string): string {
-  const safe = title
-    // A file URL keeps square brackets as they are, and Android's parser then refuses it.
-    .replaceAll('[', '(')
-    .replaceAll(']', ')')
-    .replace(/[\u0000-\u001f\u007f\u202a-\u202e\u2066-\u2069/\\:*?"<>|#%]/g, ' ')
-    .replace(/\s+/g, ' ');
-  const name = [...safe]
-    .slice(0, MAX_NAME_LENGTH)
-    .join('')
-    .replace(/^[. ]+|[. ]+$/g, '');
-  return `${name || 'story'}.${extension}`;
+/** What a picture or a print of a story shows. "Show everything for now" never leaves the device. */
+export function cellsToShare(stories: Stories, story: Story, maskSettings: MaskSettings): SharedCell[] {
+  const saved = asSaved(maskSettings);
+  const unreachable = unreachablePages(stories, story, saved);
+  return [...story.line, ...cellsOf(story.sidePages.filter(({ id }) => !unreachable.has(id)))].flatMap(
+    (cell) => {
+      const { drawn, opacity } = appearanceOf(cell, saved);
+      return drawn ? { cell, opacity } : [];
+    },
+  );
 }
+
+/** What the editor should know before a story's file is given away. */
+export function storyFileCautions(stories: Stories, story: Story, maskSettings: MaskSettings) {
+  const saved = asSaved(maskSettings);
+  const cells = liveCells(story);
+  const leadsOutside = ({ linkCellId: id }: Cell) => id && !findCell(story, id) && findCellIn(stories, id);
+  return {
+    hiddenCells: cells.filter((cell) => appearanceOf(cell, saved).state === 'hidden').length,
+    unreachablePages: unreachablePages(stories, story, saved).size,
+    outsideLinks: cells.filter(leadsOutside).length,
+  };
+}
+
+/** The paper that is usual where a locale such as en-GB is used. */
+export const usualPaper = (locale = Intl.DateTimeFormat().resolvedOptions().locale): Paper =>
+  /-(?:US|CA|MX|PH)\b/.test(locale) ? 'letter' : 'a4';

@@ -1,8 +1,44 @@
+import type { Bytes, ByteSource, Paper } from '@/types/exchange';
+
 export interface Sharing {
   shareText(fileName: string, text: string): Promise<void>;
   shareImage(fileName: string, pngBase64: string): Promise<void>;
 }
 
+/** A file that was picked, or handed over by another app. */
+export interface IncomingFile extends ByteSource {
+  /** Deletes any copy that was made to read it. Never throws. */
+  close(): void;
+}
+
+export interface OutgoingFile {
+  write(bytes: Bytes): Promise<void>;
+  /** Ends the file and hands it to the share sheet. */
+  share(): Promise<void>;
+  /** Never throws. */
+  discard(): void;
+}
+
+/** What story files, backups and printing need of the device. */
+export interface FileTools {
+  /** Opens the device's file picker. Null when it is closed without a choice. */
+  pick(): Promise<string | null>;
+  open(uri: string): Promise<IncomingFile>;
+  create(fileName: string): Promise<OutgoingFile>;
+  /** Gives the address of a temporary file, which `media.keep` and `media.discard` take. */
+  temporary(bytes: Bytes, extension: string, type?: string): Promise<string>;
+  libraryPicture(pictureId: string): Promise<Bytes | null>;
+  /** In milliseconds. Null when the device cannot tell. */
+  soundLength(uri: string): Promise<number | null>;
+  /** Only a browser has this, since only its recordings need it. Rejects a sound that it cannot decode. */
+  toWav?(sound: Bytes): Promise<Bytes>;
+  /** Opens the system's print dialog, which can also save a PDF. */
+  print(html: string, paper: Paper): Promise<void>;
+}
+
 export interface ExchangeServices {
   sharing: Sharing;
+  loadFileTools(): Promise<FileTools>;
+  /** Reports each file that another app hands over with "Open with", the one that launched the app included. */
+  onFileOpened(listener: (uri: string) => void): void;
 }

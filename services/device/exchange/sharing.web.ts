@@ -3,7 +3,7 @@ import type { Sharing } from '@/services/interfaces/exchange';
 /** A browser gives no word of when it has finished reading a download. */
 const KEEP_ADDRESS_MS = 60_000;
 
-function download(fileName: string, content: Blob) {
+export function download(fileName: string, content: Blob) {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(content);
   link.download = fileName;

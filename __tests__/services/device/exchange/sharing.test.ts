@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import fc from 'fast-check';
 
-import { fileNameFor } from '@/rules/exchange/sharing';
+import { fileNameFor } from '@/rules/exchange/file-name';
 import { mediaFiles } from '@/services/device/media/media-files';
 import { sharing } from '@/services/device/exchange/sharing';
 

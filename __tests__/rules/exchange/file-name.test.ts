@@ -1,4 +1,4 @@
-import { fileNameFor } from '@/rules/exchange/sharing';
+import { fileNameFor } from '@/rules/exchange/file-name';
 
 describe('the file name of a shared story', () => {
   it.each([

@@ -1,0 +1,17 @@
+const MEGABYTE = 1024 * 1024;
+
+// A file past any of these is neither read nor written.
+export const MAX_FILE_BYTES = 2048 * MEGABYTE;
+export const MAX_ENTRY_BYTES = 50 * MEGABYTE;
+export const MAX_FILE_CELLS = 50_000;
+
+/** How much of a file's media is in memory at a time. */
+export const BATCH_BYTES = 4 * MEGABYTE;
+
+/** Enough for speech: five minutes take 14 MB. */
+export const WAV_SAMPLE_RATE = 24_000;
+
+/** In points. */
+export const PAPERS = { letter: { width: 612, height: 792 }, a4: { width: 595, height: 842 } } as const;
+export const PRINT_MARGIN = 36;
+export const PRINT_COLORS = { paper: '#FFFFFF', rule: '#6B7280', note: '#4B5563' } as const;

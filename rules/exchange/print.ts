@@ -1,0 +1,98 @@
+import { PAPERS, PRINT_COLORS, PRINT_MARGIN } from '@/constants/exchange';
+import { COLORS, FONT_FAMILY } from '@/constants/theme';
+import { t } from '@/locales';
+import { clamp, countTo } from '@/rules/numbers';
+import { libraryPictureId } from '@/rules/story/media';
+import type { Paper, PrintLayout, Report } from '@/types/exchange';
+
+import { asRgb } from './colours';
+import type { SharedCell } from './sharing';
+
+/** In points, and short enough for both papers, since the system's dialog has the last word on which is used. */
+const SHEET_HEIGHT = 660;
+const CARDS_HEIGHT = 580;
+
+const escaped = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
+const element = (tag: string, text: string, style = '') =>
+  `<${tag} dir="auto" style="${style}">${escaped(text)}</${tag}>`;
+
+function page(title: string, paper: Paper, styles: string, body: string): string {
+  const { width, height } = PAPERS[paper];
+  return `<!doctype html><html><head><meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
+<title>${escaped(title)}</title><style>
+@page { size: ${width}pt ${height}pt; margin: ${PRINT_MARGIN}pt }
+* { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact }
+body { background: ${PRINT_COLORS.paper}; color: ${COLORS.ink}; font-family: ${FONT_FAMILY.web};
+  font-variant-ligatures: no-common-ligatures; overflow-wrap: anywhere }
+${styles}</style></head><body>${body}</body></html>`;
+}
+
+/** The size in points at which a text fits an area, were each of its characters as wide as it is tall. */
+const fitted = (text: string, area: number, largest: number) =>
+  `font-size: ${clamp(Math.floor(Math.sqrt(area / (1.3 * [...text].length))), 7, largest)}pt`;
+
+/** `pictures` holds a data URI for each image id. */
+export function storyPage(
+  title: string,
+  cells: SharedCell[],
+  pictures: ReadonlyMap<string | null, string>,
+  { paper, cellsPerSheet }: PrintLayout,
+): string {
+  const [columns, rows, largest] = cellsPerSheet === 1 ? [1, 1, 44] : [2, 4, 18];
+  const cardArea = (440 * 480) / cellsPerSheet;
+  const sheetCount = Math.ceil(cells.length / cellsPerSheet);
+
+  function card({ cell, opacity }: SharedCell, number: number) {
+    const picture = pictures.get(cell.imageId);
+    const text = cell.label || (picture ? '' : cell.spokenText);
+    const style = `background: ${asRgb(cell.bgColor)}; opacity: ${opacity}`;
+    return `<li class="${cell.isCore ? 'core' : ''}" style="${style}"><small>${number}</small>
+${picture ? `<figure><img alt="" src="${picture}"></figure>` : ''}
+${text && element('p', text, fitted(text, picture ? cardArea * 0.45 : cardArea, largest))}</li>`;
+  }
+
+  function sheet(index: number) {
+    const first = index * cellsPerSheet;
+    const own = cells.slice(first, first + cellsPerSheet);
+    const credit = own.some(({ cell }) => libraryPictureId(cell.imageId ?? '')) ? t('print.credit') : '';
+    return `<section>${element('h1', title, fitted(title, 18_000, 20))}
+<ol>${own.map((each, at) => card(each, first + at + 1)).join('')}</ol>${element('footer', credit)}</section>`;
+  }
+
+  const styles = `section { height: ${SHEET_HEIGHT}pt; break-inside: avoid }
+section + section { break-before: page }
+h1 { height: 48pt; text-align: center }
+ol { display: grid; height: ${CARDS_HEIGHT}pt; padding: 0; gap: 10pt;
+  grid-template: repeat(${rows}, minmax(0, 1fr)) / repeat(${columns}, minmax(0, 1fr)) }
+li { position: relative; display: flex; flex-direction: ${columns === 1 ? 'column' : 'row'}; align-items: center;
+  justify-content: center; gap: 8pt; padding: 20pt 8pt 8pt; border: 1pt solid ${PRINT_COLORS.rule}; border-radius: 12pt }
+li.core { border: 3pt solid ${COLORS.core}; font-weight: bold }
+small { position: absolute; top: 4pt; left: 8pt; font-size: 11pt; font-weight: bold }
+figure { position: relative; flex: 1; align-self: stretch }
+img { position: absolute; width: 100%; height: 100%; object-fit: contain }
+p { position: relative; flex: ${columns === 1 ? 'none' : 1}; text-align: center; line-height: 1.25 }
+footer { padding-top: 10pt; font-size: 8pt; text-align: center; color: ${PRINT_COLORS.note} }`;
+  return page(title, paper, styles, countTo(sheetCount).map(sheet).join(''));
+}
+
+/** One page, however many rows it has: the type shrinks, and then the tables run in columns. */
+export function reportPage({ title, notes, tables }: Report, paper: Paper): string {
+  const lines = tables.reduce((count, { rows }) => count + rows.length + 5, 0);
+  const columns = Math.max(1, Math.ceil(Math.sqrt(lines / 60)));
+  const size = Math.min(12, SHEET_HEIGHT / (1.5 * (lines / columns + 2 * notes.length + 5)));
+  const row = (tag: string, texts: string[]) =>
+    `<tr>${texts.map((text) => element(tag, text)).join('')}</tr>`;
+  const table = ({ heading, columns: names, rows }: Report['tables'][number]) =>
+    `${element('h2', heading)}<table>${row('th', names)}${rows.map((texts) => row('td', texts)).join('')}</table>`;
+  const styles = `body { font-size: ${size.toFixed(2)}pt; line-height: 1.5 }
+main { columns: ${columns} }
+h1 { font-size: 1.6em }
+h2 { padding-top: 1em; font-size: 1.15em; break-after: avoid }
+table { width: 100%; table-layout: fixed; border-spacing: 0; font-size: inherit }
+th, td { padding: 0 0.5em 0 0; text-align: left; box-shadow: inset 0 -0.5pt ${PRINT_COLORS.rule} }
+th:first-child { width: 50% }
+td { overflow: hidden; white-space: nowrap; text-overflow: ellipsis }`;
+  const head = [element('h1', title), ...notes.map((note) => element('p', note))].join('');
+  return page(title, paper, styles, `${head}<main>${tables.map(table).join('')}</main>`);
+}

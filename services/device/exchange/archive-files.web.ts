@@ -1,0 +1,43 @@
+import { BATCH_BYTES } from '@/constants/exchange';
+import type { FileTools } from '@/services/interfaces/exchange';
+import type { Bytes } from '@/types/exchange';
+
+import { download } from './sharing.web';
+
+export const archiveFiles: Pick<FileTools, 'open' | 'create'> = {
+  async open(uri) {
+    const file = await (await fetch(uri)).blob();
+    // Each read is a round trip to another process, so one read serves the many small ones that follow it.
+    let held = { start: 0, bytes: new Uint8Array() };
+    return {
+      size: file.size,
+      async read(start, length) {
+        if (start < held.start || start + length > held.start + held.bytes.length) {
+          const part = file.slice(start, start + Math.max(length, BATCH_BYTES));
+          held = { start, bytes: new Uint8Array(await part.arrayBuffer()) };
+        }
+        return held.bytes.subarray(start - held.start, start - held.start + length);
+      },
+      close: () => URL.revokeObjectURL(uri),
+    };
+  },
+
+  async create(fileName) {
+    // The browser keeps a blob outside the page's memory, and on disk if it must.
+    const blobs: Blob[] = [];
+    const loose: Bytes[] = [];
+    let looseBytes = 0;
+    return {
+      async write(bytes) {
+        loose.push(bytes);
+        looseBytes += bytes.length;
+        if (looseBytes < BATCH_BYTES) return;
+        blobs.push(new Blob(loose.splice(0)));
+        looseBytes = 0;
+      },
+      share: async () =>
+        download(fileName, new Blob([...blobs, ...loose], { type: 'application/octet-stream' })),
+      discard: () => undefined,
+    };
+  },
+};

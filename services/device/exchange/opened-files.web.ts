@@ -1,0 +1,2 @@
+/** No app hands a file to a web page. */
+export const onFileOpened = () => undefined;
