@@ -19,6 +19,7 @@ const EDITOR_SCREENS = [
   'StoryForm',
   'CellEditor',
   'PageManager',
+  'Progress',
   'RestoreBin',
   'Settings',
   'ScanSetup',

@@ -4,29 +4,20 @@ import { useApp, useAppState } from '@/hooks/use-app';
 import { liveStory } from '@/rules/story/story';
 import type { Sheet } from '@/types/overlay';
 
+import { DraftSheetHost } from './editor/draft-sheet-host';
+import { TransferDialog } from './exchange/transfer-dialog';
 import { MoveSheet } from './home-grid/move-sheet';
 import { RenameDialog } from './home-grid/rename-dialog';
 import { SlotMenu } from './home-grid/slot-menu';
 import { CellOrderSheet } from './pages/cell-order-sheet';
 import { LinkSheet } from './pages/link-sheet';
-import { CameraScreen } from './pictures/camera-screen';
-import { ImageLibrarySheet } from './pictures/image-library-sheet';
-import { PictureSourceSheet } from './pictures/picture-sources';
-import { UserImagesSheet } from './pictures/user-images-sheet';
 import { ShareSheet } from './sharing/share-sheet';
 import { VisibilitySheet } from './visibility/visibility-sheet';
 
-const PICTURE_SHEETS = {
-  'picture-source': PictureSourceSheet,
-  'image-library': ImageLibrarySheet,
-  'user-images': UserImagesSheet,
-  camera: CameraScreen,
-};
-
 export function EditorSheet({ sheet }: { sheet: Exclude<Sheet, { kind: 'unlock' | 'change-code' }> }) {
+  if (sheet.kind === 'transfer') return <TransferDialog />;
   if ('storyId' in sheet) return <StorySheet sheet={sheet} />;
-  const PictureSheet = PICTURE_SHEETS[sheet.kind];
-  return <PictureSheet {...sheet} />;
+  return <DraftSheetHost sheet={sheet} />;
 }
 
 function StorySheet({ sheet }: { sheet: Extract<Sheet, { storyId: string }> }) {

@@ -4,6 +4,7 @@ export const CELLS_PER_STORY = 8;
 
 export const MAX_LABEL_LENGTH = 80;
 export const MAX_SPOKEN_LENGTH = 300;
+export const MAX_PASTE_LENGTH = 20_000;
 export const MAX_UNDO_STEPS = 50;
 export const MAX_RECORDING_MS = 5 * 60_000;
 export const MAX_SHARED_CELLS = 48;

@@ -38,8 +38,6 @@ export interface AppState extends Content, StorageHealth {
   question: Question | null;
   notice: Notice | null;
   searchQuery: string;
-  /** Each form's unsaved changes, oldest first. */
-  drafts: Readonly<Record<string, object[]>>;
   /** By image id. Null when the file is gone. */
   pictures: Readonly<Record<string, LoadedPicture | null>>;
 
@@ -77,7 +75,6 @@ export const createStateStore = (): StateStore =>
     question: null,
     notice: null,
     searchQuery: '',
-    drafts: {},
     pictures: {},
     player: null,
     messageSince: null,

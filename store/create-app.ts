@@ -45,7 +45,8 @@ export function createApp(services: Services, navigator: Navigator) {
     }
     state.setState({ status: 'ready' });
     keys.listen();
-    keepVoiceAlive({ ...parts, hasDraft: () => Object.keys(state.getState().drafts).length > 0 });
+    parts.exchange.listen();
+    keepVoiceAlive({ ...parts, hasDraft: parts.drafts.hasAny });
     void saving.tidyUp();
     services.clock.after(TIMING.afterLaunch, tidyUp);
   }

@@ -1,6 +1,8 @@
 import { createActivity } from './activity';
 import type { Core } from './app-state';
+import { createDrafts } from './drafts/drafts';
 import { createEdits } from './edits';
+import { createExchange } from './exchange/exchange';
 import { createHistory } from './history';
 import { createKeys } from './keys';
 import { createLock } from './lock';
@@ -31,7 +33,12 @@ export function createParts(core: Core) {
     messages: createMessages(keeping),
     lock: createLock(keeping),
   };
-  const playing = { ...acting, masks: createMasks(acting), player: createPlayer(acting) };
-  const scanning = { ...playing, scanner: createScanner(playing) };
+  const playing = {
+    ...acting,
+    exchange: createExchange(acting),
+    masks: createMasks(acting),
+    player: createPlayer(acting),
+  };
+  const scanning = { ...playing, drafts: createDrafts(playing), scanner: createScanner(playing) };
   return { ...scanning, keys: createKeys(scanning) };
 }

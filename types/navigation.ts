@@ -6,9 +6,10 @@ export type Routes = {
   Player: undefined;
   /** Without a story, it makes one for the slot. */
   StoryForm: SlotAddress & { storyId?: string };
-  /** Without a cell, it makes a page: at the end of the line, or with `side` a side page. */
-  CellEditor: { storyId: string; cellId?: string; side?: boolean };
+  /** Without a cell, it makes a page at the end of the line. */
+  CellEditor: { storyId: string; cellId?: string };
   PageManager: { storyId: string };
+  Progress: { storyId: string };
   RestoreBin: undefined;
   Settings: undefined;
   ScanSetup: undefined;

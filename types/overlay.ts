@@ -1,6 +1,9 @@
+import type { DraftSheet } from './draft';
+
 export type Sheet =
   | { kind: 'unlock' }
   | { kind: 'change-code' }
+  | { kind: 'transfer' }
   | { kind: 'slot-menu'; storyId: string }
   | { kind: 'rename'; storyId: string }
   | { kind: 'move'; storyId: string }
@@ -8,7 +11,7 @@ export type Sheet =
   | { kind: 'cell-order'; storyId: string; cellId: string }
   | { kind: 'share'; storyId: string }
   | (LinkRequest & { kind: 'link' })
-  | (PictureRequest & { kind: 'picture-source' | 'image-library' | 'user-images' | 'camera' });
+  | DraftSheet;
 
 export interface LinkRequest {
   storyId: string;
@@ -16,15 +19,6 @@ export interface LinkRequest {
   cellId: string | null;
   onPick(cellId: string): void;
   onNewPage(): void;
-}
-
-export interface PictureRequest {
-  /** The draft that a new photo belongs to until it is saved. */
-  draftKey: string;
-  /** What the Image Library opens on. */
-  label: string;
-  imageId: string | null;
-  onPick(imageId: string | null): void;
 }
 
 export interface Question {

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { titleError } from '@/components/editor/text-errors';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { Dialog } from '@/components/ui/overlay-frame';
 import { useApp } from '@/hooks/use-app';
+import { titleError } from '@/rules/drafts/text-errors';
 import { tidyText } from '@/rules/words/text';
 import type { Story } from '@/types/story';
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { BackupSection } from '@/components/exchange/backup-section';
 import { TalkBarSettings } from '@/components/talk-bar/talk-bar-settings';
 import { Button } from '@/components/ui/button';
 import { Choice } from '@/components/ui/choice';
@@ -75,6 +76,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             testID="open-log"
             onPress={() => navigation.navigate('ActivityLog')}
           />
+          <BackupSection />
           <BackupToggle />
           <Button
             icon="keypad"

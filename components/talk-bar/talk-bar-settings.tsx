@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { lengthError } from '@/components/editor/text-errors';
 import { Field } from '@/components/ui/field';
 import { Toggle } from '@/components/ui/toggle';
 import { useApp, useSettings } from '@/hooks/use-app';
 import { t } from '@/locales';
+import { lengthError } from '@/rules/drafts/text-errors';
 import { tidyText } from '@/rules/words/text';
 
 /** Settings has no Save, so a phrase is saved once typing has paused for this long, or its field goes. */

@@ -45,6 +45,8 @@ export function isInSight(step: Step, screen: CurrentScreen, storyInView: string
       return step.action === 'settings' || step.action === 'scanSetup';
     case 'ScanSetup':
       return step.action === 'scanSetup';
+    case 'Progress':
+      return 'tracking' in step.before.settings && step.action === 'settings';
     default:
       return false;
   }

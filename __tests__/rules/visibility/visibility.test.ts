@@ -27,7 +27,11 @@ describe('the visibility table', () => {
     const drawn = opacity !== null;
     expect(appearanceOf(cell, maskSettings)).toMatchObject({ drawn, responds, opacity: opacity ?? 0 });
     expect(search({ [story.id]: story }, 'dog', maskSettings, false)).toHaveLength(drawn ? 1 : 0);
-    expect(cellsToShare(story, maskSettings).includes(cell)).toBe(drawn);
+    expect(
+      cellsToShare({}, story, maskSettings)
+        .map(({ cell }) => cell)
+        .includes(cell),
+    ).toBe(drawn);
   });
 
   it.each<Partial<Cell>>([
@@ -53,7 +57,7 @@ describe('showing everything', () => {
 
   it('lets no hidden cell into a shared image', () => {
     const story = makeStory('swipe', { cells: { 2: { visibility: 'hidden' } } });
-    expect(cellsToShare(story, maskSettings)).toEqual(
+    expect(cellsToShare({}, story, maskSettings).map(({ cell }) => cell)).toEqual(
       [1, 3, 4, 5, 6, 7, 8].map((each) => cellAt(story, each)),
     );
   });
