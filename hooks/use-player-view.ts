@@ -1,10 +1,12 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 
+import { viewAt, type MaskedStories, type PlayerView } from '@/rules/player/player-view';
 import { linkTarget } from '@/rules/story/links';
-import { viewAt, type PlayerView, type MaskedStories } from '@/rules/player/player-view';
-import { appearanceOf } from '@/rules/visibility/visibility';
 
 import { useApp, useAppState, useEditing, useMaskSettings } from './use-app';
+
+/** Media is prepared anew at every `step` stops, for this many stops behind that one and ahead of it. */
+const NEARBY = { step: 4, behind: 3, ahead: 9 };
 
 export function useMaskedStories(): MaskedStories {
   const stories = useAppState((state) => state.stories);
@@ -13,24 +15,33 @@ export function useMaskedStories(): MaskedStories {
   return { stories, maskSettings, editing };
 }
 
+/** A sample plays as it would for the communicator, locked or not. */
+export const useEditsStory = () => useAppState((state) => state.editing && !state.player?.sample);
+
 export function usePlayerView(): PlayerView | null {
   const place = useAppState((state) => state.player?.place);
-  const masked = useMaskedStories();
-  return place ? viewAt(place, masked) : null;
+  const story = useAppState(
+    ({ player, stories }) => player && (player.sample ?? stories[player.place.storyId]),
+  );
+  const maskSettings = useMaskSettings();
+  const editing = useEditsStory();
+  return place && story ? viewAt(place, { stories: { [story.id]: story }, maskSettings, editing }) : null;
 }
 
-/** Finds the pictures and loads the recordings of every cell within reach, before it is reached. */
-export function usePreparedMedia(storyId: string, sidePageId: string | null) {
-  const { media, voice } = useApp();
-  const masked = useMaskedStories();
+/** Finds the pictures and loads the recordings of the cells within reach, before they are reached. */
+export function usePreparedMedia({ story, cells, stops, place }: PlayerView) {
+  const { media, voice, state } = useApp();
+  const maskSettings = useMaskSettings();
+  const reached = Math.max(stops.indexOf(place.position), 0);
+  const from = useDeferredValue(reached - (reached % NEARBY.step));
   useEffect(() => {
-    const view = viewAt({ storyId, sidePageId, position: 1 }, masked);
-    if (!view) return;
-    const linked = view.cells.flatMap(
-      (cell) => linkTarget(masked.stories, view.story, cell, masked.maskSettings)?.cell ?? [],
-    );
-    const cells = [...view.cells, ...linked].filter((cell) => appearanceOf(cell, masked.maskSettings).drawn);
-    for (const { imageId } of cells) if (imageId) media.loadPicture(imageId);
-    void voice.prepare(cells.flatMap(({ audio }) => audio ?? []));
-  }, [media, voice, masked, storyId, sidePageId]);
+    const nearby = stops
+      .slice(Math.max(from - NEARBY.behind, 0), from + NEARBY.ahead)
+      .flatMap((stop) => cells[stop - 1] ?? []);
+    const { stories } = state.getState();
+    const linked = nearby.flatMap((cell) => linkTarget(stories, story, cell, maskSettings)?.cell ?? []);
+    const wanted = [...nearby, ...linked];
+    for (const { imageId } of wanted) if (imageId) media.loadPicture(imageId);
+    void voice.prepare(wanted.flatMap(({ audio }) => audio ?? []));
+  }, [media, voice, state, maskSettings, story, cells, stops, from]);
 }

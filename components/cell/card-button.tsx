@@ -3,10 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import { Ring, ScanRing } from '@/components/ui/ring';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
-import { useAppState, useEditing, useScanFocus, useMaskSettings } from '@/hooks/use-app';
-import { magnify } from '@/rules/layout/magnify';
+import { LAYER } from '@/constants/theme';
+import { useEditing, useMaskSettings, useScanFocus } from '@/hooks/use-app';
+import { useCover, useMagnification } from '@/hooks/use-magnification';
+import { magnify, type Growth, type Room } from '@/rules/layout/magnify';
 import { appearanceOf } from '@/rules/visibility/visibility';
-import type { Rect, Size } from '@/types/geometry';
+import type { Rect } from '@/types/geometry';
 import type { Cell, Story } from '@/types/story';
 
 import { CardLayers } from './card';
@@ -16,12 +18,11 @@ import { describe } from './describe';
 interface Props extends Omit<TouchableProps, 'children'> {
   item: Cell | Story;
   rect: Rect;
-  /** The space that it may grow into. */
-  area: Size;
+  room: Room;
   scanId: string;
   status?: 'speaking' | 'failed' | 'current';
-  /** It lies in a row that is magnified as a whole. */
-  rowZoom?: number;
+  /** It is magnified without being touched or highlighted itself. */
+  staysLarge?: boolean;
   /** Room at its foot that the card leaves to `children`. */
   footHeight?: number;
   faceTestID?: string;
@@ -30,14 +31,20 @@ interface Props extends Omit<TouchableProps, 'children'> {
 
 const STATUS_COLORS = { speaking: 'accent', failed: 'warning', current: 'outline' } as const;
 
-/** A card that the communicator can press, magnified while it is touched, speaking or highlighted. */
+function useGrowth(from: Rect, room: Room, isActive: boolean): Growth | undefined {
+  const factor = useMagnification(isActive);
+  useCover(factor > 1);
+  return factor > 1 ? { from, room, factor } : undefined;
+}
+
+/** A card that the communicator can press, magnified while it is touched or highlighted. */
 export function CardButton({
   item,
   rect,
-  area,
+  room,
   scanId,
   status,
-  rowZoom = 1,
+  staysLarge = false,
   footHeight = 0,
   faceTestID,
   children,
@@ -49,14 +56,10 @@ export function CardButton({
   const [touched, setTouched] = useState(false);
   const { drawn, responds } = appearanceOf(item, maskSettings);
   const pressed = touched && responds;
-  const zoom = useAppState(({ scanFocus, settings }) =>
-    !editing && (pressed || scanned || (status === 'speaking' && scanFocus === null))
-      ? settings.magnification
-      : 1,
-  );
+  const growth = useGrowth(rect, room, !editing && (pressed || scanned || staysLarge));
   if (!drawn && !editing) return null;
 
-  const place = magnify(rect, area, zoom);
+  const place = magnify(rect, room.limit, growth?.factor ?? 1);
   const radius = cardRadius(place);
   return (
     <Touchable
@@ -64,13 +67,14 @@ export function CardButton({
       ownPressEffect
       aria-label={describe(item, maskSettings, editing)}
       disabled={!responds && !editing}
+      layer={growth && LAYER.magnified}
       onPressChange={setTouched}
       style={[
         styles.card,
         place,
         { borderRadius: radius },
-        zoom * rowZoom > 1 && styles.magnified,
-        scanned && styles.above,
+        growth && styles.magnified,
+        (scanned || (growth && pressed)) && styles.above,
       ]}
       {...touch}
     >
@@ -79,7 +83,7 @@ export function CardButton({
         width={place.width}
         height={place.height - footHeight}
         marked={editing}
-        zoom={zoom * rowZoom}
+        growth={growth}
         faceTestID={faceTestID}
       />
       {children}
@@ -102,6 +106,6 @@ export function CardButton({
 
 const styles = StyleSheet.create({
   card: { position: 'absolute', justifyContent: 'flex-end' },
-  magnified: { zIndex: 1 },
-  above: { zIndex: 2 },
+  magnified: { zIndex: LAYER.magnified },
+  above: { zIndex: LAYER.control },
 });

@@ -1,10 +1,11 @@
 import { Image } from 'expo-image';
+import { memo } from 'react';
 
 import { useApp } from '@/hooks/use-app';
 import type { LoadedPicture } from '@/store/app-state';
-import type { Size } from '@/types/geometry';
+import type { Rect } from '@/types/geometry';
 
-interface Props extends Size {
+interface Props extends Rect {
   imageId: string;
   source: LoadedPicture['source'];
   radius: number;
@@ -12,7 +13,16 @@ interface Props extends Size {
 }
 
 /** Apart from its card, since on the web each redraw of an image makes the browser lay out the page. */
-export function CardPicture({ imageId, source, width, height, radius, onDrawn }: Props) {
+export const CardPicture = memo(function CardPicture({
+  imageId,
+  source,
+  left,
+  top,
+  width,
+  height,
+  radius,
+  onDrawn,
+}: Props) {
   const { media } = useApp();
   return (
     <Image
@@ -22,9 +32,9 @@ export function CardPicture({ imageId, source, width, height, radius, onDrawn }:
       cachePolicy="memory"
       contentFit="contain"
       loading="eager"
-      style={{ width, height, borderRadius: radius }}
+      style={{ position: 'absolute', left, top, width, height, borderRadius: radius }}
       onLoad={onDrawn}
       onError={() => media.reportBrokenPicture(imageId)}
     />
   );
-}
+});

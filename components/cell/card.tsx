@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '@/constants/theme';
 import { useMaskSettings } from '@/hooks/use-app';
+import type { Growth } from '@/rules/layout/magnify';
 import { faceOf } from '@/rules/story/face';
 import { appearanceOf, asSaved } from '@/rules/visibility/visibility';
 import type { Size } from '@/types/geometry';
@@ -15,7 +16,7 @@ interface Props extends Size {
   item: Cell | Story;
   /** Adds the editor's marks. */
   marked?: boolean;
-  zoom?: number;
+  growth?: Growth;
   faceTestID?: string;
 }
 
@@ -29,7 +30,14 @@ export function Card(props: Props) {
 }
 
 /** The same, for a parent that already has the card's place: it is drawn from the top left corner. */
-export const CardLayers = memo(function CardLayers({ item, width, height, marked, zoom, faceTestID }: Props) {
+export const CardLayers = memo(function CardLayers({
+  item,
+  width,
+  height,
+  marked,
+  growth,
+  faceTestID,
+}: Props) {
   const maskSettings = useMaskSettings();
   const { drawn, opacity } = appearanceOf(item, maskSettings);
   const saved = appearanceOf(item, asSaved(maskSettings));
@@ -45,7 +53,7 @@ export const CardLayers = memo(function CardLayers({ item, width, height, marked
           width={width}
           height={height}
           opacity={opacity}
-          zoom={zoom}
+          growth={growth}
           testID={faceTestID}
         />
       )}

@@ -3,39 +3,37 @@ import { StyleSheet, Text } from 'react-native';
 
 import { CardButton } from '@/components/cell/card-button';
 import { describe } from '@/components/cell/describe';
-import { fontFamily } from '@/components/ui/app-text';
+import { AppText, fontFamily } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { maskNotes } from '@/components/visibility/mask-notes';
 import { COLORS, RADIUS, WEIGHT } from '@/constants/theme';
 import { TIMING } from '@/constants/timing';
 import { useApp, useEditing, useMaskSettings } from '@/hooks/use-app';
 import { useRoutes } from '@/hooks/use-routes';
+import { useStorageReview } from '@/hooks/use-storage-health';
 import { t } from '@/locales';
+import type { Room } from '@/rules/layout/magnify';
 import { clamp } from '@/rules/numbers';
 import { scanId } from '@/rules/scanning/scan-targets';
 import type { Rect } from '@/types/geometry';
 import type { SlotAddress, Story } from '@/types/story';
 
+const ROOM_FOR_WORDS = 100;
+
 const slotHandle = (slotIndex: number) => `slot-${slotIndex + 1}`;
 
-interface StorySlotProps extends Rect {
+interface StorySlotProps {
   story: Story;
-  areaWidth: number;
-  areaHeight: number;
-  rowZoom: number;
+  rect: Rect;
+  room: Room;
+  /** Its row is magnified as a whole, and `room` is its place there. */
+  inLargeRow: boolean;
 }
 
-/** Its props are plain values, so that an edit to one story does not draw the others again. */
-export const StorySlot = memo(function StorySlot({
-  story,
-  areaWidth,
-  areaHeight,
-  rowZoom,
-  left,
-  top,
-  width,
-  height,
-}: StorySlotProps) {
+/** Its props outlast an edit to another story, which therefore does not draw it again. */
+export const StorySlot = memo(function StorySlot({ story, rect, room, inLargeRow }: StorySlotProps) {
+  const { width, height } = rect;
   const { player, overlays } = useApp();
   const editing = useEditing();
   const maskSettings = useMaskSettings();
@@ -50,9 +48,9 @@ export const StorySlot = memo(function StorySlot({
   return (
     <CardButton
       item={story}
-      rect={{ left, top, width, height }}
-      area={{ width: areaWidth, height: areaHeight }}
-      rowZoom={rowZoom}
+      rect={rect}
+      room={room}
+      staysLarge={inLargeRow}
       footHeight={lines.length * lineHeight}
       scanId={scanId.slot(story.slotIndex)}
       testID={slotHandle(story.slotIndex)}
@@ -75,21 +73,14 @@ export const StorySlot = memo(function StorySlot({
   );
 });
 
-export const EmptySlot = memo(function EmptySlot({
-  style,
-  slotIndex,
-  left,
-  top,
-  width,
-  height,
-}: Rect & SlotAddress) {
+export const EmptySlot = memo(function EmptySlot({ style, slotIndex, rect }: SlotAddress & { rect: Rect }) {
   const routes = useRoutes();
   return (
     <Touchable
       testID={slotHandle(slotIndex)}
       aria-label={t('grid.addStory', { slot: slotIndex + 1 })}
       onPress={() => routes.navigate('StoryForm', { style, slotIndex })}
-      style={[styles.empty, { left, top, width, height }]}
+      style={[styles.empty, rect]}
     >
       <Text allowFontScaling={false} style={styles.plus}>
         +
@@ -97,6 +88,26 @@ export const EmptySlot = memo(function EmptySlot({
     </Touchable>
   );
 });
+
+/** It holds a story that could not be read, so nothing new may take it. */
+export function DamagedSlot({ slotIndex, rect }: { slotIndex: number; rect: Rect }) {
+  const review = useStorageReview();
+  return (
+    <Touchable
+      testID={`damaged-${slotHandle(slotIndex)}`}
+      aria-label={t('storage.damagedSlotLabel', { number: slotIndex + 1 })}
+      onPress={review}
+      style={[styles.empty, rect]}
+    >
+      <Icon name="alert-circle" color="warningText" />
+      {Math.min(rect.width, rect.height) >= ROOM_FOR_WORDS && (
+        <AppText compact centered size="caption" color="warningText">
+          {t('storage.damagedSlot')}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
 
 const styles = StyleSheet.create({
   note: {

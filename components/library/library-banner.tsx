@@ -1,13 +1,17 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useLockNote } from '@/components/lock/use-lock-note';
 import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { COLORS, RADIUS, SPACE } from '@/constants/theme';
-import { useAppState, useEditing } from '@/hooks/use-app';
+import { useAppState } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
-import { liveStories } from '@/rules/story/story';
+import { useStorageProblem, useStorageReview } from '@/hooks/use-storage-health';
+import { t } from '@/locales';
+
+import { useHasStories } from './use-shelf';
 
 export const BANNER_HEIGHT = 72;
 
@@ -18,20 +22,18 @@ interface Banner {
 
 /** The one thing that whoever opens the app most needs to know, if there is any. */
 export function useBanner(): Banner | null {
-  const { t } = useTranslation();
-  const editing = useEditing();
-  const isNewer = useAppState((state) => state.isNewerFormat);
-  const unreadable = useAppState((state) => state.unreadableRecords);
-  const hasStories = useAppState((state) => liveStories(state.stories).length > 0);
+  const problem = useStorageProblem();
+  const lockNote = useLockNote();
+  const hasStories = useHasStories();
   const hasCode = useAppState((state) => state.lock.code !== null);
-  if (isNewer) return { text: t('storage.newerFormat'), isProblem: true };
-  if (unreadable > 0) return { text: t('storage.unreadable', { count: unreadable }), isProblem: true };
-  if (!hasStories) return { text: t(editing ? 'library.pickAStyle' : 'library.empty') };
-  return hasCode ? null : { text: t('library.noCode') };
+  if (problem) return { text: problem, isProblem: true };
+  if (lockNote) return { text: lockNote };
+  return hasStories && !hasCode ? { text: t('library.noCode') } : null;
 }
 
 export function LibraryBanner({ text, isProblem }: Banner) {
   const { scale } = useMetrics();
+  const review = useStorageReview();
   return (
     <Row style={[styles.banner, { minHeight: BANNER_HEIGHT * scale }]}>
       <Icon
@@ -41,6 +43,9 @@ export function LibraryBanner({ text, isProblem }: Banner) {
       <AppText compact size="small" testID={isProblem ? 'notice' : undefined} style={styles.text}>
         {text}
       </AppText>
+      {isProblem && review && (
+        <Button compact label={t('storage.review')} testID="review-storage" onPress={review} />
+      )}
     </Row>
   );
 }
@@ -49,6 +54,7 @@ const styles = StyleSheet.create({
   banner: {
     justifyContent: 'center',
     paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.card,
     backgroundColor: COLORS.sheet,
   },

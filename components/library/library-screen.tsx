@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Field } from '@/components/ui/field';
@@ -11,20 +11,31 @@ import { TIMING } from '@/constants/timing';
 import { useApp, useAppState, useEditing } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
 import { useRoutes } from '@/hooks/use-routes';
+import { t } from '@/locales';
 import { scanId } from '@/rules/scanning/scan-targets';
 import { isScanning } from '@/store/app-state';
-import { STYLES } from '@/types/story';
+import type { Style } from '@/types/story';
 
-import { BANNER_HEIGHT, LibraryBanner, useBanner } from './library-banner';
+import { FirstStoryButton, useIsNew } from './first-story';
+import { sampleStory } from './sample-story';
 import { SearchResults } from './search-results';
-import { SetTile } from './set-tile';
+import { Shelves } from './shelves';
 
 export function LibraryScreen() {
-  const { t } = useTranslation();
   const routes = useRoutes();
   const editing = useEditing();
   const searching = useAppState((state) => state.searchQuery.trim() !== '');
-  const { gutter } = useMetrics();
+  const { player } = useApp();
+  const { gutter, landscape } = useMetrics();
+  const gap = gutter + SPACE.xs;
+  const isNew = useIsNew();
+  const [triedStyle, setTriedStyle] = useState<Style>('arrows');
+
+  function trySample(style: Style) {
+    setTriedStyle(style);
+    player.open(sampleStory(style));
+  }
+
   return (
     <Screen
       typing
@@ -41,20 +52,22 @@ export function LibraryScreen() {
         )
       }
     >
-      <View style={{ paddingHorizontal: gutter + SPACE.xs }}>
-        <SearchField />
+      <View style={[{ paddingHorizontal: gap, gap }, landscape && styles.inARow]}>
+        {isNew && <FirstStoryButton style={triedStyle} />}
+        <View style={landscape && styles.fills}>
+          <SearchField />
+        </View>
       </View>
       {searching && <SearchResults />}
-      {/* Kept while searching, since their 75 thumbnails are slow to take down and put back. */}
+      {/* Kept while searching, so that clearing the search has no thumbnails to draw. */}
       <Fill {...unreachableProps(searching)} style={searching && styles.putAway}>
-        <Tiles />
+        <Shelves gap={gap} onTry={isNew ? trySample : undefined} />
       </Fill>
     </Screen>
   );
 }
 
 function SearchField() {
-  const { t } = useTranslation();
   const app = useApp();
   const query = useAppState((state) => state.searchQuery);
 
@@ -91,31 +104,8 @@ function SearchField() {
   );
 }
 
-function Tiles() {
-  const { body, gutter, target, landscape, scale } = useMetrics();
-  const banner = useBanner();
-  const gap = gutter + SPACE.xs;
-  const width = body.width - 2 * gap;
-  const height = body.height - target - 2 * gap - (banner ? BANNER_HEIGHT * scale + gap : 0);
-  const share = (length: number) => (length - 2 * gap) / STYLES.length;
-  const tile = landscape
-    ? { width: share(width), height: Math.min(height, share(width) * 1.8) }
-    : { width, height: share(height) };
-  return (
-    <View style={[styles.body, { padding: gap, gap }]}>
-      <View style={[styles.tiles, { gap }, landscape && styles.inARow]}>
-        {STYLES.map((style) => (
-          <SetTile key={style} style={style} width={tile.width} height={tile.height} />
-        ))}
-      </View>
-      {banner && <LibraryBanner {...banner} />}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   putAway: { display: 'none' },
-  body: { flex: 1 },
-  tiles: { flexGrow: 1, alignItems: 'center' },
   inARow: { flexDirection: 'row' },
+  fills: { flex: 1 },
 });

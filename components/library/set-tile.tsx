@@ -1,71 +1,91 @@
-import { memo } from 'react';
+import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { CellFace } from '@/components/cell/cell-face';
 import { AppText, Hint } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { ScanRing } from '@/components/ui/ring';
 import { Touchable } from '@/components/ui/touchable';
-import { GRID_SIDE } from '@/constants/limits';
-import { COLORS, RADIUS, SPACE } from '@/constants/theme';
-import { useApp, useScanFocus, useSlots, useMaskSettings } from '@/hooks/use-app';
+import { COLORS, LAYER, OPACITY, RADIUS, TEXT_SIZE } from '@/constants/theme';
+import { useApp, useAppState, useScanFocus } from '@/hooks/use-app';
+import { useMagnification } from '@/hooks/use-magnification';
+import { useMetrics } from '@/hooks/use-metrics';
 import { t } from '@/locales';
-import { faceOf } from '@/rules/story/face';
+import { magnify } from '@/rules/layout/magnify';
+import { TILE_PADDING, layOutTile, magnifyTile } from '@/rules/layout/tile-layout';
 import { scanId } from '@/rules/scanning/scan-targets';
-import { appearanceOf, type MaskSettings } from '@/rules/visibility/visibility';
-import type { Size } from '@/types/geometry';
-import type { Story, Style } from '@/types/story';
+import { slotsOf } from '@/rules/story/story';
+import { appearanceOf } from '@/rules/visibility/visibility';
+import type { Rect } from '@/types/geometry';
+import type { Style } from '@/types/story';
+
+import { MiniGrid } from './mini-grid';
+import { StyleSketch } from './style-sketch';
+import type { Shelf } from './use-shelf';
 
 const STYLE_ICONS: Record<Style, IconName> = { arrows: 'swap-horizontal', pages: 'book', swipe: 'hand-left' };
 
-export function SetTile({ style, width, height }: Size & { style: Style }) {
+interface Props {
+  style: Style;
+  shelf: Shelf;
+  rect: Rect;
+  /** The space that it may grow into. */
+  limit: Rect;
+  /** It shows how the style looks, in place of a grid that is empty. */
+  sketched: boolean;
+}
+
+export function SetTile({ style, shelf, rect, limit, sketched }: Props) {
   const { navigator } = useApp();
-  const maskSettings = useMaskSettings();
-  const slots = useSlots(style);
+  const { scale } = useMetrics();
   const scanned = useScanFocus(scanId.set(style));
-  const count = t('library.stories', {
-    count: slots.filter((story) => story && appearanceOf(story, maskSettings).drawn).length,
-  });
-  const upright = height > width * 0.9;
-  const roomy = upright ? height > 300 : height > 140 && width > 280;
-  const side = upright
-    ? Math.min(width, height - (roomy ? 110 : 56)) - 2 * SPACE.m
-    : Math.min(height - 2 * SPACE.m, width - 150, width * 0.44);
+  const [touched, setTouched] = useState(false);
+  const factor = useMagnification(useAppState((state) => touched && !state.editing) || scanned);
+  const slots = slotsOf(shelf.stories, style).map((story) =>
+    story && appearanceOf(story, shelf).drawn ? story : undefined,
+  );
+  const count = t('library.stories', { count: slots.filter(Boolean).length });
+  const place = magnify(rect, limit, factor);
+  const { upright, side, nameSize, described } = magnifyTile(layOutTile(rect, scale), place, factor);
+  const countSize = Math.max(TEXT_SIZE.small * scale, (nameSize * TEXT_SIZE.small) / TEXT_SIZE.title);
 
   return (
     <Touchable
       steady
+      ownPressEffect
       testID={`set-${style}`}
       // A browser names it by its own words, but iOS would read out the thumbnail's letters too.
       aria-label={Platform.OS === 'web' ? undefined : `${t(`styles.${style}`)}, ${count}`}
+      layer={factor > 1 ? LAYER.magnified : undefined}
+      onPressChange={setTouched}
       onPress={() => navigator.toGrid(style)}
-      style={[styles.tile, { width, height }, !upright && styles.lying]}
+      style={[
+        styles.tile,
+        place,
+        !upright && styles.lying,
+        factor > 1 ? styles.magnified : touched && styles.pressed,
+      ]}
     >
-      <View aria-hidden style={[styles.grid, { width: side, height: side }]}>
-        {slots.map((story, index) => (
-          <MiniSlot
-            key={index}
-            story={story}
-            index={index}
-            pitch={side / GRID_SIDE}
-            maskSettings={maskSettings}
-          />
-        ))}
+      <View aria-hidden style={{ width: side, height: side }}>
+        {sketched ? (
+          <StyleSketch style={style} shelf={shelf} side={side} />
+        ) : (
+          <MiniGrid slots={slots} shelf={shelf} side={side} />
+        )}
       </View>
       <View style={upright ? styles.below : styles.beside}>
         <Row>
-          <Icon name={STYLE_ICONS[style]} size={roomy ? 26 : 20} color="accent" />
-          <AppText bold compact size={roomy ? 'title' : 'lead'}>
+          <Icon name={STYLE_ICONS[style]} size={nameSize} color="accent" />
+          <AppText bold compact allowFontScaling={factor === 1} style={{ fontSize: nameSize }}>
             {t(`styles.${style}`)}
           </AppText>
         </Row>
-        {roomy && (
-          <Hint compact centered={upright} style={upright && styles.twoLines}>
+        {described && (
+          <Hint compact centered={upright} style={[styles.about, upright && { minHeight: 3 * countSize }]}>
             {t(`library.about.${style}`)}
           </Hint>
         )}
-        <AppText compact size="small">
+        <AppText compact allowFontScaling={factor === 1} style={{ fontSize: countSize }}>
           {count}
         </AppText>
       </View>
@@ -74,51 +94,22 @@ export function SetTile({ style, width, height }: Size & { style: Style }) {
   );
 }
 
-interface MiniSlotProps {
-  story: Story | undefined;
-  index: number;
-  pitch: number;
-  maskSettings: MaskSettings;
-}
-
-const MiniSlot = memo(function MiniSlot({ story, index, pitch, maskSettings }: MiniSlotProps) {
-  const side = pitch * 0.86;
-  const margin = (pitch - side) / 2;
-  const place = {
-    left: (index % GRID_SIDE) * pitch + margin,
-    top: Math.floor(index / GRID_SIDE) * pitch + margin,
-  };
-  const appearance = story && appearanceOf(story, maskSettings);
-  if (!appearance?.drawn || !story)
-    return <View style={[styles.gap, place, { width: side, height: side, borderRadius: side / 5 }]} />;
-  return (
-    <View style={[styles.slot, place]}>
-      <CellFace
-        face={{ ...faceOf(story), label: '', fallback: story.title }}
-        width={side}
-        height={side}
-        opacity={appearance.opacity}
-      />
-    </View>
-  );
-});
-
 const styles = StyleSheet.create({
   tile: {
+    position: 'absolute',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACE.m,
-    padding: SPACE.m,
+    gap: TILE_PADDING,
+    paddingHorizontal: TILE_PADDING - 1,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: COLORS.controlEdge,
-    backgroundColor: COLORS.panel,
+    backgroundColor: COLORS.solidPanel,
   },
-  lying: { flexDirection: 'row', gap: SPACE.l },
-  grid: { borderRadius: RADIUS.thumbnail },
-  slot: { position: 'absolute' },
-  gap: { position: 'absolute', backgroundColor: COLORS.panel },
-  below: { alignItems: 'center', gap: SPACE.xs },
-  twoLines: { minHeight: 44 },
-  beside: { flex: 1, gap: SPACE.xs },
+  lying: { flexDirection: 'row' },
+  pressed: { opacity: OPACITY.pressed },
+  magnified: { zIndex: LAYER.magnified },
+  below: { alignItems: 'center' },
+  beside: { flex: 1 },
+  about: { marginVertical: 2 },
 });

@@ -1,15 +1,15 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
-import { Icon } from '@/components/ui/icon';
+import { Sign } from '@/components/cell/sign';
 import { ScanRing } from '@/components/ui/ring';
 import { RoundButton } from '@/components/ui/round-button';
 import { Touchable } from '@/components/ui/touchable';
-import { COLORS, RADIUS, SPACE } from '@/constants/theme';
-import { useApp, useAppState, useScanFocus } from '@/hooks/use-app';
+import { COLORS, LAYER, OPACITY, RADIUS, TEXT_SIZE } from '@/constants/theme';
+import { useApp, useEditing, useScanFocus } from '@/hooks/use-app';
+import { useCover, useMagnification } from '@/hooks/use-magnification';
 import { t } from '@/locales';
-import { magnify } from '@/rules/layout/magnify';
+import { magnify, type Room } from '@/rules/layout/magnify';
 import { scanId } from '@/rules/scanning/scan-targets';
 import type { Rect } from '@/types/geometry';
 
@@ -27,35 +27,40 @@ export function HomeButton() {
   );
 }
 
-interface ColumnProps extends Rect {
-  areaWidth: number;
-  areaHeight: number;
-  onScreen: boolean;
+interface ColumnProps {
+  rect: Rect;
+  room: Room;
+  isInView: boolean;
+  isPassing(): boolean;
 }
 
-/** The first of Swipe's nine columns. Off the screen, it leaves its handle and highlight to the corner. */
-export const HomeColumn = memo(function HomeColumn({
-  areaWidth,
-  areaHeight,
-  onScreen,
-  ...rect
-}: ColumnProps) {
+/** The first of Swipe's nine columns. Out of view, it leaves its handle and highlight to the corner. */
+export const HomeColumn = memo(function HomeColumn({ rect, room, isInView, isPassing }: ColumnProps) {
   const { player } = useApp();
-  const scanned = useScanFocus(scanId.home) && onScreen;
-  const zoom = useAppState((state) => (scanned ? state.settings.magnification : 1));
-  const place = magnify(rect, { width: areaWidth, height: areaHeight }, zoom);
+  const scanned = useScanFocus(scanId.home) && isInView;
+  const [touched, setTouched] = useState(false);
+  const editing = useEditing();
+  const factor = useMagnification(scanned || (touched && !editing));
+  useCover(factor > 1);
+  const place = magnify(rect, room.limit, factor);
+  const iconSize = (Math.min(rect.width, rect.height) / 3) * factor;
   return (
     <Touchable
       steady
-      swipeable
-      testID={onScreen ? 'home' : undefined}
+      testID={isInView ? 'home' : undefined}
+      layer={factor > 1 ? LAYER.magnified : undefined}
+      ownPressEffect
+      accepts={() => !isPassing()}
+      onPressChange={setTouched}
       onPress={() => player.goHome()}
-      style={[styles.column, place, zoom > 1 && styles.magnified]}
+      style={[styles.column, place, factor > 1 ? styles.magnified : touched && styles.pressed]}
     >
-      <Icon name="home" size={Math.min(place.width, place.height) / 3} />
-      <AppText bold compact size="title">
-        {t('scan.home')}
-      </AppText>
+      <Sign
+        label={t('scan.home')}
+        within={place}
+        textSize={TEXT_SIZE.title * factor}
+        icon={{ name: 'home', size: iconSize }}
+      />
       {scanned && <ScanRing radius={RADIUS.card} />}
     </Touchable>
   );
@@ -66,11 +71,11 @@ const styles = StyleSheet.create({
     position: 'absolute',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACE.s,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: COLORS.controlEdge,
-    backgroundColor: COLORS.control,
+    backgroundColor: COLORS.solidControl,
   },
-  magnified: { zIndex: 1, backgroundColor: COLORS.ground },
+  pressed: { opacity: OPACITY.pressed },
+  magnified: { zIndex: LAYER.magnified },
 });

@@ -8,6 +8,7 @@ import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { useApp, useAppState } from '@/hooks/use-app';
 import { useRoutes } from '@/hooks/use-routes';
 import { t } from '@/locales';
+import type { Room } from '@/rules/layout/magnify';
 import { linkTarget } from '@/rules/story/links';
 import { scanId } from '@/rules/scanning/scan-targets';
 import { isBlank } from '@/rules/story/story';
@@ -15,33 +16,40 @@ import { maskSettingsOf } from '@/rules/visibility/visibility';
 import type { Rect } from '@/types/geometry';
 import type { Cell, Story } from '@/types/story';
 
-interface Props extends Rect {
+interface Props {
   story: Story;
   cell: Cell;
   position: number;
-  areaWidth: number;
-  areaHeight: number;
+  rect: Rect;
+  room: Room;
   /** It shares its screen with others, and is the one that the keyboard or the editor would act on. */
-  isCurrentOfMany?: boolean;
+  isCurrentOfMany: boolean;
+  /** Whether it is sliding through another card's place, so that a finger on it may have been meant for that one. */
+  isPassing(): boolean;
 }
 
-/** Its props are plain values, so that a page turn does not draw the cells that it leaves as they are. */
+/** Its props outlast a page turn, which therefore does not draw the cells that it leaves as they are. */
 export const PlayerCell = memo(function PlayerCell({
   story,
   cell,
   position,
-  left,
-  top,
-  width,
-  height,
-  areaWidth,
-  areaHeight,
+  rect,
+  room,
   isCurrentOfMany,
+  isPassing,
 }: Props) {
   const { player, state } = useApp();
   const routes = useRoutes();
   const status = useAppState(({ player: now }) =>
     now?.speakingCellId === cell.id ? 'speaking' : now?.failedCellId === cell.id ? 'failed' : undefined,
+  );
+  // A touched card shrinks when its message ends, or when the page or the highlight leaves it.
+  const staysLarge = useAppState(
+    ({ player: now, scanFocus }) =>
+      now?.speakingCellId === cell.id &&
+      now.place.position === position &&
+      !now.leadingIn &&
+      scanFocus === null,
   );
   const hasDeadLink = useAppState(
     ({ editing, stories, settings }) =>
@@ -57,13 +65,15 @@ export const PlayerCell = memo(function PlayerCell({
   return (
     <CardButton
       item={cell}
-      rect={{ left, top, width, height }}
-      area={{ width: areaWidth, height: areaHeight }}
+      rect={rect}
+      room={room}
+      staysLarge={staysLarge}
       scanId={scanId.cell(position)}
       testID={`cell-${position}`}
       faceTestID="cell-face"
       status={status ?? (isCurrentOfMany ? 'current' : undefined)}
-      swipeable={story.style !== 'arrows'}
+      keepsPress
+      accepts={() => !isPassing() && player.takesTap(position)}
       onPress={press}
     >
       {status && (

@@ -1,11 +1,12 @@
 import { createContext, use } from 'react';
 
+import type { StageLayout } from '@/rules/layout/stage-layout';
 import type { PlayerView } from '@/rules/player/player-view';
-import type { Size } from '@/types/geometry';
 
-/** What the player shows, and the room that it has for cells. */
-export interface PlayerLayout extends Size {
+/** What the player shows, and where. */
+export interface PlayerLayout {
   view: PlayerView;
+  stage: StageLayout;
   /** The positions on each screen. */
   screens: number[][];
   screenIndex: number;

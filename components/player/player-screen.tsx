@@ -1,29 +1,30 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { editorTools } from '@/components/lazy-parts';
+import { TalkBar, talkBarHeight } from '@/components/talk-bar/talk-bar';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
-import { WIDE_SCREEN } from '@/constants/theme';
-import { useApp, useAppState, useEditing } from '@/hooks/use-app';
+import { EditingContext, useApp, useAppState } from '@/hooks/use-app';
 import { useLazy } from '@/hooks/use-lazy';
+import { CoverContext } from '@/hooks/use-magnification';
 import { useMetrics } from '@/hooks/use-metrics';
-import { usePlayerView, usePreparedMedia } from '@/hooks/use-player-view';
+import { useEditsStory, usePlayerView, usePreparedMedia } from '@/hooks/use-player-view';
 import { t } from '@/locales';
-import { HOME_COLUMN } from '@/rules/story/links';
+import { stageLayout } from '@/rules/layout/stage-layout';
 import { screensOf, type PlayerView } from '@/rules/player/player-view';
+import { swipesTurnPages } from '@/rules/presses/press-settings';
+import { HOME_COLUMN } from '@/rules/story/links';
+import type { Style } from '@/types/story';
 
-import { ArrowsLayout } from './arrows-layout';
 import { HomeButton } from './home-controls';
-import { PagesLayout } from './pages-layout';
+import { Pager } from './paging/pager';
 import { editPanelSize } from './panel-size';
 import { PlayerFooter } from './player-footer';
 import { PlayerLayoutContext } from './player-layout';
-import { SwipeLayout } from './swipe-layout';
-
-const LAYOUTS = { arrows: ArrowsLayout, pages: PagesLayout, swipe: SwipeLayout };
+import { Arrows } from './turn-buttons';
 
 export function PlayerScreen() {
   const { player } = useApp();
@@ -37,43 +38,69 @@ export function PlayerScreen() {
   return view && <Player view={view} />;
 }
 
-function Player({ view }: { view: PlayerView }) {
+function useStage(style: Style, editing: boolean, hasTalkBar: boolean) {
   const metrics = useMetrics();
-  const editing = useEditing();
-  const canRetrace = useAppState((state) => !!state.player?.trail.length);
-  const { story, place } = view;
-  usePreparedMedia(story.id, place.sidePageId);
-
-  const { body, landscape, target, gutter } = metrics;
+  const hasArrows = useAppState((state) => style === 'arrows' || !swipesTurnPages(state.settings));
+  const hasFooter = useAppState((state) => !editing || !!state.player?.trail.length);
+  const { body, landscape, target, gutter, headerHeight } = metrics;
   const panel = editPanelSize(metrics);
-  const hasFooter = !editing || canRetrace;
+  const below = hasTalkBar ? talkBarHeight(metrics) : editing && !landscape ? panel.height : 0;
   const width = body.width - (editing && landscape ? panel.width : 0);
-  const height = body.height - (editing && !landscape ? panel.height : 0) - (hasFooter ? target + gutter : 0);
-  const screens = screensOf(view, width >= WIDE_SCREEN);
+  const height = headerHeight + body.height - below;
+  return stageLayout({ width, height, style, hasArrows, hasFooter, landscape, target, gutter, headerHeight });
+}
+
+/** Whether a magnified card covers the screen, and the way for a card to say so. */
+function useCovering() {
+  const [cards, setCards] = useState(0);
+  const [cover] = useState(() => () => {
+    setCards((count) => count + 1);
+    return () => setCards((count) => count - 1);
+  });
+  return { isCovered: cards > 0, cover };
+}
+
+function Player({ view }: { view: PlayerView }) {
+  const { landscape, target, headerHeight } = useMetrics();
+  const editing = useEditsStory();
+  const hasTalkBar = useAppState((state) => state.settings.talkBar) && !editing;
+  const { story, place } = view;
+  const stage = useStage(story.style, editing, hasTalkBar);
+  const { isCovered, cover } = useCovering();
+  usePreparedMedia(view);
+
+  const screens = screensOf(view, stage.columns.length > 1);
   const screenIndex = Math.max(
     0,
     screens.findIndex((screen) => screen.includes(place.position)),
   );
   const isEmpty = view.stops.length === 0;
   const showsHomeColumn = !isEmpty && !!screens[screenIndex]?.includes(HOME_COLUMN);
-  const Layout = isEmpty ? NothingShown : LAYOUTS[story.style];
 
   return (
-    <PlayerLayoutContext value={{ view, width, height, screens, screenIndex }}>
-      <Screen
-        title={story.title}
-        leading={showsHomeColumn ? <View style={{ width: target }} /> : <HomeButton />}
-      >
-        <View style={[styles.body, landscape && styles.sideBySide]}>
-          <View>
-            <View style={{ width, height }}>
-              <Layout width={width} height={height} />
+    <PlayerLayoutContext value={{ view, stage, screens, screenIndex }}>
+      <CoverContext value={cover}>
+        <Screen
+          title={story.title}
+          titleHidden={isCovered}
+          leading={showsHomeColumn ? <View style={[styles.spacer, { width: target }]} /> : <HomeButton />}
+          actions={stage.footer === 'in-header' && <PlayerFooter isCovered={isCovered} />}
+        >
+          <View style={[styles.body, { marginTop: -headerHeight }, landscape && styles.sideBySide]}>
+            <View>
+              <View style={{ width: stage.width, height: stage.height }}>
+                <EditingContext value={editing}>
+                  {isEmpty ? <NothingShown /> : <Pager isCovered={isCovered} />}
+                </EditingContext>
+                {!isEmpty && <Arrows isCompact={isCovered} />}
+                {stage.footer === 'below' && <PlayerFooter isCovered={isCovered} />}
+              </View>
+              {hasTalkBar && <TalkBar />}
             </View>
-            {hasFooter && <PlayerFooter />}
+            {editing && <LazyEditPanel />}
           </View>
-          {editing && <LazyEditPanel />}
-        </View>
-      </Screen>
+        </Screen>
+      </CoverContext>
     </PlayerLayoutContext>
   );
 }
@@ -89,7 +116,13 @@ function NothingShown() {
 
 function LazyEditPanel() {
   const tools = useLazy(editorTools);
-  return tools && <tools.EditPanel />;
+  const { landscape, headerHeight } = useMetrics();
+  return <View style={landscape && { marginTop: headerHeight }}>{tools && <tools.EditPanel />}</View>;
 }
 
-const styles = StyleSheet.create({ body: { flex: 1 }, sideBySide: { flexDirection: 'row' } });
+const styles = StyleSheet.create({
+  // It runs up behind the header, so that a card can grow to the whole screen without leaving its parent.
+  body: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  spacer: { pointerEvents: 'none' },
+});

@@ -1,96 +1,53 @@
-import { createContext, use, useEffect, useState, type ReactElement } from 'react';
+import { memo, useImperativeHandle, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
-import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
-import { scheduleOnRN } from 'react-native-worklets';
+import { Carousel } from 'react-native-reanimated-carousel';
 
-import { SWIPE_DISTANCE } from '@/constants/limits';
-import { TIMING } from '@/constants/timing';
+import { PAGING } from '@/constants/paging';
 import { countTo } from '@/rules/numbers';
-import type { Size } from '@/types/geometry';
 
-interface Props extends Size {
-  count: number;
-  index: number;
-  pageWidth: number;
-  swipeable: boolean;
-  animated: boolean;
-  renderPage(index: number): ReactElement;
-  onSwipe(direction: 1 | -1): void;
-}
+import { Page } from './paging/page';
+import type { TrackProps } from './paging/track';
 
-const easing = Easing.out(Easing.cubic);
-
-// Pages get their content past the carousel, which is costly to draw again.
-const PageContext = createContext<Props['renderPage'] | null>(null);
-const Page = ({ index }: { index: number }) => use(PageContext)?.(index);
+const easing = Easing.bezier(...PAGING.easing);
 const renderItem = ({ item }: { item: number }) => <Page index={item} />;
 
-export function SlidingPages({
-  count,
-  index,
-  width,
-  height,
-  pageWidth,
-  swipeable,
-  animated,
-  renderPage,
-  onSwipe,
-}: Props) {
-  const offset = useSharedValue(-index * pageWidth);
+/** A turn does not draw the carousel again: it only moves its offset. */
+export function CarouselTrack({ index, ...rest }: TrackProps) {
   const [firstIndex] = useState(index);
-  const [swipes, setSwipes] = useState(0);
-  const startX = useSharedValue(0);
-  const inset = (width - pageWidth) / 2;
-  const duration = animated ? TIMING.pageTurn : 0;
+  return <FollowingCarousel index={firstIndex} {...rest} />;
+}
 
-  // Not `scrollTo`, which does nothing while the carousel is near that page, even on its way from it.
-  useEffect(
-    () => offset.set(withTiming(-index * pageWidth, { duration, easing })),
-    [offset, index, pageWidth, duration, swipes],
-  );
-
-  // The carousel would snap a slow swipe back however far it went, so distance alone decides here.
-  function endSwipe(travel: number) {
-    if (Math.abs(travel) >= SWIPE_DISTANCE) onSwipe(travel < 0 ? 1 : -1);
-    setSwipes((earlier) => earlier + 1);
-  }
-
-  function configure(gesture: CarouselPanGesture) {
-    gesture
-      .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-      .onBegin((event) => {
-        'worklet';
-        startX.set(event.absoluteX);
-      })
-      .onEnd((event) => {
-        'worklet';
-        scheduleOnRN(endSwipe, event.absoluteX - startX.get());
-      });
-  }
+const FollowingCarousel = memo(function FollowingCarousel({ ref, stage, count, index, reach }: TrackProps) {
+  const { left, width: pageWidth } = stage.page;
+  const offset = useSharedValue(-index * pageWidth);
+  useImperativeHandle(ref, () => ({
+    follow: (value) => offset.set(value),
+    slide: (value, duration) => offset.set(duration > 0 ? withTiming(value, { duration, easing }) : value),
+  }));
 
   function placePage(pagesAway: number) {
     'worklet';
-    return { transform: [{ translateX: inset + pagesAway * pageWidth }] };
+    return {
+      transform: [{ translateX: left + pagesAway * pageWidth }],
+      zIndex: Math.abs(pagesAway) < 0.5 ? 1 : 0,
+    };
   }
 
   return (
-    <PageContext value={renderPage}>
-      <GestureHandlerRootView style={{ width, height }}>
-        <Carousel
-          scrollOffsetValue={offset}
-          data={countTo(count)}
-          defaultIndex={firstIndex}
-          loop={false}
-          style={{ width, height }}
-          itemSize={pageWidth}
-          itemAnimation={placePage}
-          animation={{ type: 'timing', duration, easing }}
-          scrollEnabled={swipeable}
-          onConfigurePanGesture={configure}
-          renderItem={renderItem}
-        />
-      </GestureHandlerRootView>
-    </PageContext>
+    <GestureHandlerRootView>
+      <Carousel
+        // The press rule alone tells a swipe from a tap.
+        scrollEnabled={false}
+        scrollOffsetValue={offset}
+        data={countTo(count)}
+        defaultIndex={index}
+        renderWindowSize={reach + 1}
+        style={{ width: stage.width, height: stage.height }}
+        itemSize={pageWidth}
+        itemAnimation={placePage}
+        renderItem={renderItem}
+      />
+    </GestureHandlerRootView>
   );
-}
+});

@@ -1,15 +1,16 @@
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
-import { Icon, type IconName } from '@/components/ui/icon';
+import { Sign } from '@/components/cell/sign';
+import type { IconName } from '@/components/ui/icon';
 import { ScanRing } from '@/components/ui/ring';
 import { Touchable } from '@/components/ui/touchable';
-import { COLORS, RADIUS, SPACE, TEXT_SIZE } from '@/constants/theme';
+import { COLORS, LAYER, RADIUS, TEXT_SIZE, WIDE_SCREEN } from '@/constants/theme';
 import { useScanFocus } from '@/hooks/use-app';
-import { fitLabel } from '@/rules/layout/label-fit';
-import type { Size } from '@/types/geometry';
+import { useMagnification } from '@/hooks/use-magnification';
+import { magnify } from '@/rules/layout/magnify';
+import type { Rect } from '@/types/geometry';
 
-interface Props extends Size {
+export interface Talk {
   /** Both its test handle and what a scan knows it by. */
   id: string;
   label: string;
@@ -17,24 +18,34 @@ interface Props extends Size {
   onPress(): void;
 }
 
-export function TalkButton({ id, label, icon, width, height, onPress }: Props) {
+export function TalkButton({ id, label, icon, onPress, rect, limit }: Talk & { rect: Rect; limit: Rect }) {
   const scanned = useScanFocus(id);
-  const room = { width: width - SPACE.xs, height: icon ? height / 3 : height - SPACE.xs };
-  const { fontSize, lineHeight, lines } = fitLabel(label, room, TEXT_SIZE.caption, TEXT_SIZE.title);
+  const factor = useMagnification(scanned);
+  const place = magnify(rect, limit, factor);
+  const isWide = limit.width >= WIDE_SCREEN;
+  const size = icon ? (isWide ? 'small' : 'caption') : isWide ? 'lead' : 'small';
   return (
-    <Touchable steady testID={id} onPress={onPress} style={[styles.button, { width, height }, scanned && styles.above]}>
-      {icon && <Icon name={icon} />}
-      <AppText centered allowFontScaling={false} numberOfLines={lines} style={{ fontSize, lineHeight }}>
-        {label}
-      </AppText>
+    <Touchable
+      steady
+      testID={id}
+      layer={LAYER.control}
+      onPress={onPress}
+      style={[styles.button, place, icon && styles.tool, scanned && styles.above]}
+    >
+      <Sign
+        label={label}
+        within={place}
+        textSize={TEXT_SIZE[size] * factor}
+        icon={icon && { name: icon, size: TEXT_SIZE.title * factor }}
+      />
       {scanned && <ScanRing radius={RADIUS.thumbnail} />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  // Solid, so that it reads above a magnified card.
   button: {
+    position: 'absolute',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.thumbnail,
@@ -42,5 +53,6 @@ const styles = StyleSheet.create({
     borderColor: COLORS.controlEdge,
     backgroundColor: COLORS.sheet,
   },
-  above: { zIndex: 1 },
+  tool: { backgroundColor: COLORS.solidControl },
+  above: { zIndex: LAYER.magnified },
 });

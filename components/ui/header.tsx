@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { HistoryButtons, type DraftHistory } from '@/components/history/history-buttons';
 import { LockButton } from '@/components/lock/lock-button';
-import { COLORS, RADIUS, SPACE } from '@/constants/theme';
+import { COLORS, LAYER, RADIUS, SPACE } from '@/constants/theme';
 import { useAppState, useEditing } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
 import { useRoutes } from '@/hooks/use-routes';
@@ -17,74 +17,103 @@ import { RoundButton } from './round-button';
 
 export interface HeaderProps {
   title: string;
+  /** A magnified card lies where the title is. */
+  titleHidden?: boolean;
   /** Takes the place of the Back button. Null leaves none. */
   leading?: ReactNode;
   actions?: ReactNode;
   draft?: DraftHistory;
 }
 
-export function Header({ title, leading, actions, draft }: HeaderProps) {
+/** Below the first of these widths the buttons close up, and below the second five of them fill the row. */
+const [TIGHT, CROWDED] = [500, 360];
+const DOT_SIZE = 16;
+
+/** Touches pass between its buttons, to a card that has grown under it. */
+export function Header({ title, titleHidden, leading, actions, draft }: HeaderProps) {
   const { headerHeight, gutter, body } = useMetrics();
   const editing = useEditing();
   const tracking = useAppState((state) => state.settings.tracking);
+  const isCrowded = body.width < CROWDED;
+  // Save is wider than a round button, and a form scrolls, so it can spare its title a line.
+  const hasOwnLine = isCrowded && !!draft;
+  const dotInset = gutter - SPACE.xs;
+  return (
+    <>
+      <Row
+        style={[
+          styles.header,
+          { height: headerHeight, paddingHorizontal: gutter },
+          body.width < TIGHT && styles.tight,
+          isCrowded && styles.crowded,
+        ]}
+      >
+        {leading === undefined ? <BackButton /> : leading}
+        <Fill style={[styles.words, leading === null && styles.indented, titleHidden && styles.unseen]}>
+          {!hasOwnLine && <Heading title={title} />}
+        </Fill>
+        {/* Undo keeps to the lock's side on every screen, so it never appears where Save was. */}
+        {actions}
+        {editing && <HistoryButtons draft={draft} />}
+        <LockButton />
+        {tracking && (
+          <View
+            accessible
+            role="img"
+            aria-label={t('header.tracking')}
+            testID="tracking-dot"
+            style={[styles.dot, { top: dotInset, right: dotInset }]}
+          />
+        )}
+      </Row>
+      {hasOwnLine && (
+        <Row style={styles.ownLine}>
+          <Heading title={title} />
+        </Row>
+      )}
+    </>
+  );
+}
+
+function Heading({ title }: { title: string }) {
+  const { body } = useMetrics();
+  const editing = useEditing();
   const showEverything = useAppState((state) => state.showEverything);
   return (
-    <Row
-      style={[
-        styles.header,
-        { height: headerHeight, paddingHorizontal: gutter },
-        body.width < 500 && styles.tight,
-      ]}
-    >
-      {leading === undefined ? <BackButton /> : leading}
-      <Fill style={leading === null && styles.indented}>
-        <AppText
-          role="heading"
-          bold
-          compact
-          size={body.width < 500 ? 'lead' : 'title'}
-          numberOfLines={1}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
-        {(editing || showEverything) && (
-          <Row style={styles.markers}>
-            {editing && (
-              <AppText testID="editing" compact size="caption" color="accent" numberOfLines={1}>
-                {t('header.editing')}
-              </AppText>
-            )}
-            {showEverything && <Icon name="eye" size={14} color="scan" />}
-            {showEverything && (
-              <AppText
-                testID="showing-everything"
-                compact
-                size="caption"
-                color="scan"
-                numberOfLines={1}
-                style={styles.shrinks}
-              >
-                {t('header.showingEverything')}
-              </AppText>
-            )}
-          </Row>
-        )}
-      </Fill>
-      {tracking && (
-        <View
-          accessible
-          role="img"
-          aria-label={t('header.tracking')}
-          testID="tracking-dot"
-          style={styles.dot}
-        />
+    <>
+      <AppText
+        role="heading"
+        bold
+        compact
+        size={body.width < TIGHT ? 'lead' : 'title'}
+        numberOfLines={1}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      {(editing || showEverything) && (
+        <Row style={styles.markers}>
+          {editing && (
+            <AppText testID="editing" compact size="caption" color="accent" numberOfLines={1}>
+              {t('header.editing')}
+            </AppText>
+          )}
+          {showEverything && <Icon name="eye" size={14} color="scan" />}
+          {showEverything && (
+            <AppText
+              testID="showing-everything"
+              compact
+              size="caption"
+              color="scan"
+              numberOfLines={1}
+              style={styles.shrinks}
+            >
+              {t('header.showingEverything')}
+            </AppText>
+          )}
+        </Row>
       )}
-      {/* Undo keeps to the lock's side on every screen, so it never appears where Save was. */}
-      {actions}
-      {editing && <HistoryButtons draft={draft} />}
-      <LockButton />
-    </Row>
+    </>
   );
 }
 
@@ -103,15 +132,21 @@ function BackButton() {
 }
 
 const styles = StyleSheet.create({
-  header: { zIndex: 1 },
+  header: { zIndex: LAYER.control, pointerEvents: 'box-none' },
   tight: { gap: SPACE.xs },
+  crowded: { gap: 2 },
+  words: { paddingLeft: 2, pointerEvents: 'none' },
+  unseen: { opacity: 0 },
+  ownLine: { justifyContent: 'space-between', paddingHorizontal: SPACE.m },
   indented: { paddingLeft: SPACE.s },
-  title: { textAlign: 'left' },
+  title: { flexShrink: 1, textAlign: 'left' },
   markers: { gap: SPACE.xs },
   shrinks: { flexShrink: 1 },
   dot: {
-    width: 16,
-    height: 16,
+    position: 'absolute',
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    pointerEvents: 'none',
     borderRadius: RADIUS.round,
     borderWidth: 2,
     borderColor: COLORS.text,

@@ -12,7 +12,7 @@ interface Props extends HeaderProps {
   typing?: boolean;
 }
 
-export function Screen({ children, typing, title, leading, actions, draft }: Props) {
+export function Screen({ children, typing, title, titleHidden, leading, actions, draft }: Props) {
   const { insets } = useMetrics();
   const safeArea = {
     paddingTop: insets.top,
@@ -22,7 +22,7 @@ export function Screen({ children, typing, title, leading, actions, draft }: Pro
   };
   const content = (
     <View style={[styles.screen, safeArea]}>
-      <Header title={title} leading={leading} actions={actions} draft={draft} />
+      <Header title={title} titleHidden={titleHidden} leading={leading} actions={actions} draft={draft} />
       {children}
     </View>
   );

@@ -1,5 +1,10 @@
 export const playerText = {
   unnamed: { picture: 'Picture', recording: 'Recording', link: 'Link', empty: 'Blank' },
+  magnification: {
+    title: 'Magnification',
+    hint: 'A card grows while it is touched, speaking or highlighted. It cannot grow past the screen.',
+    sample: 'My dog',
+  },
   player: {
     next: 'Next cell',
     previous: 'Previous cell',

@@ -1,61 +1,89 @@
-import type { Size } from '@/types/geometry';
-
-import { fitLabel, type LabelFit } from './label-fit';
+import { LABEL, SPACE } from '@/constants/theme';
 import { clamp } from '@/rules/numbers';
+import type { Rect, Size } from '@/types/geometry';
 
-export interface CardLayout {
-  padding: number;
-  /** The picture lies beside the label, not above it. */
-  sideBySide: boolean;
-  /** Null when there is no label, or no room for it. */
-  label: (LabelFit & { text: string }) | null;
-  picture: Size | null;
+import { fitLabel, labelSize, measureLabel, type LabelFit } from './label-fit';
+import { atOrigin, bottomOf, centredIn, contain, inset, rightOf } from './rects';
+import { initialOf } from './text-width';
+
+export interface CardContent {
+  label: string;
+  /** Width over height. Null without a picture. */
+  pictureAspect: number | null;
 }
 
-const SMALLEST_TEXT = 9;
-/** A card with both sides below this shows its picture alone, or else its label's first letter. */
+/** Where a card's parts lie, from its top left corner. Each is null when it is absent, or has no room. */
+export interface CardLayout {
+  label: (LabelFit & Rect) | null;
+  picture: Rect | null;
+}
+
+/** A card narrower than this shows its picture alone, or else its label's first letter. */
 const TINY_CARD = 44;
 const SMALL_CARD = 120;
 /** From this width over height on, a picture and its label lie side by side. */
 const WIDE_CARD = 2;
 
-function contain(aspect: number, box: Size): Size {
-  const height = Math.max(1, Math.floor(Math.min(box.height, box.width / aspect)));
-  return { height, width: Math.floor(height * aspect) };
+const shortSide = ({ width, height }: Size) => Math.min(width, height);
+
+/** The space at a card's edges, and between its picture and its label. */
+export const cardPadding = (card: Size) => Math.floor(clamp(shortSide(card) / 28, 1, SPACE.l));
+
+/** A picture with its label below it or beside it, centred in a box as one. */
+export function pairUp(picture: Size, label: Size, box: Rect, gap: number, sideBySide: boolean) {
+  const both = centredIn(
+    { width: picture.width + gap + label.width, height: picture.height + gap + label.height },
+    box,
+  );
+  const [first, second] = [centredIn(picture, box), centredIn(label, box)];
+  return sideBySide
+    ? { picture: { ...first, left: both.left }, label: { ...second, left: rightOf(both) - label.width } }
+    : { picture: { ...first, top: both.top }, label: { ...second, top: bottomOf(both) - label.height } };
 }
 
-/** Shares a card out between picture and label. `zoom` gives the label more of it. */
-export function layOutCard(
-  card: Size,
-  label: string,
-  pictureAspect: number | null,
-  zoom: number,
-): CardLayout {
-  const side = Math.min(card.width, card.height);
+function labelAlone(text: string, box: Rect, largest: number): CardLayout {
+  const fit = text ? fitLabel(measureLabel(text), box, largest) : null;
+  return { picture: null, label: fit && { ...fit, ...centredIn(labelSize(fit), box) } };
+}
+
+/** Shares a card out between picture and label. The picture gets all that the label does not need. */
+export function layOutCard(card: Size, { label, pictureAspect }: CardContent): CardLayout {
+  const side = shortSide(card);
   const small = side < SMALL_CARD;
   const tiny = card.width < TINY_CARD || card.height < TINY_CARD / 2;
-  const padding = Math.round(clamp(side * (small ? 0.05 : 0.07), 1, 32));
-  const inner = { width: card.width - 2 * padding, height: card.height - 2 * padding };
+  const padding = cardPadding(card);
+  const inner = inset(atOrigin(card), padding);
   const mean = Math.sqrt(card.width * card.height);
-  const growth = 1 + (zoom - 1) / 2;
-  const fit = (text: string, box: Size, largest: number) =>
-    text ? { ...fitLabel(text, box, SMALLEST_TEXT, largest * zoom), text } : null;
-  const stacked = { padding, sideBySide: false };
 
   if (pictureAspect === null) {
-    if (tiny) return { ...stacked, picture: null, label: fit([...label][0] ?? '', inner, side * 0.6) };
-    const box = { ...inner, height: inner.height * (small ? 1 : Math.min(1, 0.8 * growth)) };
-    return { ...stacked, picture: null, label: fit(label, box, Math.max(mean / 7, 16)) };
+    if (tiny) return labelAlone(initialOf(label), inner, side * 0.6);
+    return labelAlone(label, small ? inner : inset(inner, padding), Math.max(mean / 7, 16));
   }
-  if (tiny || !label) return { ...stacked, picture: contain(pictureAspect, inner), label: null };
+  if (tiny || !label) return { picture: centredIn(contain(pictureAspect, inner), inner), label: null };
 
-  const largest = Math.max(mean / 10, small ? 13 : 16);
-  if (card.width >= WIDE_CARD * card.height) {
-    const picture = contain(pictureAspect, { ...inner, width: (inner.width * 0.42) / growth });
-    const box = { ...inner, width: inner.width - picture.width - padding };
-    return { padding, sideBySide: true, picture, label: fit(label, box, largest) };
-  }
-  const fitted = fit(label, { ...inner, height: inner.height * Math.min(0.36 * growth, 0.7) }, largest);
-  const room = inner.height - (fitted ? fitted.lines * fitted.lineHeight : 0) - padding / 2;
-  return { ...stacked, picture: contain(pictureAspect, { ...inner, height: room }), label: fitted };
+  const sideBySide = card.width >= WIDE_CARD * card.height;
+  const gap = sideBySide ? padding : padding / 2;
+  const fullPicture = contain(pictureAspect, inner);
+  // The smaller the card, the more of it a label needs in order to be read.
+  const share = sideBySide ? (small ? 0.6 : 0.45) : clamp(48 / inner.height, 0.22, 0.6);
+  const labelBox = sideBySide
+    ? { ...inner, width: Math.max(inner.width * share, inner.width - fullPicture.width - gap) }
+    : {
+        ...inner,
+        height: Math.max(
+          inner.height * share,
+          Math.min(inner.height * 0.4, inner.height - fullPicture.height - gap),
+        ),
+      };
+  const fit = fitLabel(
+    measureLabel(label),
+    labelBox,
+    clamp(mean / 11, small ? 14 : 16, LABEL.largestCaption),
+  );
+  const text = labelSize(fit);
+  const pictureBox = sideBySide
+    ? { ...inner, width: inner.width - text.width - gap }
+    : { ...inner, height: inner.height - text.height - gap };
+  const placed = pairUp(contain(pictureAspect, pictureBox), text, inner, gap, sideBySide);
+  return { picture: placed.picture, label: { ...fit, ...placed.label } };
 }

@@ -1,16 +1,24 @@
-import type { Rect, Size } from '@/types/geometry';
+import type { Rect } from '@/types/geometry';
 
-import { clamp } from '@/rules/numbers';
+import { centredIn, keptIn } from './rects';
 
-/** Grows a rectangle about its centre, as far as the area allows, and keeps it whole inside the area. */
-export function magnify(rect: Rect, area: Size, factor: number): Rect {
+/** The space that a card may grow into, and the controls that stay drawn above it there. */
+export interface Room {
+  limit: Rect;
+  controls: Rect[];
+}
+
+/** A card's place at 1×, and how it is magnified from there. */
+export interface Growth {
+  from: Rect;
+  room: Room;
+  factor: number;
+}
+
+/** Grows a rectangle about its centre, as far as the limit allows, and keeps it whole inside the limit. */
+export function magnify(rect: Rect, limit: Rect, factor: number): Rect {
   if (factor === 1) return rect;
-  const width = Math.min(rect.width * factor, area.width);
-  const height = Math.min(rect.height * factor, area.height);
-  return {
-    width,
-    height,
-    left: clamp(rect.left - (width - rect.width) / 2, 0, area.width - width),
-    top: clamp(rect.top - (height - rect.height) / 2, 0, area.height - height),
-  };
+  const width = Math.min(rect.width * factor, limit.width);
+  const height = Math.min(rect.height * factor, limit.height);
+  return keptIn(centredIn({ width, height }, rect), limit);
 }
