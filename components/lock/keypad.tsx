@@ -43,7 +43,8 @@ function Key(props: TouchableProps) {
 }
 
 const styles = StyleSheet.create({
-  pad: { flexGrow: 1, minWidth: 220, gap: SPACE.s },
+  // Centred, so that the keys stay where they are when the text beside them wraps.
+  pad: { flexGrow: 1, minWidth: 220, justifyContent: 'center', gap: SPACE.s },
   gap: { flex: 1 },
   key: {
     flex: 1,

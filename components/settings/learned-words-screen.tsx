@@ -8,10 +8,11 @@ import { List, listStyles } from '@/components/ui/list';
 import { RoundButton } from '@/components/ui/round-button';
 import { Screen } from '@/components/ui/screen';
 import { useApp, useAppState } from '@/hooks/use-app';
+import { foldText } from '@/rules/words/text';
 import type { WordStat } from '@/types/words';
 
 const byUses = (a: WordStat, b: WordStat) =>
-  b.count - a.count || (a.word.toLowerCase() < b.word.toLowerCase() ? -1 : 1);
+  b.count - a.count || (foldText(a.word) < foldText(b.word) ? -1 : 1);
 
 export function LearnedWordsScreen() {
   const { t } = useTranslation();
