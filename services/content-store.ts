@@ -17,13 +17,15 @@ import type { Services } from './interfaces/services';
 import { openRecordStore } from './record-store';
 import { openSpareCopy, type SpareCopy } from './spare-copy';
 
+type Needs = Pick<Services, 'store' | 'spareStore' | 'clock'>;
+
 /** A file system that does not answer must not keep anyone from their stories. */
 const SPARE_WAIT_MS = 2000;
 
 const releaseOf = (file: string): StoredRecord => ({ kind: 'released', file });
 const onlyRemoves = (changes: RecordChanges) => changes.size > 0 && ![...changes.values()].some(Boolean);
 
-function openSpareInTime({ spareStore, clock }: Services): Promise<SpareCopy> | undefined {
+function openSpareInTime({ spareStore, clock }: Needs): Promise<SpareCopy> | undefined {
   if (!spareStore) return undefined;
   return new Promise((resolve, reject) => {
     const cancel = clock.after(SPARE_WAIT_MS, reject);
@@ -32,7 +34,7 @@ function openSpareInTime({ spareStore, clock }: Services): Promise<SpareCopy> | 
 }
 
 /** The stories, photos and settings as records, with the account of which files edits have let go of. */
-export async function openContentStore(services: Services) {
+export async function openContentStore(services: Needs) {
   const store = await openRecordStore(services.store, openSpareInTime(services));
   const assembly = assemble(store.records);
   const { storyRecords, altered, incomplete } = assembly;

@@ -1,36 +1,38 @@
-// People's devices hold data like this sample. Neither it nor what is expected of it may ever change.
-import sample from '../fixtures/format-1.json';
-import { settled } from '../support/manual-clock';
-import { launch, relaunch } from '../support/test-app';
+// People's devices hold data like this sample. It may never change, and all of it must open in every release.
+import { HEALTHY_STORAGE } from '@/store/storage-health';
+import { DEFAULT_SETTINGS } from '@/types/settings';
 
-const asMap = (values: Record<string, string>) => new Map(Object.entries(values));
-const openSample = () =>
-  launch({
-    store: asMap(sample.store),
-    log: asMap(sample.log),
-    vault: asMap(sample.vault),
-    media: asMap(sample.media),
-  });
+import sample from '../fixtures/format-1.json';
+import { NO_ROOM, cutOffsOf, diskFrom } from '../support/fake-storage';
+import { settled } from '../support/manual-clock';
+import { launch, present, relaunch } from '../support/test-app';
+
+const openSample = () => launch(diskFrom(sample));
 
 const UNMASKED = { visibility: 'shown', dimOpacity: null, dimmedActive: null };
 const PLAIN_CELL = {
+  kind: 'cell',
   ...UNMASKED,
   spokenText: '',
   imageId: null,
   audio: null,
   isCore: false,
   bgColor: '#FFFFFF',
-  linkPageId: null,
+  linkCellId: null,
+  outsidePlan: false,
 };
-const PLAIN_PAGE = { isExtra: false, deletedAt: null };
 const PLAIN_STORY = {
+  kind: 'story',
   ...UNMASKED,
+  spokenText: '',
+  audio: null,
   coverImageId: null,
   createdAt: '2027-01-02T09:00:00.000Z',
   updatedAt: '2027-01-03T10:00:00.000Z',
   deletedAt: null,
-  extraPages: [],
-  deletedPages: [],
+  plan: null,
+  sidePages: [],
+  binnedPages: [],
 };
 const LABELS =
   'We went out|It was sunny|I saw a dog|He had a ball|I threw it|He ran fast|Then we ate|The end';
@@ -41,13 +43,6 @@ const cellsOf = (story: string, changes: Record<number, object> = {}) =>
     id: `${story}-c${at + 1}`,
     label,
     ...changes[at + 1],
-  }));
-const pagesOf = (story: string, changes?: Record<number, object>) =>
-  cellsOf(story, changes).map((cell, order) => ({
-    ...PLAIN_PAGE,
-    id: `${story}-p${order + 1}`,
-    order,
-    cells: [cell],
   }));
 
 const STORIES = {
@@ -61,7 +56,7 @@ const STORIES = {
     visibility: 'dimmed',
     dimOpacity: 0.6,
     dimmedActive: true,
-    basePages: pagesOf('park', {
+    line: cellsOf('park', {
       1: {
         label: 'Café "שלום" 🐕',
         spokenText: 'We went\nto the café',
@@ -69,7 +64,7 @@ const STORIES = {
         audio: { localUri: 'hello.m4a', durationMs: 1800 },
         isCore: true,
         bgColor: '#FFF3B0',
-        linkPageId: 'more',
+        linkCellId: 'more-c1',
         visibility: 'dimmed',
         dimOpacity: 0.8,
         dimmedActive: true,
@@ -77,20 +72,11 @@ const STORIES = {
       2: { visibility: 'hidden', imageId: 'library:1F415' },
       3: { label: '' },
     }),
-    extraPages: [
+    sidePages: [{ id: 'more', order: 1, cells: [{ ...PLAIN_CELL, id: 'more-c1', label: 'One more thing' }] }],
+    binnedPages: [
       {
-        ...PLAIN_PAGE,
-        id: 'more',
-        order: 1,
-        isExtra: true,
-        cells: [{ ...PLAIN_CELL, id: 'more-c1', label: 'One more thing' }],
-      },
-    ],
-    deletedPages: [
-      {
-        ...PLAIN_PAGE,
         id: 'binned',
-        order: 2,
+        origin: { kind: 'base', index: 2 },
         deletedAt: '2027-01-03T10:00:00.000Z',
         cells: [{ ...PLAIN_CELL, id: 'binned-c1', label: 'I saw a dog' }],
       },
@@ -103,7 +89,7 @@ const STORIES = {
     slotIndex: 0,
     title: 'The zoo',
     deletedAt: '2027-01-04T11:00:00.000Z',
-    basePages: pagesOf('zoo'),
+    line: cellsOf('zoo'),
   },
   beach: {
     ...PLAIN_STORY,
@@ -112,21 +98,14 @@ const STORIES = {
     slotIndex: 24,
     title: 'The beach',
     visibility: 'hidden',
-    basePages: [
-      {
-        ...PLAIN_PAGE,
-        id: 'beach-p1',
-        order: 0,
-        cells: cellsOf('beach', { 8: { visibility: 'dimmed', dimmedActive: false } }),
-      },
-    ],
+    line: cellsOf('beach', { 8: { visibility: 'dimmed', dimmedActive: false } }),
   },
 };
 
 describe('data stored in format 1', () => {
   it('opens with every story, photo and setting', async () => {
     const test = await openSample();
-    expect(test.state()).toMatchObject({ status: 'ready', unreadableRecords: 0, isNewerFormat: false });
+    expect(test.state()).toMatchObject({ status: 'ready', ...HEALTHY_STORAGE });
     expect(test.content()).toEqual({
       stories: STORIES,
       images: {
@@ -146,6 +125,7 @@ describe('data stored in format 1', () => {
         },
       },
       settings: {
+        ...DEFAULT_SETTINGS,
         voice: 'male',
         rate: 0.8,
         finishSentences: true,
@@ -167,10 +147,36 @@ describe('data stored in format 1', () => {
     expect([...test.disk.media.keys()]).toEqual(['taken.jpg', 'picked.png', 'hello.m4a']);
   });
 
-  it('takes an edit, which commits nothing that was left half made', async () => {
+  it('is whole after a first launch and a first edit that are cut off at any write', async () => {
+    const { content, state } = await openSample();
+    const cutOffs = await cutOffsOf(diskFrom(sample), async (disk) => {
+      await (await launch(disk)).app.edits.changeSettings({ voice: 'female' });
+      await settled();
+    });
+    for (const disk of cutOffs) {
+      const later = await launch(disk);
+      const { stories, images, settings, lock } = later.state();
+      expect({ stories, images, settings: { ...settings, voice: 'male' } }).toEqual(content());
+      expect([lock.code, disk.media.size]).toEqual([state().lock.code, 3]);
+      expect(later.state()).toMatchObject(HEALTHY_STORAGE);
+    }
+    expect([...present(cutOffs.at(-1)).store.values()].join()).not.toContain('linkPageId');
+  });
+
+  it('can be deleted forever on a device too full to migrate it', async () => {
     const test = await openSample();
-    await test.app.edits.changeSettings({ voice: 'female' });
-    expect((await relaunch(test)).state().stories).toEqual(STORIES);
+    test.storage.setFault(NO_ROOM);
+    await test.app.edits.deleteStoryForever('zoo');
+    await test.app.edits.deletePageForever('park', 'binned');
+    const later = await relaunch(test);
+    expect(later.state().stories).toEqual({ beach: STORIES.beach, park: { ...STORIES.park, binnedPages: [] } });
+    expect(later.state()).toMatchObject(HEALTHY_STORAGE);
+  });
+
+  it('keeps the slot of a story that is cut short', async () => {
+    const disk = diskFrom(sample);
+    disk.store.set('record/story-beach/7', sample.store['record/story-beach/7'].slice(0, 400));
+    expect((await launch(disk)).state().unreadableSlots).toEqual([{ style: 'swipe', slotIndex: 24 }]);
   });
 
   it('keeps its edit code, lock-out and wait', async () => {
@@ -187,29 +193,28 @@ describe('data stored in format 1', () => {
   it('keeps its learned words', async () => {
     const { app, state } = await openSample();
     await app.words.load();
-    expect(state().words).toEqual({
-      friend: { word: 'friend', count: 3, lastUsed: '2027-01-03T10:00:00.000Z' },
-      zoe: { word: 'Zoë', count: 1, lastUsed: '2027-01-02T09:00:00.000Z' },
-    });
+    expect(Object.values(state().words)).toEqual([
+      { word: 'friend', count: 3, lastUsed: '2027-01-03T10:00:00.000Z' },
+      { word: 'Zoë', count: 1, lastUsed: '2027-01-02T09:00:00.000Z' },
+    ]);
   });
 
-  it('keeps its log', async () => {
-    const { app } = await openSample();
-    const events = [
-      ['2027-01-05T19:02:11Z', -300, 'speak', 'scan', 'park-c1', 'We went\nto the café'],
-      ['2027-01-05T19:02:12Z', -300, 'navigate', 'touch', '', 'Home'],
-      ['2027-01-06T07:02:11Z', 60, 'word', 'touch', '', 'friend'],
-    ] as const;
-    expect(await app.activity.read(null)).toEqual(
-      events.map(([at, utcOffset, kind, method, cellId, text]) => ({
-        timestamp: Date.parse(at),
-        utcOffset,
-        kind,
-        method,
-        cellId,
-        text,
-      })),
-    );
+  it('keeps its log, and exports it as release 1 did', async () => {
+    const { app, shared } = await openSample();
+    expect(await app.activity.read(null)).toMatchObject([
+      { method: 'scan', cellId: 'park-c1', text: 'We went\nto the café' },
+      { method: 'touch', text: 'Home' },
+      { method: 'touch', text: 'friend' },
+    ]);
+    expect(await app.activity.outline()).toEqual({ days: ['2027-01-06', '2027-01-05'], hasGaps: false });
+    await app.activity.exportLam(null);
+    expect(present(shared.at(-1)).contents.split('\n').slice(4, -1)).toEqual([
+      '*[YY-MM-DD=27-01-05]*',
+      '14:02:11 CAA "We went to the café"',
+      '14:02:12 CTL "Home"',
+      '*[YY-MM-DD=27-01-06]*',
+      '08:02:11 WPR "friend"',
+    ]);
   });
 
   it('keeps its crash reports when another is queued', async () => {

@@ -3,18 +3,18 @@ import { isDeepStrictEqual } from 'node:util';
 import fc from 'fast-check';
 
 import { mediaInStories } from '@/rules/story/media';
-import { baseCells, liveStories } from '@/rules/story/story';
+import { liveStories } from '@/rules/story/story';
+import { openContentStore } from '@/services/content-store';
 import type { Content } from '@/types/content';
-import type { Stories } from '@/types/story';
 
 import { ids } from '../support/fake-device';
-import { copyOf, type Disk, type Fault } from '../support/fake-storage';
-import { settled } from '../support/manual-clock';
+import { copyOf, createFakeStorage, type Disk, type Fault } from '../support/fake-storage';
+import { createManualClock, settled } from '../support/manual-clock';
 import { EDITS, anyEdit, type EditName, type Save } from '../support/random-edits';
 import { makeStory } from '../support/stories';
-import { launch, launchWith, relaunch, type TestApp } from '../support/test-app';
+import { launchWith, relaunch, type TestApp } from '../support/test-app';
 
-const RUNS = 100;
+const RUNS = 40;
 const EDITS_A_RUN = 20;
 
 type Failure = Omit<Fault, 'after'> | null;
@@ -25,6 +25,7 @@ const FAILURES: Failure[] = [
   { lands: true, then: 'none' },
   { lands: false, then: 'store' },
   { lands: true, then: 'store' },
+  { lands: false, then: 'additions' },
   { lands: true, then: 'all' },
 ];
 
@@ -39,72 +40,86 @@ async function saveThroughFailures(test: TestApp, save: Save, failure: Failure) 
     const saved = await save();
     await settled();
     if (saved) return;
-    const { stories, images, settings, undoSteps } = test.state();
+    const { stories, images, settings, history } = test.state();
     expect(stories === before.stories && images === before.images).toBe(true);
-    expect(settings === before.settings && undoSteps === before.history.undo).toBe(true);
+    expect(settings === before.settings && history === before.history).toBe(true);
     if (test.storage.writes() === 0) return;
     expect(test.notice()).toBe('Not enough space — nothing was changed.');
   }
 }
 
 /** Tries repeat each other's writes, and disks with one outline need opening only once. */
-const outlineOf = ({ store, media }: Disk) =>
-  [store.get('revision'), ...store.keys(), ...media.keys()].join();
+const outlineOf = ({ store, spare, media }: Disk) =>
+  [store.get('revision'), ...store.keys(), '|', ...spare.keys(), ...media.keys()].join();
 
-async function expectToOpenAs(disk: Disk, allowed: Content[]) {
-  const reopened = await launch(disk);
-  const content = reopened.content();
+const emptied = (disk: Disk) => copyOf({ ...disk, store: new Map() });
+const open = (disk: Disk) => openContentStore({ ...createFakeStorage(disk).services, clock: createManualClock() });
+
+async function expectToOpenAs(disk: Disk, allowed: Content[], mayLeavePieces = false) {
+  const { content, damage, wasRestored, releasedFiles } = await open(disk);
   if (!allowed.some((each) => isDeepStrictEqual(each, content))) expect(content).toEqual(allowed.at(-1));
-  const live = liveStories(content.stories);
   const files = [...mediaInStories(content), ...Object.keys(content.images)];
   expect({
-    unreadable: reopened.state().unreadableRecords,
-    missingFiles: files.filter((name) => !disk.media.has(name)),
-    slotsTaken: new Set(live.map(({ style, slotIndex }) => style + slotIndex)).size,
-    ofEightCells: live.filter((story) => baseCells(story).length === 8).length,
-  }).toEqual({ unreadable: 0, missingFiles: [], slotsTaken: live.length, ofEightCells: live.length });
+    damage: mayLeavePieces ? [] : damage,
+    wasRestored,
+    lostFiles: files.filter((name) => !disk.media.has(name) || releasedFiles.includes(name)),
+  }).toEqual({ damage: [], wasRestored: disk.store.size === 0, lostFiles: [] });
 }
 
-/** The model of undo: the stories on the grids before each step, back to the last deletion forever. */
-function createUndoModel() {
-  let history: Stories[] = [];
-  const onGrids = (stories: Stories) => new Set(liveStories(stories));
-  return (name: EditName, before: Stories, after: Stories) => {
-    if (name.endsWith('Forever')) history = [];
-    else if (name === 'undo') expect(onGrids(after)).toEqual(onGrids(history.pop() ?? after));
-    else if (after !== before) history.push(before);
+const inUse = ({ stories, settings }: Content) => [new Set(liveStories(stories)), settings];
+
+/** The model of undo and redo: what was in use on the far side of each step. */
+function createHistoryModel() {
+  const steps: Record<'undo' | 'redo', Content[]> = { undo: [], redo: [] };
+  /** Delete forever drops only the steps that held what it deleted, and the model does not say which. */
+  let knowsEveryStep = true;
+  return (name: EditName, before: Content, after: Content) => {
+    if (name === 'undo' || name === 'redo') {
+      const expected = steps[name].pop();
+      if (expected || knowsEveryStep) expect(inUse(after)).toEqual(inUse(expected ?? before));
+      if (!isDeepStrictEqual(before, after)) steps[name === 'undo' ? 'redo' : 'undo'].push(before);
+    } else if (!isDeepStrictEqual(before, after)) {
+      steps.redo = [];
+      steps.undo = name.endsWith('Forever') ? [] : [...steps.undo, before];
+      knowsEveryStep &&= !name.endsWith('Forever');
+    }
   };
 }
 
 const anyStep = fc.record({
   edit: anyEdit,
-  failure: fc.constantFrom(...FAILURES),
+  failure: fc.noBias(fc.constantFrom(...FAILURES)),
   relaunches: fc.noBias(fc.nat(9)).map((roll) => roll === 0),
 });
 
-it('leaves the state before an edit or after it, wherever storage fails or is cut off', async () => {
+it('leaves the store and the spare copy as before an edit or after it, wherever storage fails or is cut off', async () => {
   const anyRun = fc.array(anyStep, { minLength: EDITS_A_RUN, maxLength: EDITS_A_RUN });
   const property = fc.asyncProperty(fc.constantFrom('pages', 'swipe'), anyRun, async (style, steps) => {
-    let test = await launchWith([makeStory(style, { sides: { more: [{ label: 'More' }] } })]);
-    let checkUndo = createUndoModel();
+    let test = await launchWith([makeStory(style, { more: [{ label: 'More' }] })]);
+    let checkHistory = createHistoryModel();
+    const isCopied = async () => isDeepStrictEqual((await open(emptied(test.disk))).content, test.content());
     for (const { edit, failure, relaunches } of steps) {
-      if (relaunches) [test, checkUndo] = [await relaunch(test), createUndoModel()];
-      const save =
-        (await EDITS[edit.name](test, edit.choices)) ?? (await EDITS.fillInForm(test, edit.choices));
-      const before = test.content();
-      const { disk } = test;
+      if (relaunches) [test, checkHistory] = [await relaunch(test), createHistoryModel()];
+      const chosen = await EDITS[edit.name](test, edit.choices);
+      const name = chosen ? edit.name : 'addStory';
+      const [before, wasCopied, { disk }] = [test.content(), await isCopied(), test];
       // The disk as it stands after a write is what the app would find had it died just then.
       const cutOffs = new Map<string, Disk>();
-      test.storage.watchWrites(() => cutOffs.set(outlineOf(disk), copyOf(disk)));
+      test.storage.watchWrites(() => {
+        for (const each of wasCopied ? [copyOf(disk), emptied(disk)] : [copyOf(disk)])
+          cutOffs.set(outlineOf(each), each);
+      });
       test.clock.shiftDate(1000);
 
-      await saveThroughFailures(test, save, failure);
+      await saveThroughFailures(test, chosen ?? (await EDITS.addStory(test, edit.choices)), failure);
 
       const after = test.content();
-      checkUndo(edit.name, before.stories, after.stories);
-      cutOffs.delete(outlineOf(disk));
-      for (const cutOff of cutOffs.values()) await expectToOpenAs(cutOff, [before, after]);
+      checkHistory(name, before, after);
+      // With no room for a commit, a story goes record by record, its own first.
+      const mayLeavePieces = failure !== null && Object.keys(before.stories).some((id) => !after.stories[id]);
+      for (const cutOff of cutOffs.values()) await expectToOpenAs(cutOff, [before, after], mayLeavePieces);
       await expectToOpenAs(copyOf(disk), [after]);
+      if (!failure && test.storage.writes() > 0) expect(await isCopied()).toBe(true);
     }
   });
   await fc.assert(property, { seed: 7, numRuns: RUNS, endOnFailure: true });

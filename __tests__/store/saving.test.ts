@@ -1,97 +1,166 @@
 import { countTo } from '@/rules/numbers';
-import { liveCells } from '@/rules/story/story';
+import { FORMAT } from '@/rules/storage/envelope';
+import type { Story } from '@/types/story';
 
-import { FULL_DEVICE, copyOf, type Disk } from '../support/fake-storage';
+import { FULL_DEVICE, NO_ROOM, copyOf, keyOf } from '../support/fake-storage';
 import { settled } from '../support/manual-clock';
 import { makeStory } from '../support/stories';
-import { cellAt, diskWith, launch, launchWith, present, relaunch } from '../support/test-app';
+import { cellAt, diskWith, launch, launchWith, present, relaunch, type TestApp } from '../support/test-app';
 
-const NEWER = '{"format":2,"data":{"shape":"unknown"}}';
+const NEWER = JSON.stringify({ format: FORMAT + 1, data: { shape: 'unknown' } });
+const audio = { localUri: 'old.m4a', durationMs: 900 };
 
-async function twoStoriesAndAStrayFile() {
-  const disk = await diskWith(
-    [makeStory('arrows', { id: 'park', sides: { more: [{}] } }), makeStory('pages', { id: 'zoo' })],
-    { tracking: true, wordLearning: true },
-  );
-  disk.media.set('stray.jpg', 'photo');
-  return disk;
-}
-const keyOf = (disk: Disk, name: string) => present([...disk.store.keys()].find((key) => key.includes(name)));
-
-it('a full device changes nothing, leaves no file, and takes the same draft once there is room', async () => {
-  const test = await launchWith([makeStory('arrows', { id: 'park' })]);
-  const imageId = await test.app.media.attachPhoto('draft', 'file:///tmp/photo', 'camera');
-  const save = () => test.app.edits.saveCell('park', cellAt(test.story('park'), 1).id, { imageId });
-  const [content, disk] = [test.content(), copyOf(test.disk)];
-  test.storage.setFault({ after: 2, lands: false, then: 'none' });
-  expect(await save()).toBe(false);
-  expect(test.notice()).toBe('Not enough space — nothing was changed.');
-  expect([test.content(), test.disk]).toEqual([content, disk]);
-  expect(await save()).toBe(true);
-  expect([...test.disk.media.keys()]).toEqual([imageId]);
-});
-
-it('unused media is swept at launch, and not before, while undo can still want it', async () => {
-  const audio = { localUri: 'old.m4a', durationMs: 900 };
-  const test = await launchWith([makeStory('arrows', { id: 'park', cells: { 1: { audio } } })]);
-  test.disk.media.set('old.m4a', 'sound');
-  await test.app.edits.saveCell('park', cellAt(test.story('park'), 1).id, { audio: null });
-  await test.clock.advance(60_000);
-  expect(test.disk.media.size).toBe(1);
-  expect((await relaunch(test)).disk.media.size).toBe(0);
-});
-
-describe('a record that cannot be read', () => {
-  it.each<[string, (stored: string) => string]>([
-    ['cut short', (stored) => stored.slice(0, 80)],
-    ['empty', () => ''],
-    ['of the wrong shape', (stored) => stored.replace('"arrows"', '"spiral"')],
-  ])('is reported and kept, with its pages and all media, when it is %s', async (_name, damage) => {
-    const disk = await twoStoriesAndAStrayFile();
-    const key = keyOf(disk, 'story-park');
-    const intact = present(disk.store.get(key));
-    disk.store.set(key, damage(intact));
-    let test = await launch(disk);
-    for (const title of ['One', 'Two']) {
-      expect([test.state().unreadableRecords, Object.keys(test.state().stories)]).toEqual([1, ['zoo']]);
-      expect(await test.app.edits.renameStory('zoo', title)).toBe(true);
-      await settled();
-      test = await relaunch(test);
-    }
-    expect([test.disk.store.get(key), test.disk.media.has('stray.jpg')]).toEqual([damage(intact), true]);
-    test.disk.store.set(key, intact);
-    expect((await relaunch(test)).story('park').sidePages).toHaveLength(1);
+const twoStories = () =>
+  diskWith([makeStory('arrows', { id: 'park' }), makeStory('pages', { id: 'zoo' })], {
+    tracking: true,
+    wordLearning: true,
   });
 
-  it('loses no story when it is the pointer', async () => {
-    const disk = await twoStoriesAndAStrayFile();
-    disk.store.set('revision', '{');
-    const test = await launch(disk);
-    await test.app.edits.renameStory('zoo', 'The zoo');
-    const titles = Object.values((await relaunch(test)).state().stories).map(({ title }) => title);
-    expect(titles.sort()).toEqual(['The park', 'The zoo']);
+async function launchWithRecording(...others: Story[]) {
+  const park = makeStory('arrows', { id: 'park', cells: { 1: { audio } }, sides: { more: [{ label: 'Secret' }] } });
+  const disk = await diskWith([park, ...others]);
+  disk.media.set(audio.localUri, 'sound');
+  return launch(disk);
+}
+
+const firstCell = (test: TestApp, storyId = 'park') => cellAt(test.story(storyId), 1).id;
+const filesOf = ({ disk }: TestApp) => [...disk.media.keys()];
+
+describe('a save that fails', () => {
+  it('on a full device changes nothing, leaves no file, and takes the same draft once there is room', async () => {
+    const test = await launchWith([makeStory('arrows', { id: 'park' })]);
+    const imageId = await test.app.media.attachPhoto('draft', 'file:///tmp/photo', 'camera');
+    const save = () => test.app.edits.saveCell('park', firstCell(test), { imageId });
+    const [content, disk] = [test.content(), copyOf(test.disk)];
+    test.storage.setFault({ after: 2, lands: false, then: 'none' });
+    expect(await save()).toBeNull();
+    expect(test.notice()).toBe('Not enough space — nothing was changed.');
+    expect([test.content(), test.disk]).toEqual([content, disk]);
+    await save();
+    expect([filesOf(test), test.notice()]).toEqual([[imageId], undefined]);
+  });
+
+  it.each([
+    ['database or disk is full (code 13 SQLITE_FULL)', /^Not enough space/],
+    ['write failed: ENOSPC (No space left on device)', /^Not enough space/],
+    ['Failed to write manifest file.Error Domain=NSCocoaErrorDomain Code=640', /^Not enough space/],
+    ['QuotaExceededError', /^Not enough space/],
+    ['disk I/O error (code 10 SQLITE_IOERR)', /storage failed — nothing was changed/],
+  ])('with "%s" names its cause', async (message, notice) => {
+    const test = await launchWith([makeStory('arrows', { id: 'park' })]);
+    test.storage.setFault({ ...FULL_DEVICE, message });
+    await test.app.edits.renameStory('park', 'The zoo');
+    expect(test.notice()).toMatch(notice);
+  });
+
+  it.each<[string, (test: TestApp) => Promise<unknown>]>([
+    ['an opacity of 1', (test) => test.app.edits.saveCell('park', firstCell(test), { dimOpacity: 1 })],
+    [
+      'a length that is no number',
+      (test) => test.app.edits.saveCell('park', firstCell(test), { audio: { ...audio, durationMs: NaN } }),
+    ],
+    ['a rate out of range', (test) => test.app.edits.changeSettings({ rate: 9 })],
+    ['a title of megabytes', (test) => test.app.edits.renameStory('park', 'x'.repeat(2_000_000))],
+  ])('for %s, which the next launch could not read, writes nothing', async (_name, save) => {
+    const test = await launchWith([makeStory('arrows', { id: 'park' })]);
+    const disk = copyOf(test.disk);
+    expect(await save(test)).toBeNull();
+    expect([test.notice(), test.disk]).toEqual([expect.stringContaining('cannot store'), disk]);
+  });
+});
+
+describe('a file', () => {
+  it('that an edit let go of is deleted at the next launch, and not while undo can want it', async () => {
+    const test = await launchWithRecording();
+    await test.app.edits.saveCell('park', firstCell(test), { audio: null });
+    await test.clock.advance(60_000);
+    expect(filesOf(test)).toEqual(['old.m4a']);
+    const later = await relaunch(test);
+    expect([filesOf(later), later.state().strayFiles]).toEqual([[], []]);
+    expect([...later.disk.store.keys()].join()).not.toContain('old.m4a');
+  });
+
+  it('stays while a duplicate has it, and goes once that lets go too', async () => {
+    let test = await launchWithRecording(makeStory('pages', { id: 'copy', cells: { 1: { audio } } }));
+    for (const [storyId, files] of [
+      ['park', ['old.m4a']],
+      ['copy', []],
+    ] as const) {
+      await test.app.edits.saveCell(storyId, firstCell(test, storyId), { audio: null });
+      test = await relaunch(test);
+      expect(filesOf(test)).toEqual(files);
+    }
+  });
+
+  it('that an undo took back stays, even if its story is then lost', async () => {
+    const test = await launchWithRecording();
+    await test.app.edits.saveCell('park', firstCell(test), { audio: null });
+    await test.app.history.undo();
+    await settled();
+    for (const key of test.disk.store.keys()) if (key.includes('park')) test.disk.store.delete(key);
+    test.disk.spare.clear();
+    expect(filesOf(await relaunch(test))).toEqual(['old.m4a']);
+  });
+
+  it('that was expected, and that no edit came to name, is gone after a relaunch or a drop', async () => {
+    const test = await launchWithRecording();
+    await test.app.saving.expectFiles(['used.m4a', 'unused.png']);
+    for (const name of ['used.m4a', 'unused.png']) test.disk.media.set(name, 'imported');
+    await test.app.edits.saveCell('park', 'more', { audio: { ...audio, localUri: 'used.m4a' } });
+    const later = await relaunch(test);
+    expect([filesOf(later), later.state().images]).toEqual([['old.m4a', 'used.m4a'], {}]);
+    await test.app.saving.dropFiles(['used.m4a', 'unused.png']);
+    expect(filesOf(test)).toEqual(['old.m4a', 'used.m4a']);
+  });
+});
+
+describe('Delete forever on a full device', () => {
+  const everythingIn = ({ disk }: TestApp) => [...disk.store, ...disk.spare].map(([, value]) => value).join();
+
+  it('deletes a story, from the spare copy too, and frees the room of its recordings', async () => {
+    const test = await launchWithRecording(makeStory('pages', { id: 'zoo' }));
+    await test.app.edits.deleteStory('park');
+    test.storage.setFault(NO_ROOM);
+    expect(await test.app.edits.deleteStoryForever('park')).not.toBeNull();
+    const later = await relaunch(test);
+    expect([Object.keys(later.state().stories), filesOf(test)]).toEqual([['zoo'], []]);
+    expect(later.state()).toMatchObject({ unreadableRecords: 0, wasRestored: false });
+    expect(everythingIn(test)).not.toContain('Secret');
+  });
+
+  it('deletes a page', async () => {
+    const test = await launchWithRecording();
+    await test.app.edits.deletePage('park', 'more');
+    await settled();
+    test.storage.setFault(NO_ROOM);
+    await test.app.edits.deletePageForever('park', present(test.story('park').binnedPages[0]).id);
+    expect((await relaunch(test)).story('park').binnedPages).toEqual([]);
+    expect(everythingIn(test)).not.toContain('Secret');
   });
 });
 
 describe('data from a newer format', () => {
   it.each(['story-park', 'revision'])('in %s lets the rest be told, and nothing is written', async (name) => {
-    const disk = await twoStoriesAndAStrayFile();
+    const disk = await twoStories();
+    await settled();
     disk.store.set(keyOf(disk, name), NEWER);
     disk.log.set('log/000000001/2020-01-01', '{"format":1,"data":[[0,0,"speak","touch","c","Old"]]}');
+    const before = copyOf(disk);
     const test = await launch(disk);
     const { edits, player, words, reportCrash } = test.app;
-    expect(await edits.renameStory('zoo', 'The zoo')).toBe(false);
-    expect(await edits.changeSettings({ voice: 'male' })).toBe(false);
+    expect(await edits.renameStory('zoo', 'The zoo')).toBeNull();
+    expect(await edits.changeSettings({ voice: 'male' })).toBeNull();
     expect(test.notice()).toMatch(/newer version/);
     void player.open(test.story('zoo'));
     await words.countPick('draft', 'friend');
     reportCrash(new Error('Broken'));
-    await test.clock.advance(60_000);
-    expect([test.sound.said(), test.storage.writes()]).toEqual([['The park'], 0]);
+    await test.clock.advance(2000);
+    expect([test.sound.said(), disk]).toEqual([['The park'], before]);
   });
 
   it('is not overwritten in the lock, the learned words or the crash queue', async () => {
-    const disk = await twoStoriesAndAStrayFile();
+    const disk = await twoStories();
+    await settled();
     disk.vault.set('edit-lock', NEWER);
     for (const key of ['crashes', 'words/6']) disk.store.set(key, NEWER);
     const before = copyOf(disk);
@@ -113,7 +182,7 @@ it('a second copy of the app says that the data is open elsewhere, and writes no
 });
 
 it('stories can be told on a device that is full at launch', async () => {
-  const test = await launch(await twoStoriesAndAStrayFile());
+  const test = await launch(await twoStories());
   test.storage.setFault(FULL_DEVICE);
   await test.app.start();
   test.app.player.show('park');
@@ -121,15 +190,18 @@ it('stories can be told on a device that is full at launch', async () => {
   void test.app.player.tap(1);
   await settled();
   expect([test.sound.said(), test.notice()]).toEqual([['We went out'], undefined]);
-  expect(test.app.activity.hasGaps()).toBe(true);
+  expect(await test.app.activity.outline()).toMatchObject({ hasGaps: true });
 });
 
-it('no value nears 1 MB with thousands of pages of the longest text', async () => {
-  const longest = countTo(8).map(() => ({ label: '🐕'.repeat(80), spokenText: '🐕'.repeat(300) }));
-  const sides = Object.fromEntries(countTo(2000).map((page) => [`page${page}`, longest]));
-  const test = await launchWith([makeStory('swipe', { id: 'park', sides })]);
-  await test.app.edits.addPage('park');
+it('no value nears 1 MB in a story of thousands of the longest cells, and an edit rewrites little', async () => {
+  const longest = { label: '\ud83d'.repeat(80), spokenText: '🐕'.repeat(300) };
+  const sides = Object.fromEntries(countTo(500).map((page) => [`page${page}`, [longest]]));
+  const test = await launchWith([makeStory('swipe', { id: 'park', more: countTo(3000).map(() => longest), sides })]);
+  const keys = new Set(test.disk.store.keys());
+  await test.app.edits.saveCell('park', cellAt(test.story('park'), 2000).id, { label: 'Changed' });
+  await settled();
   const sizes = [...test.disk.store.values()].map((value) => Buffer.byteLength(value));
-  expect(Math.max(...sizes)).toBeLessThan(1_000_000);
-  expect(liveCells(test.story('park'))).toHaveLength(8 * 2002);
-}, 60_000);
+  expect(Math.max(...sizes)).toBeLessThan(300_000);
+  expect([...test.disk.store.keys()].filter((key) => !keys.has(key))).toEqual(['record/run-park-19/2']);
+  expect((await relaunch(test)).story('park')).toEqual(test.story('park'));
+});

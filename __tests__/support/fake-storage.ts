@@ -12,6 +12,10 @@ export const copyOf = (disk: Partial<Disk> = {}): Disk => ({
   media: new Map(disk.media),
 });
 
+/** A stored sample as a disk. */
+export const diskFrom = (sample: Partial<Record<keyof Disk, Record<string, string>>>): Disk =>
+  copyOf(Object.fromEntries(Object.entries(sample).map(([area, values]) => [area, new Map(Object.entries(values))])));
+
 export interface Fault {
   /** How many writes succeed first. */
   after: number;
@@ -24,6 +28,33 @@ export interface Fault {
 }
 
 export const FULL_DEVICE: Fault = { after: 0, lands: false, then: 'all' };
+
+/** Nothing can be written, but anything can be removed. */
+export const NO_ROOM: Fault = { ...FULL_DEVICE, then: 'additions' };
+
+/** The key under which a record, or the pointer, is stored. */
+export function keyOf(disk: Disk, name: string): string {
+  const key = [...disk.store.keys()].find((each) => each.includes(name));
+  if (!key) throw new Error(`Nothing is stored for ${name}`);
+  return key;
+}
+
+/** Runs a task on a copy of a disk. Gives the disk as it stood at the start and after each write. */
+export async function cutOffsOf(start: Disk, task: (disk: Disk) => Promise<unknown>): Promise<Disk[]> {
+  const disk = copyOf(start);
+  const cutOffs = [copyOf(disk)];
+  const noting = <Result>(result: Result) => {
+    cutOffs.push(copyOf(disk));
+    return result;
+  };
+  for (const area of Object.values(disk)) {
+    const [set, remove] = [area.set.bind(area), area.delete.bind(area)];
+    area.set = (key, value) => noting(set(key, value));
+    area.delete = (key) => noting(remove(key));
+  }
+  await task(disk);
+  return cutOffs;
+}
 
 export function createFakeStorage(disk: Disk) {
   let fault: Fault | null = null;

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 
-import { binOf, liveCells, livePages, liveStories } from '@/rules/story/story';
+import { binOf } from '@/rules/story/bin';
+import { liveCells, liveStories } from '@/rules/story/story';
 import { STYLES, VISIBILITIES, type Mask, type Story } from '@/types/story';
 
-import { LABELS } from './stories';
+import { LABELS, makeCell } from './stories';
 import { present, type TestApp } from './test-app';
 
 export const anyMask: fc.Arbitrary<Partial<Mask>> = fc.record(
@@ -24,57 +25,49 @@ export interface Choices {
   mask: Partial<Mask>;
 }
 
-/** Can be run again after a failure, as an editor would press Save again. */
-export type Save = () => Promise<boolean>;
+/** Can be run again after a failure, as an editor would press Save again. Gives something if it saved. */
+export type Save = () => Promise<unknown>;
 /** Gives nothing when there is nothing to do it to. */
 type Edit = (test: TestApp, choices: Choices) => Save | undefined | Promise<Save | undefined>;
+type Target = Choices & { story: Story; id: string; cellId: string };
 
 const takePhoto = ({ app }: TestApp) => app.media.attachPhoto('draft', 'file:///tmp/photo', 'camera');
-const directionOf = (choice: number) => (choice % 2 ? 1 : -1);
+const slotFor = ({ first, second }: Choices) => ({ style: present(pick(STYLES, first)), slotIndex: second % 2 });
 
-/** An edit of one of the stories on the grids, with one of its pages and one of its cells to hand. */
+/** An edit of one of the stories on the grids, with one of its cells to hand. */
 const ofStory =
-  (
-    edit: (
-      test: TestApp,
-      target: Choices & { story: Story; id: string; pageId: string; cellId: string },
-    ) => ReturnType<Edit>,
-  ): Edit =>
+  (edit: (test: TestApp, target: Target) => ReturnType<Edit>): Edit =>
   (test, choices) => {
     const story = pick(liveStories(test.state().stories), choices.first);
-    if (!story) return undefined;
-    const pageId = present(pick(livePages(story), choices.second)).id;
-    const cellId = present(pick(liveCells(story), choices.second)).id;
-    return edit(test, { ...choices, story, id: story.id, pageId, cellId });
+    const cell = story && pick(liveCells(story), choices.second);
+    return cell && edit(test, { ...choices, story, id: story.id, cellId: cell.id });
   };
 
+/** The same, where nothing needs preparing. */
+const plain = (edit: (edits: TestApp['app']['edits'], target: Target) => Promise<unknown>) =>
+  ofStory((test, target) => () => edit(test.app.edits, target));
+
 export const EDITS = {
-  async fillInForm(test, { first, second, text }) {
-    const slot = { style: present(pick(STYLES, first)), slotIndex: second % 2 };
-    const imageId = second % 3 ? null : await takePhoto(test);
-    const rows = LABELS.map((label, index) => ({ label, imageId: index === 1 ? imageId : null }));
-    return () => test.app.edits.saveStoryForm(slot, { title: text, coverImageId: imageId, rows });
+  async addStory(test, choices) {
+    const imageId = choices.second % 3 ? null : await takePhoto(test);
+    const fill = (blank: Story): Story => ({
+      ...blank,
+      title: choices.text,
+      line: blank.line.map((cell, at) => ({ ...cell, label: present(LABELS[at]), imageId: at ? null : imageId })),
+    });
+    return () => test.app.edits.addStory(slotFor(choices), fill);
   },
-  rename: ofStory(
-    ({ app }, { id, text }) =>
-      () =>
-        app.edits.renameStory(id, text),
-  ),
-  duplicate: ofStory(
-    ({ app }, { id }) =>
-      () =>
-        app.edits.duplicateStory(id),
-  ),
-  deleteStory: ofStory(
-    ({ app }, { id }) =>
-      () =>
-        app.edits.deleteStory(id),
-  ),
-  type: ofStory(
-    ({ app }, { id, cellId, text }) =>
-      () =>
-        app.edits.saveCell(id, cellId, { label: text }),
-  ),
+  rename: plain((edits, { id, text }) => edits.renameStory(id, text)),
+  move: plain((edits, target) => edits.moveStory(target.id, slotFor(target))),
+  duplicate: plain((edits, { id }) => edits.duplicateStory(id)),
+  deleteStory: plain((edits, { id }) => edits.deleteStory(id)),
+  type: plain((edits, { id, cellId, text, mask }) => edits.saveCell(id, cellId, { label: text, ...mask })),
+  deletePage: plain((edits, { id, cellId }) => edits.deletePage(id, cellId)),
+  reorder: plain((edits, { id, cellId, first }) => edits.movePage(id, cellId, first % 2 ? 1 : -1)),
+  addPage: ofStory(({ app: { edits } }, { id, first }) => {
+    const cell = makeCell({ label: 'More' });
+    return () => (first % 2 ? edits.addPage(id, cell) : edits.addSidePage(id, cell));
+  }),
   addMedia: ofStory(async (test, { id, cellId }) => {
     const recording = { uri: 'file:///tmp/recording', extension: 'm4a', durationMs: 900 };
     const audio = test.app.media.attachRecording('draft', recording);
@@ -82,36 +75,9 @@ export const EDITS = {
     return () => test.app.edits.saveCell(id, cellId, { imageId, audio });
   }),
   removeMedia: ofStory(({ app }, { id, story }) => {
-    const cell = liveCells(story).find(({ imageId }) => imageId);
+    const cell = liveCells(story).find(({ audio }) => audio);
     return cell && (() => app.edits.saveCell(id, cell.id, { imageId: null, audio: null }));
   }),
-  link: ofStory(
-    ({ app }, { id, story, pageId }) =>
-      () =>
-        app.edits.saveCell(id, present(liveCells(story)[0]).id, { linkCellId: pageId }),
-  ),
-  mask: ofStory(
-    ({ app }, { id, cellId, mask }) =>
-      () =>
-        app.masks.maskCells(id, [cellId], mask),
-  ),
-  addPage: ofStory(
-    ({ app }, { id }) =>
-      () =>
-        app.edits.addPage(id),
-  ),
-  deletePage: ofStory(
-    ({ app }, { id, pageId }) =>
-      () =>
-        app.edits.deletePage(id, pageId),
-  ),
-  reorder: ofStory(
-    ({ app }, { id, story, pageId, cellId, first }) =>
-      () =>
-        story.style === 'swipe' && first % 3
-          ? app.edits.moveCell(id, cellId, directionOf(first))
-          : app.edits.movePage(id, pageId, directionOf(first)),
-  ),
   restore({ app: { edits }, state }, { first }) {
     const item = pick(binOf(state().stories), first);
     if (!item) return undefined;
@@ -132,15 +98,17 @@ export const EDITS = {
     ({ app }, { first }) =>
     () =>
       app.edits.changeSettings({ voice: first % 2 ? 'male' : 'female' }),
-  undo: ({ app }) => app.edits.undo,
+  undo: ({ app }) => app.history.undo,
+  redo: ({ app }) => app.history.redo,
 } satisfies Record<string, Edit>;
 
 export type EditName = keyof typeof EDITS;
 
+/** These need others to have come first, so they are drawn more often. */
+const FAVOURED: EditName[] = ['undo', 'undo', 'restore', 'deletePage', 'deleteForever', 'addMedia'];
+
 export const anyEdit = fc.record({
-  name: fc.noBias(
-    fc.constantFrom<EditName>(...(Object.keys(EDITS) as EditName[]), 'undo', 'undo', 'restore', 'deletePage'),
-  ),
+  name: fc.noBias(fc.constantFrom(...(Object.keys(EDITS) as EditName[]), ...FAVOURED)),
   choices: fc.record({
     first: fc.nat(99),
     second: fc.nat(99),

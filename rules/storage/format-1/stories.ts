@@ -33,9 +33,6 @@ export function storiesFromFormat1(all: Format1Parts[], maskSettings: MaskSettin
       return [page.id, (drawn ?? cells.find(isFilled) ?? cells[0])?.id];
     }),
   );
-  const linksTo = new Map<string | null, number>();
-  for (const { linkPageId } of everyPage.flatMap(({ cells }) => cells))
-    linksTo.set(linkPageId, (linksTo.get(linkPageId) ?? 0) + 1);
 
   const pageFrom = ({ id, order, cells }: Format1Page): SidePage => ({
     id,
@@ -44,6 +41,10 @@ export function storiesFromFormat1(all: Format1Parts[], maskSettings: MaskSettin
       cellFrom({ ...cell, linkPageId: linkPageId && (entrances.get(linkPageId) ?? linkPageId) }),
     ),
   });
+
+  const linksTo = new Map<string | null, number>();
+  for (const { linkCellId } of cellsOf(everyPage.map(pageFrom)))
+    linksTo.set(linkCellId, (linksTo.get(linkCellId) ?? 0) + 1);
 
   /** Follows the links from the line's last cell, and joins each page whose joining changes nothing that is told. */
   function joinChain(base: Cell[], extraPages: SidePage[]) {
@@ -58,11 +59,15 @@ export function storiesFromFormat1(all: Format1Parts[], maskSettings: MaskSettin
       if (!last || !page) break;
       const drawn = page.cells.find(isDrawn);
       hasEnded ||= !drawn || !appearanceOf(last, maskSettings).responds;
-      // On the line, another link to this page could no longer pass over its hidden first cell.
-      const breaksLink = drawn !== page.cells.find(isFilled) && linksTo.get(page.id) !== 1;
-      if (drawn && (hasEnded || breaksLink)) break;
-      line[at] = { ...last, linkCellId: null };
+      if (drawn && hasEnded) break;
+      // Another link must still arrive: on the line it passes over no hidden cell, nor one that is left blank.
+      const otherLinks = (linksTo.get(last.linkCellId) ?? 1) - 1;
+      const unlinked = { ...last, linkCellId: null };
+      if (otherLinks > 0 && drawn && drawn !== page.cells.find(isFilled)) break;
+      if (isBlank(unlinked) && linksTo.get(last.id)) break;
+      line[at] = unlinked;
       line.push(...page.cells);
+      linksTo.set(last.linkCellId, otherLinks);
       unjoined.delete(entrances.get(page.id));
     }
     return { line, sidePages: [...unjoined.values()] };

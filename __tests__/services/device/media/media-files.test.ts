@@ -70,3 +70,9 @@ it('clears what exports, the camera and the picker left, and nothing else', asyn
   await mediaFiles.clearTemporary();
   expect([...left, ...wanted].filter(({ exists }) => exists)).toEqual(wanted);
 });
+
+it('writes and reads back bytes, and gives null for a file that is gone', async () => {
+  const bytes = new Uint8Array([0, 255, 10]);
+  await mediaFiles.write([{ name: 'a.png', type: 'image/png', bytes }]);
+  expect(await mediaFiles.read(['gone.png', 'a.png'])).toEqual([null, bytes]);
+});
