@@ -60,7 +60,7 @@ export async function openContentStore(services: Needs) {
         ...removing(takenBack.map(releaseOf).map(nameOf)),
       ]),
     );
-    if (onlyRemoves(own)) store.forgetSpare(deletedNames(own, before, after));
+    if (onlyRemoves(own)) store.pruneSpare();
     altered.clear();
     for (const id of rewritten) incomplete.delete(id);
     for (const file of letGo) released.add(file);

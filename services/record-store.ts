@@ -126,16 +126,16 @@ export async function openRecordStore(store: MainStore, openingSpare?: Promise<S
       updateSpare(entries);
     },
 
-    /** Makes sure that records deleted forever leave the spare copy, even if it has no room to be updated. */
-    forgetSpare: (names: string[]) => void spare?.forget(names).catch(() => undefined),
+    /** Makes sure that what was deleted forever leaves the spare copy, even if that has no room to be updated. */
+    pruneSpare: () => void spare?.keepOnly([...currentKeys.values()]).catch(() => undefined),
 
     /** Removes records without a commit, for a device that is too full to write one. */
     async erase(names: string[]) {
       await tidying;
       await tidy();
-      // The copy first, or it would take them for lost and bring them back.
-      await spare?.forget(names);
       const keys = new Set(names.flatMap((name) => currentKeys.get(name) ?? []));
+      // The copy first, or it would take them for lost and bring them back.
+      await spare?.keepOnly([...currentKeys.values()].filter((key) => !keys.has(key)));
       await store.remove([...keys]);
       for (const name of names) currentKeys.delete(name);
       restored = restored.filter(({ key }) => !keys.has(key));

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { seal, unseal } from '@/rules/storage/envelope';
+import { storyRecordName } from '@/rules/storage/record-schema';
 import { RECORD_PREFIX, latestRevision, parseKey, readVersion, type Version } from '@/rules/storage/versions';
 
 import type { Entry, Store } from './interfaces/storage';
@@ -10,6 +11,7 @@ import { createQueue } from './queue';
 // make up that revision, and is written after them.
 const INDEX_PREFIX = 'index/';
 const indexSchema = v.array(v.string());
+const isStoryKey = (key: string) => key.startsWith(RECORD_PREFIX + storyRecordName(''));
 
 /** What the store must take from the spare copy. */
 export interface Repair {
@@ -55,7 +57,7 @@ export async function openSpareCopy(folder: Store) {
   async function update(at: number, keys: string[], fresh: Entry[]) {
     const indexKey = INDEX_PREFIX + at;
     const wanted = new Set([indexKey, ...keys]);
-    for (const [key, value] of fresh) if (!whole.has(key)) uncopied.set(key, value);
+    for (const [key, value] of fresh) if (wanted.has(key) && !whole.has(key)) uncopied.set(key, value);
     if (uncopied.size > 0) whole.delete(indexKey);
     for (const [key, value] of uncopied) {
       if (wanted.has(key)) await write(key, value);
@@ -93,12 +95,12 @@ export async function openSpareCopy(folder: Store) {
       inTurn(() => update(at, keys, fresh)).catch(() => undefined);
     },
 
-    /** Removes every version of these records, which needs no room. */
-    forget: (names: string[]) =>
+    /** Removes all other records, which needs no room. A story's own record goes before its pieces. */
+    keepOnly: (keys: string[]) =>
       inTurn(() => {
-        const order = new Map(names.map((name, at) => [name, at]));
-        const placeOf = (key: string) => order.get(parseKey(key).name) ?? -1;
-        return remove([...files].filter((key) => placeOf(key) >= 0).sort((a, b) => placeOf(a) - placeOf(b)));
+        const kept = new Set(keys);
+        const others = [...files].filter((key) => key.startsWith(RECORD_PREFIX) && !kept.has(key));
+        return remove(others.sort((a, b) => Number(isStoryKey(b)) - Number(isStoryKey(a))));
       }),
   };
 }

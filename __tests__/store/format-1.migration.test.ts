@@ -25,7 +25,9 @@ function chainedStory(id: string, style: Style, extraPages: number, filled = 8):
   });
   const page = (order: number, isExtra: boolean): Format1Page => {
     const first = (isExtra ? 8 : 0) + order * size;
-    const cells = countTo(size).map((at) => cell(`${id}${first + at + 1}`, (isExtra ? at : first + at) < filled));
+    const cells = countTo(size).map((at) =>
+      cell(`${id}${first + at + 1}`, (isExtra ? at : first + at) < filled),
+    );
     return { id: `${id}-page${first + 1}`, order, isExtra, deletedAt: null, cells };
   };
   const basePages = countTo(8 / size).map((order) => page(order, false));
@@ -36,13 +38,17 @@ function chainedStory(id: string, style: Style, extraPages: number, filled = 8):
   });
   const dates = { createdAt: DATE, updatedAt: DATE, deletedAt: null };
   const slotIndex = id.charCodeAt(0) % 25;
-  return { story: { id, ...UNMASKED, style, slotIndex, title: id, coverImageId: null, ...dates, basePages }, pages };
+  return {
+    story: { id, ...UNMASKED, style, slotIndex, title: id, coverImageId: null, ...dates, basePages },
+    pages,
+  };
 }
 
 const pagesIn = (all: Format1Parts[]) => all.flatMap(({ story, pages }) => [...story.basePages, ...pages]);
 const cellsIn = (all: Format1Parts[]) => pagesIn(all).flatMap(({ cells }) => cells);
 const one = <T>(items: T[], choice: number) => items[choice % items.length];
-const change = <T extends object>(item: T | undefined, patch: Partial<T>) => item && Object.assign(item, patch);
+const change = <T extends object>(item: T | undefined, patch: Partial<T>) =>
+  item && Object.assign(item, patch);
 
 function swap<T>(items: T[], first: number, second: number) {
   const [a, b] = [first % items.length, second % items.length];
@@ -58,15 +64,32 @@ const MASKS = [
 /** What an editor could do in release 1, each given two numbers to choose by. */
 const CHANGES = {
   mask: (all, a, b) => change(one(cellsIn(all), a), present(MASKS[b % 3])),
-  maskLinkingCell: (all, a, b) => change(one(cellsIn(all).filter(({ linkPageId }) => linkPageId), a), present(MASKS[b % 3])),
+  maskLinkingCell: (all, a, b) =>
+    change(
+      one(
+        cellsIn(all).filter(({ linkPageId }) => linkPageId),
+        a,
+      ),
+      present(MASKS[b % 3]),
+    ),
   hideFirstCell: (all, a) => change(one(pagesIn(all), a)?.cells[0], { visibility: 'hidden' }),
   hidePage: (all, a) => one(pagesIn(all), a)?.cells.forEach((cell) => change(cell, { visibility: 'hidden' })),
   clear: (all, a) => change(one(cellsIn(all), a), { label: '' }),
   picture: (all, a) => change(one(cellsIn(all), a), { imageId: `library:${a}` }),
   link: (all, a, b) => change(one(cellsIn(all), a), { linkPageId: one(pagesIn(all), b)?.id }),
   linkFromEnd: (all, a, b) =>
-    change(one(pagesIn(all), a)?.cells.findLast(({ label }) => label), { linkPageId: one(pagesIn(all), b)?.id }),
-  binPage: (all, a) => change(one(all.flatMap(({ pages }) => pages), a), { deletedAt: DATE }),
+    change(
+      one(pagesIn(all), a)?.cells.findLast(({ label }) => label),
+      { linkPageId: one(pagesIn(all), b)?.id },
+    ),
+  binPage: (all, a) =>
+    change(
+      one(
+        all.flatMap(({ pages }) => pages),
+        a,
+      ),
+      { deletedAt: DATE },
+    ),
   deletePageForever: (all, a, b) => one(all, a)?.pages.splice(b % 4, 1),
   moveCell: (all, a, b) => swap(present(one(pagesIn(all), a)).cells, b, a),
   movePage(all, a, b) {
@@ -101,17 +124,27 @@ function tell(stories: Stories, start: Story, viewing: Viewing): string[] {
     if (!appearanceOf(cell, maskSettings).responds) continue;
     if (cell.label) said.push(cell.label);
     const target = linkTarget(stories, story, cell, maskSettings);
-    if (target) [story, ahead] = [target.story, (target.sidePage?.cells ?? target.story.line).slice(target.position - 1)];
+    if (target)
+      [story, ahead] = [
+        target.story,
+        (target.sidePage?.cells ?? target.story.line).slice(target.position - 1),
+      ];
   }
   return said;
 }
 
 /** A link names one cell, so one to a Swipe story that begins with a hidden cell keeps only its masked meaning. */
 const linksPastHiddenStart = (all: Format1Parts[]) =>
-  all.some(({ story: { style, basePages: [page] } }) =>
-    style === 'swipe' &&
-    page?.cells.find((cell) => isDrawn(cell, true))?.visibility === 'hidden' &&
-    cellsIn(all).some(({ linkPageId }) => linkPageId === page.id),
+  all.some(
+    ({
+      story: {
+        style,
+        basePages: [page],
+      },
+    }) =>
+      style === 'swipe' &&
+      page?.cells.find((cell) => isDrawn(cell, true))?.visibility === 'hidden' &&
+      cellsIn(all).some(({ linkPageId }) => linkPageId === page.id),
   );
 
 it('random stories of release 1 tell what they told, and keep every cell and their cover', async () => {
@@ -132,7 +165,9 @@ it('random stories of release 1 tell what they told, and keep every cell and the
         const story = test.story(parts.story.id);
         const idsOf = (cells: { id: string }[]) => cells.map(({ id }) => id).sort();
         expect(idsOf(everyCell(story))).toEqual(idsOf(cellsIn([parts])));
-        expect(story.coverImageId).toBe(baseCells(parts).find((cell) => cell.imageId && isDrawn(cell, false))?.imageId ?? null);
+        expect(story.coverImageId).toBe(
+          baseCells(parts).find((cell) => cell.imageId && isDrawn(cell, false))?.imageId ?? null,
+        );
         if (story.deletedAt) continue;
         for (const showEverything of linksPastHiddenStart(all) ? [false] : [false, true]) {
           const viewing = { dimmedActive, showEverything };
@@ -143,19 +178,26 @@ it('random stories of release 1 tell what they told, and keep every cell and the
       expect((await relaunch(test)).state().stories).toEqual(stories);
     },
   );
-  await fc.assert(property, { seed: 11, numRuns: Number(process.env.RUNS ?? 400) });
-}, 600_000);
+  await fc.assert(property, { seed: 11, numRuns: 400 });
+}, 60_000);
 
 describe('a chain of linked pages', () => {
   const labelsOf = ({ line, sidePages }: Story) =>
     [line, ...sidePages.map(({ cells }) => cells)].map((cells) =>
-      cells.flatMap(({ label, linkCellId }) => (linkCellId ? `${label}→${linkCellId}` : label || [])).join(' '),
+      cells
+        .flatMap(({ label, linkCellId }) => (linkCellId ? `${label}→${linkCellId}` : label || []))
+        .join(' '),
     );
 
   it.each<[string, Style, (parts: Format1Parts) => unknown, string[]]>([
     ['joins the line', 'arrows', () => undefined, ['a1 a2 a9 a10 a11']],
     ['of eight cells each joins the line', 'swipe', () => undefined, ['a1 a2 a9 a10 a17 a18 a25 a26']],
-    ['joins in the order told, not listed', 'pages', ({ pages }) => change(pages[2], { order: -1 }), ['a1 a2 a9 a10 a11']],
+    [
+      'joins in the order told, not listed',
+      'pages',
+      ({ pages }) => change(pages[2], { order: -1 }),
+      ['a1 a2 a9 a10 a11'],
+    ],
     [
       'keeps a link that loops',
       'arrows',
@@ -168,7 +210,12 @@ describe('a chain of linked pages', () => {
       (parts) => change(baseCells(parts)[1], { visibility: 'hidden' }),
       ['a1 a2→a9', 'a9→a10', 'a10→a11', 'a11'],
     ],
-    ['stays aside after a binned page', 'pages', ({ pages }) => change(pages[1], { deletedAt: DATE }), ['a1 a2 a9→a10', 'a11']],
+    [
+      'stays aside after a binned page',
+      'pages',
+      ({ pages }) => change(pages[1], { deletedAt: DATE }),
+      ['a1 a2 a9→a10', 'a11'],
+    ],
   ])('%s', async (_name, style, alter, expected) => {
     const parts = chainedStory('a', style, 3, 2);
     alter(parts);

@@ -169,7 +169,10 @@ describe('data stored in format 1', () => {
     await test.app.edits.deleteStoryForever('zoo');
     await test.app.edits.deletePageForever('park', 'binned');
     const later = await relaunch(test);
-    expect(later.state().stories).toEqual({ beach: STORIES.beach, park: { ...STORIES.park, binnedPages: [] } });
+    expect(later.state().stories).toEqual({
+      beach: STORIES.beach,
+      park: { ...STORIES.park, binnedPages: [] },
+    });
     expect(later.state()).toMatchObject(HEALTHY_STORAGE);
   });
 

@@ -19,7 +19,11 @@ async function usedDevice() {
   await lock.chooseCode('1234');
   await edits.changeSettings({ scanning: true });
   const imageId = await media.attachPhoto('draft', 'file:///tmp/photo', 'camera');
-  const audio = media.attachRecording('draft', { uri: 'file:///tmp/take', extension: 'm4a', durationMs: 900 });
+  const audio = media.attachRecording('draft', {
+    uri: 'file:///tmp/take',
+    extension: 'm4a',
+    durationMs: 900,
+  });
   await edits.saveCell('park', cellAt(test.story('park'), 1).id, { imageId, audio });
   await settled();
   return { ...test, imageId, files: new Map(test.disk.media) };
@@ -82,7 +86,8 @@ describe('the spare copy', () => {
     await settled();
     expect([...test.disk.spare].join()).not.toContain('zoo');
     const behind = copyOf({ ...test.disk, store });
-    for (const disk of await cutOffsOf(behind, launch)) expect((await launch(disk)).content()).toEqual(test.content());
+    for (const disk of await cutOffsOf(behind, launch))
+      expect((await launch(disk)).content()).toEqual(test.content());
   });
 
   it('never overrules a later commit, and catches up with it', async () => {
@@ -154,7 +159,11 @@ describe('a story that cannot be read, and has no spare copy', () => {
     test.disk.store.set(key, intact);
     const { stories } = (await relaunch(test)).state();
     expect({ ...stories.park, ...PARK_SLOT }).toEqual(story('park'));
-    expect(Object.values(stories).map(({ slotIndex }) => slotIndex).sort()).toEqual([0, 1, 2, 3]);
+    expect(
+      Object.values(stories)
+        .map(({ slotIndex }) => slotIndex)
+        .sort(),
+    ).toEqual([0, 1, 2, 3]);
   });
 });
 
@@ -167,9 +176,16 @@ it('an unreadable pointer loses no story', async () => {
   expect(titles.sort()).toEqual(['The park', 'The zoo']);
 });
 
-it.each([1, 2])('a missing or bad setting of format %i takes its default, and leaves the others', async (format) => {
-  const { disk } = await usedDevice();
-  const settings = { scanning: true, switchCount: 2, rate: 'fast', magnification: 40 };
-  disk.store.set(keyOf(disk, 'settings'), JSON.stringify({ format, data: { kind: 'settings', settings } }));
-  expect((await launch(disk)).state().settings).toEqual({ ...DEFAULT_SETTINGS, scanning: true, switchCount: 2 });
-});
+it.each([1, 2])(
+  'a missing or bad setting of format %i takes its default, and leaves the others',
+  async (format) => {
+    const { disk } = await usedDevice();
+    const settings = { scanning: true, switchCount: 2, rate: 'fast', magnification: 40 };
+    disk.store.set(keyOf(disk, 'settings'), JSON.stringify({ format, data: { kind: 'settings', settings } }));
+    expect((await launch(disk)).state().settings).toEqual({
+      ...DEFAULT_SETTINGS,
+      scanning: true,
+      switchCount: 2,
+    });
+  },
+);

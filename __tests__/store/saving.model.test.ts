@@ -53,7 +53,8 @@ const outlineOf = ({ store, spare, media }: Disk) =>
   [store.get('revision'), ...store.keys(), '|', ...spare.keys(), ...media.keys()].join();
 
 const emptied = (disk: Disk) => copyOf({ ...disk, store: new Map() });
-const open = (disk: Disk) => openContentStore({ ...createFakeStorage(disk).services, clock: createManualClock() });
+const open = (disk: Disk) =>
+  openContentStore({ ...createFakeStorage(disk).services, clock: createManualClock() });
 
 async function expectToOpenAs(disk: Disk, allowed: Content[], mayLeavePieces = false) {
   const { content, damage, wasRestored, releasedFiles } = await open(disk);

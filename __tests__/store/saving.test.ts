@@ -17,7 +17,11 @@ const twoStories = () =>
   });
 
 async function launchWithRecording(...others: Story[]) {
-  const park = makeStory('arrows', { id: 'park', cells: { 1: { audio } }, sides: { more: [{ label: 'Secret' }] } });
+  const park = makeStory('arrows', {
+    id: 'park',
+    cells: { 1: { audio } },
+    sides: { more: [{ label: 'Secret' }] },
+  });
   const disk = await diskWith([park, ...others]);
   disk.media.set(audio.localUri, 'sound');
   return launch(disk);
@@ -196,7 +200,9 @@ it('stories can be told on a device that is full at launch', async () => {
 it('no value nears 1 MB in a story of thousands of the longest cells, and an edit rewrites little', async () => {
   const longest = { label: '\ud83d'.repeat(80), spokenText: '🐕'.repeat(300) };
   const sides = Object.fromEntries(countTo(500).map((page) => [`page${page}`, [longest]]));
-  const test = await launchWith([makeStory('swipe', { id: 'park', more: countTo(3000).map(() => longest), sides })]);
+  const test = await launchWith([
+    makeStory('swipe', { id: 'park', more: countTo(3000).map(() => longest), sides }),
+  ]);
   const keys = new Set(test.disk.store.keys());
   await test.app.edits.saveCell('park', cellAt(test.story('park'), 2000).id, { label: 'Changed' });
   await settled();

@@ -14,7 +14,11 @@ export const copyOf = (disk: Partial<Disk> = {}): Disk => ({
 
 /** A stored sample as a disk. */
 export const diskFrom = (sample: Partial<Record<keyof Disk, Record<string, string>>>): Disk =>
-  copyOf(Object.fromEntries(Object.entries(sample).map(([area, values]) => [area, new Map(Object.entries(values))])));
+  copyOf(
+    Object.fromEntries(
+      Object.entries(sample).map(([area, values]) => [area, new Map(Object.entries(values))]),
+    ),
+  );
 
 export interface Fault {
   /** How many writes succeed first. */

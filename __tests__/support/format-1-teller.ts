@@ -17,7 +17,12 @@ export const isDrawn = (cell: Format1Cell, showEverything: boolean) =>
   !isBlank(cell) && (showEverything || cell.visibility !== 'hidden');
 
 /** The labels said when each cell is tapped in turn. Links may loop, so it stops after `most`. */
-export function tellFormat1(all: Format1Parts[], start: Format1Parts, viewing: Viewing, most: number): string[] {
+export function tellFormat1(
+  all: Format1Parts[],
+  start: Format1Parts,
+  viewing: Viewing,
+  most: number,
+): string[] {
   const drawn = (cell: Format1Cell) => isDrawn(cell, viewing.showEverything);
   const isOpen = ({ visibility, dimmedActive }: Mask) =>
     viewing.showEverything ||

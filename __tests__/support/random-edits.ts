@@ -32,7 +32,10 @@ type Edit = (test: TestApp, choices: Choices) => Save | undefined | Promise<Save
 type Target = Choices & { story: Story; id: string; cellId: string };
 
 const takePhoto = ({ app }: TestApp) => app.media.attachPhoto('draft', 'file:///tmp/photo', 'camera');
-const slotFor = ({ first, second }: Choices) => ({ style: present(pick(STYLES, first)), slotIndex: second % 2 });
+const slotFor = ({ first, second }: Choices) => ({
+  style: present(pick(STYLES, first)),
+  slotIndex: second % 2,
+});
 
 /** An edit of one of the stories on the grids, with one of its cells to hand. */
 const ofStory =
@@ -53,7 +56,11 @@ export const EDITS = {
     const fill = (blank: Story): Story => ({
       ...blank,
       title: choices.text,
-      line: blank.line.map((cell, at) => ({ ...cell, label: present(LABELS[at]), imageId: at ? null : imageId })),
+      line: blank.line.map((cell, at) => ({
+        ...cell,
+        label: present(LABELS[at]),
+        imageId: at ? null : imageId,
+      })),
     });
     return () => test.app.edits.addStory(slotFor(choices), fill);
   },

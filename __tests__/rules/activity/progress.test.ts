@@ -13,9 +13,13 @@ it('counts a telling from its first cell, and a new one after a finish or anothe
   expect(progressOf(events, 'park')).toEqual([{ day: '2027-01-06', begun: 3, finished: 1, cellsSaid: 4 }]);
 });
 
-it.each<Partial<ActivityEvent>>([{ actor: 'editor' }, { actor: 'app' }, { actor: undefined }, { storyId: 'zoo' }])(
-  'leaves out %j',
-  (other) => expect(progressOf(on(6, ['open', 'cell', 'finish'], other), 'park')).toEqual([]),
+it.each<Partial<ActivityEvent>>([
+  { actor: 'editor' },
+  { actor: 'app' },
+  { actor: undefined },
+  { storyId: 'zoo' },
+])('leaves out %j', (other) =>
+  expect(progressOf(on(6, ['open', 'cell', 'finish'], other), 'park')).toEqual([]),
 );
 
 it('gives each day its last step, in the order of the calendar whatever the clock did', () => {

@@ -44,7 +44,8 @@ it('has all that release 1 stored, wherever the move is cut off', async () => {
   const first = browserWith({ ...OF_RELEASE_1, theme: 'of another page' });
   expect(await valuesIn(first.store)).toEqual(OF_RELEASE_1);
   await jest.runAllTimersAsync();
-  for (const cutOff of first.cutOffs) expect(await valuesIn(browserWith(...cutOff).store)).toEqual(OF_RELEASE_1);
+  for (const cutOff of first.cutOffs)
+    expect(await valuesIn(browserWith(...cutOff).store)).toEqual(OF_RELEASE_1);
   expect({ ...first.local }).toEqual({
     theme: 'of another page',
     revision: expect.stringContaining(`"format":${FORMAT}`),
