@@ -13,6 +13,8 @@ import type { DraftPhotos } from './draft-photos';
 import type { DraftRecording } from './draft-recording';
 import type { DraftShelf } from './draft-shelf';
 
+const TASK = 'draft';
+
 interface Needs {
   shelf: DraftShelf;
   photos: DraftPhotos;
@@ -27,13 +29,19 @@ export function createDraftSaving({ shelf, photos, recording, edits, overlays, w
   /** What follows each draft's save that is under way. A second request replaces it, and saves nothing twice. */
   const sequels = new Map<string, (saved: Story) => void>();
 
-  function isReady({ id, now }: Draft): boolean {
+  function checkTexts({ id, now }: Draft): boolean {
     const problem = firstProblem(now);
-    const reason = problem?.text ?? (isEmptyPage(now) ? t('refusal.blankPage') : null);
-    if (problem) shelf.update(id, () => ({ problem }));
-    if (reason) overlays.warn(reason, 'draft');
-    else overlays.succeeded('draft');
-    return !reason;
+    if (!problem) return true;
+    shelf.update(id, () => ({ problem }));
+    overlays.warn(problem.text, TASK);
+    return false;
+  }
+
+  function isReady(draft: Draft): boolean {
+    overlays.succeeded(TASK);
+    if (!isEmptyPage(draft.now)) return checkTexts(draft);
+    overlays.warn(t('refusal.blankPage'), TASK);
+    return false;
   }
 
   function commit({ form, now }: Draft): Promise<Story | null> {
@@ -54,6 +62,7 @@ export function createDraftSaving({ shelf, photos, recording, edits, overlays, w
   }
 
   return {
+    checkTexts,
     isSaving: (draftId: string) => sequels.has(draftId),
 
     /** Waits for what is under way. If nothing is saved, a notice says why and the draft stays as it is. */

@@ -47,7 +47,7 @@ export function createDrafts(needs: Needs) {
   const photos = createDraftPhotos({ ...needs, shelf });
   const recording = createDraftRecording({ ...needs, shelf });
   const parts = { ...needs, shelf, photos, recording };
-  const { save, isSaving } = createDraftSaving(parts);
+  const { save, isSaving, checkTexts } = createDraftSaving(parts);
   const { open, putAside, drop, releaseFiles } = createDraftLifetime({ ...parts, isSaving });
   const updateOpen = (change: (draft: Draft) => Partial<Draft>) => shelf.update(shelf.openId(), change);
   const set = (itemId: string, patch: Partial<ItemParts>, run?: string) =>
@@ -137,7 +137,12 @@ export function createDrafts(needs: Needs) {
     type: ({ itemId, name }: TextField, text: string) => set(itemId, { [name]: text }, `${itemId}/${name}`),
     undo: () => travel('undo'),
     redo: () => travel('redo'),
-    addSidePage: () => updateOpen((draft) => withSidePage(draft, shelf.context())),
+
+    /** The cell is checked first, since it is saved with the page and is out of sight by then. */
+    addSidePage() {
+      const draft = shelf.open();
+      if (draft && checkTexts(draft)) updateOpen(() => withSidePage(draft, shelf.context()));
+    },
 
     pickWord(word: string) {
       updateOpen(({ pickedWords }) => ({ pickedWords: [...pickedWords, word] }));
