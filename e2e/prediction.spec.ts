@@ -11,7 +11,7 @@ const suggestion = (app: Driver, word: string) =>
 
 async function typeAndPick(app: Driver, letters: string, word: string) {
   await app.page.keyboard.type(letters);
-  await suggestion(app, word).tap();
+  await app.tap(suggestion(app, word));
 }
 
 async function press(app: Driver, key: string, times: number) {
@@ -57,7 +57,7 @@ test('a pick completes the word at the cursor, and typing goes on from there', a
   await page.keyboard.press('End');
   await press(app, 'ArrowLeft', 2);
   await expect(app.get('suggestion')).toHaveText(Array(5).fill(/^ho/i));
-  await app.get('cell-spoken').tap();
+  await app.tap('cell-spoken');
   await typeAndPick(app, 'fri', 'friend');
   await expect(app.get('cell-spoken')).toHaveValue('friend ');
   await expect(app.get('cell-label')).toHaveValue('My friend Sam came home');
@@ -99,9 +99,6 @@ test('each use counts once, new words are learned, and Settings lists and clears
   await startTyping(app, true);
   await typeAndPick(app, 'fri', 'friend');
   await page.keyboard.type('Zorblat Zorblat');
-  await app.lock();
-  await app.unlock();
-  await editCell(app);
   await saveForm(app);
   await editCell(app);
   await app.get('cell-spoken').fill('zorb');
@@ -151,33 +148,4 @@ test('only non-English text gets the hint to record it', async ({ app, page }) =
     await app.get('cell-label').fill(text);
     await expect(page.getByText('Record audio for non-English text'), text).toHaveCount(hints);
   }
-});
-
-test('leaving with unsaved changes asks first', async ({ app, page }) => {
-  await startTyping(app, false);
-  await page.keyboard.type('We stayed in');
-  await app.tap('back', 'cancel');
-  await expect(app.get('cell-label')).toHaveValue('We stayed in');
-  await app.tap('back', 'confirm');
-  await expect(app.get('cell-1')).toContainText('We went out');
-
-  await editCell(app);
-  await expect(app.get('cell-label')).toHaveValue('We went out');
-  await app.tap('back');
-  await expect(app.get('cell-1')).toBeVisible();
-});
-
-test('locking keeps a draft, out of the communicator’s sight', async ({ app, page }) => {
-  await startTyping(app, false);
-  await page.keyboard.type('We stayed in');
-  await page.getByRole('radio', { name: 'Yellow' }).tap();
-  await app.tap('cell-core');
-  await app.lock();
-  await expect(app.get('cell-1')).toContainText('We went out');
-
-  await app.unlock();
-  await editCell(app);
-  await saveForm(app);
-  await expect(app.get('cell-1')).toContainText('We stayed in');
-  await expect(app.get('cell-face')).toHaveCSS('background-color', 'rgb(255, 243, 176)');
 });

@@ -6,6 +6,12 @@ export interface PhotoFile {
   buffer: Buffer;
 }
 
+export const HEIC_PHOTO: PhotoFile = {
+  name: 'photo.heic',
+  mimeType: 'image/heic',
+  buffer: Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic'),
+};
+
 /** Red on its left half. Its right half is blue, or clear in a PNG. */
 export async function makePhoto(page: Page, format: string, width = 400, height = 300): Promise<PhotoFile> {
   const mimeType = `image/${format}`;

@@ -1,4 +1,4 @@
-import { findCell, isBlank } from '@/rules/story/story';
+import { cellsOf, findCell, isBlank } from '@/rules/story/story';
 import { mapCells, patched } from '@/rules/story/story-edits';
 import type { Cell, Story } from '@/types/story';
 
@@ -27,10 +27,11 @@ function interleaved(leading: Cell[], others: Cell[]): Cell[] {
 }
 
 function mergedLine(base: Story, drafted: Story, saved: Story): Cell[] {
+  const binned = new Set(cellsOf(saved.binnedPages).map(({ id }) => id));
   const isAdded = (cell: Cell) => {
     const before = findCell(base, cell.id)?.cell;
     // A later edit may have used up the blank place that the draft filled.
-    return !before || (isBlank(before) && !isBlank(cell));
+    return !before || (isBlank(before) && !isBlank(cell) && !binned.has(cell.id));
   };
   const fromDraft = drafted.line.flatMap((cell) => {
     const found = findCell(saved, cell.id);

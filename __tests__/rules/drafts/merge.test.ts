@@ -39,7 +39,9 @@ const editsFrom = (moves: Move[], name: string) =>
 
 const stories = fc
   .constantFrom(...STYLES)
-  .map((style) => makeStory(style, { cells: { 4: { label: '' }, 8: { label: '' } }, more: [{ label: 'More' }] }));
+  .map((style) =>
+    makeStory(style, { cells: { 4: { label: '' }, 8: { label: '' } }, more: [{ label: 'More' }] }),
+  );
 const told = ({ line }: Story) => line.map(({ label }) => label).filter(Boolean);
 const OPTIONS = { seed: 15, numRuns: 500 };
 

@@ -29,7 +29,9 @@ describe('pasting', () => {
 
   it('leaves a cell that has only a recording alone, and hides new cells after a hidden one', () => {
     const audio = { localUri: 'take.m4a', durationMs: 900 };
-    const story = makeStory('arrows', { cells: { 1: { id: 'A', visibility: 'hidden' }, 2: { label: '', audio } } });
+    const story = makeStory('arrows', {
+      cells: { 1: { id: 'A', visibility: 'hidden' }, 2: { label: '', audio } },
+    });
     expect(pasteRows(story, 'A', ['x', 'y'], editContext).line.slice(1, 3)).toMatchObject([
       { label: 'y', visibility: 'hidden', audio: null },
       { label: '', visibility: 'shown', audio },
@@ -49,9 +51,12 @@ it('a row moves to any place, and stops at the ends', () => {
   expect(moveRow(story, 'A', -1)).toBe(story);
 });
 
-it.each(['arrows', 'swipe'] as const)('a row that is removed in %s goes to the Restore bin alone', (style) => {
-  const story = storyOf('ABCDEFGH', style);
-  const saved = savedFrom(story, removeRow(story, 'C', editContext));
-  expect(rowOf(saved)).toBe('ABDEFGH.');
-  expect(rowOf(restorePage(saved, saved.binnedPages[0]?.id ?? '', editContext))).toBe('ABDEFGHC');
-});
+it.each(['arrows', 'swipe'] as const)(
+  'a row that is removed in %s goes to the Restore bin alone',
+  (style) => {
+    const story = storyOf('ABCDEFGH', style);
+    const saved = savedFrom(story, removeRow(story, 'C', editContext));
+    expect(rowOf(saved)).toBe('ABDEFGH.');
+    expect(rowOf(restorePage(saved, saved.binnedPages[0]?.id ?? '', editContext))).toBe('ABDEFGHC');
+  },
+);

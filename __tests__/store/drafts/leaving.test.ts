@@ -114,7 +114,10 @@ describe('when the app locks by itself', () => {
 describe('Undo and Redo in a form', () => {
   it('take a run of typing as one step', async () => {
     const { drafts, draft, openForm, typeRow } = await launchForms(makeStory('arrows'));
-    const rows = () => draft().now.story.line.map(({ label }) => label).slice(0, 2);
+    const rows = () =>
+      draft()
+        .now.story.line.map(({ label }) => label)
+        .slice(0, 2);
     openForm();
     for (const text of ['A', 'A c', 'A cat']) typeRow(1, text);
     typeRow(2, 'It sat');

@@ -5,9 +5,12 @@ import { cellAt } from '@/__tests__/support/test-app';
 import { MAX_RECORDING_MS } from '@/constants/limits';
 
 /** The fake disk holds, as a file's content, the address that it was copied from. */
-const savedPhotos = ({ saved, disk }: Forms) => saved().line.map(({ imageId }) => disk.media.get(imageId ?? ''));
+const savedPhotos = ({ saved, disk }: Forms) =>
+  saved().line.map(({ imageId }) => disk.media.get(imageId ?? ''));
 const savedTakes = ({ saved, disk }: Forms) =>
-  saved().line.map(({ audio }) => disk.media.get(audio?.localUri ?? '')?.at(-1) ?? '-').join('');
+  saved()
+    .line.map(({ audio }) => disk.media.get(audio?.localUri ?? '')?.at(-1) ?? '-')
+    .join('');
 
 async function inForm(story = makeStory('arrows')) {
   const forms = await launchForms(story);
@@ -82,7 +85,8 @@ it('turns a photo from its original each time, with the cover, and comes full ci
   await forms.drafts.photos.pick(forms.rowId(1));
   await forms.drafts.save();
   const original = forms.saved().coverImageId;
-  const turn = (times: number) => Promise.all(Array.from({ length: times }, () => forms.drafts.photos.turn(forms.rowId(1))));
+  const turn = (times: number) =>
+    Promise.all(Array.from({ length: times }, () => forms.drafts.photos.turn(forms.rowId(1))));
 
   forms.openForm();
   await turn(4);
@@ -158,7 +162,10 @@ describe('a recording that is under way', () => {
     await forms.drafts.recording.start(forms.rowId(1));
     jest.spyOn(forms.services.recorder, 'next').mockResolvedValueOnce(null);
     expect(await forms.drafts.recording.next(forms.rowId(2))).toBe(false);
-    expect([forms.draft().take?.itemId, forms.notice()]).toEqual([forms.rowId(1), 'Nothing was recorded. Try again.']);
+    expect([forms.draft().take?.itemId, forms.notice()]).toEqual([
+      forms.rowId(1),
+      'Nothing was recorded. Try again.',
+    ]);
   });
 });
 

@@ -61,7 +61,10 @@ describe('the link picker’s new page', () => {
     forms.typeLabel('It was grey');
     await forms.drafts.save();
     expect(cellAt(forms.saved(), 3)).toMatchObject({ label: 'I saw a cat', linkCellId: pageId });
-    expect(forms.saved().sidePages[1]).toMatchObject({ order: 1, cells: [{ id: pageId, label: 'It was grey' }] });
+    expect(forms.saved().sidePages[1]).toMatchObject({
+      order: 1,
+      cells: [{ id: pageId, label: 'It was grey' }],
+    });
     expect(forms.openCellId()).toBe(cellAt(before, 3).id);
 
     forms.back();
@@ -94,7 +97,9 @@ describe('the link picker’s new page', () => {
     const lastId = forms.openCellId();
     forms.typeLabel('Two');
     for (let saves = 0; saves < 3; saves += 1) await forms.drafts.save();
-    expect(forms.saved().sidePages.map(({ order, cells: [cell] }) => [order, cell?.label, cell?.linkCellId])).toEqual([
+    expect(
+      forms.saved().sidePages.map(({ order, cells: [cell] }) => [order, cell?.label, cell?.linkCellId]),
+    ).toEqual([
       [0, 'Old page', null],
       [1, 'One', lastId],
       [2, 'Two', null],
