@@ -1,4 +1,4 @@
-const { transform } = require('jest-expo/jest-preset');
+const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const SCRIPTS = '\\.[jt]sx?$';
 const [transformer, babelOptions] = transform[SCRIPTS];
@@ -10,6 +10,10 @@ module.exports = {
   modulePathIgnorePatterns: ['<rootDir>/scripts/data/node_modules'],
   // Globals are slow to reach from Jest's sandbox, which tells in the exhaustive tests.
   sandboxInjectedGlobals: ['Array', 'JSON', 'Map', 'Math', 'Object', 'Promise', 'Set', 'Symbol'],
+  // These two ship only ES modules, so they join the packages that Expo's preset compiles.
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(@noble/hashes|@shopify/flash-list|'),
+  ),
   transform: {
     [SCRIPTS]: [
       transformer,
