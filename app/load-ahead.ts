@@ -3,10 +3,10 @@ import { pictureSearch } from '@/components/pictures/lazy-search';
 import type { App } from '@/store/create-app';
 
 /** Loads each lazy part one step before it is needed. Gives the way to stop. */
-export function loadAhead({ state, reportCrash }: App) {
+export function loadAhead({ state }: App) {
   return state.subscribe(({ screen }, before) => {
     if (screen === before.screen) return;
-    if (screen.name === 'HomeGrid' && screen.params.style !== 'arrows') carousel.load().catch(reportCrash);
-    if (screen.name === 'CellEditor' || screen.name === 'StoryForm') pictureSearch.load().catch(reportCrash);
+    if (screen.name === 'HomeGrid' && screen.params.style !== 'arrows') void carousel.load();
+    if (screen.name === 'CellEditor' || screen.name === 'StoryForm') void pictureSearch.load();
   });
 }

@@ -1,25 +1,39 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+const RETRY_MS = 2000;
 
 export interface Lazy<T> {
-  loaded?: T;
-  load(): Promise<T>;
+  state: StoreApi<{ module?: T; hasFailed: boolean }>;
+  /** Never rejects: undefined when the part could not be had, as in a browser that has lost its server. */
+  load(): Promise<T | undefined>;
 }
 
 export function lazyModule<T>(importModule: () => Promise<T>): Lazy<T> {
-  const lazy: Lazy<T> = { load: async () => (lazy.loaded ??= await importModule()) };
-  return lazy;
+  const state: Lazy<T>['state'] = createStore(() => ({ hasFailed: false }));
+  async function load() {
+    try {
+      if (!state.getState().module) state.setState({ module: await importModule(), hasFailed: false });
+    } catch {
+      state.setState({ hasFailed: true });
+    }
+    return state.getState().module;
+  }
+  return { state, load };
 }
 
-/** Undefined until the module is there. `React.lazy` would hold its fallback for 300 ms. */
+/**
+ * Undefined until the part is there, and asks for it again for as long as it is wanted. `React.lazy` would
+ * hold its fallback for 300 ms, and would throw a failure at every later render.
+ */
 export function useLazy<T>(lazy: Lazy<T>): T | undefined {
-  const [result, setResult] = useState<{ module?: T; error?: unknown }>({ module: lazy.loaded });
+  const module = useStore(lazy.state, (state) => state.module);
   useEffect(() => {
-    if (result.module || result.error) return;
-    lazy.load().then(
-      (module) => setResult({ module }),
-      (error: unknown) => setResult({ error }),
-    );
-  }, [lazy, result]);
-  if (result.error) throw result.error;
-  return result.module;
+    if (module) return;
+    void lazy.load();
+    const retries = setInterval(lazy.load, RETRY_MS);
+    return () => clearInterval(retries);
+  }, [lazy, module]);
+  return module;
 }
