@@ -1,10 +1,9 @@
 import { Component, type ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/layout';
-import { t } from '@/locales';
 import { isWithin } from '@/rules/numbers';
 import type { App } from '@/store/create-app';
+
+import { CrashScreen } from './crash-screen';
 
 const REPEAT_CRASH_MS = 1000;
 
@@ -21,7 +20,10 @@ export class CrashBoundary extends Component<{ app: App; children: ReactNode }, 
     const { app } = this.props;
     app.reportCrash(error);
     // If the Library itself crashes, starting again at once would only spin.
-    if (!isWithin(app.services.clock.now(), this.recoveredAt, REPEAT_CRASH_MS)) this.recover();
+    if (!isWithin(app.services.clock.now(), this.recoveredAt, REPEAT_CRASH_MS)) return this.recover();
+    // A switch must not go on working a story that is no longer drawn.
+    app.setScreen({ name: 'Library', params: undefined });
+    app.overlays.clearNotice();
   }
 
   recover = () => {
@@ -31,11 +33,6 @@ export class CrashBoundary extends Component<{ app: App; children: ReactNode }, 
   };
 
   render() {
-    if (!this.state.crashed) return this.props.children;
-    return (
-      <EmptyState icon="alert-circle-outline" title={t('crash.title')} detail={t('crash.detail')}>
-        <Button tone="accent" label={t('scan.library')} onPress={this.recover} />
-      </EmptyState>
-    );
+    return this.state.crashed ? <CrashScreen onRetry={this.recover} /> : this.props.children;
   }
 }
