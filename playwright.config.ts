@@ -19,6 +19,8 @@ export default defineConfig({
     hasTouch: true,
     actionTimeout: 15_000,
     launchOptions,
+    // Only the tests of offline use pay for copying the app into the browser.
+    serviceWorkers: 'block',
   },
   webServer: { command: `npx sirv ${build} --host 127.0.0.1 --port ${port} --quiet`, port },
 });

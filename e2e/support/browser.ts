@@ -8,6 +8,9 @@ export const TABLET = { width: 1024, height: 768 };
 
 export const sideways = ({ width, height }: typeof PHONE) => ({ width: height, height: width });
 
+/** A name for this machine that a browser does not trust as it does localhost, like a server at home. */
+export const PLAIN_HTTP_HOST = 'home.test';
+
 export const launchOptions: LaunchOptions = {
   executablePath: findChromium(),
   // A camera and a microphone to record from. A test grants or withholds the permission.
@@ -15,5 +18,7 @@ export const launchOptions: LaunchOptions = {
     '--use-fake-device-for-media-stream',
     '--autoplay-policy=no-user-gesture-required',
     '--disable-quic',
+    '--no-proxy-server',
+    `--host-resolver-rules=MAP ${PLAIN_HTTP_HOST} 127.0.0.1`,
   ],
 };

@@ -16,10 +16,8 @@ function requestLock() {
 }
 
 export async function claimData() {
-  // Both of these exist only on https and localhost.
+  // Locks exist only on https and localhost.
   if (!navigator.locks) return true;
-  navigator.storage?.persist().catch(() => {});
-
   const isClaimed = await (claim ??= requestLock());
   if (!isClaimed) claim = undefined;
   return isClaimed;
