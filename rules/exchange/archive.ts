@@ -18,12 +18,15 @@ export interface Archive {
 
 const MAC_EXTRAS = /(?:^|\/)(?:__MACOSX\/|\._)/;
 const MANIFEST = /(?:^|\/)manifest\.json$/i;
-const CLOSING_BRACE = 0x7d;
+const [OPENING_BRACE, CLOSING_BRACE] = [0x7b, 0x7d];
 
 const newerSchema = v.union([
   v.object({ ext_storyvoice_format: v.pipe(v.number(), v.gtValue(FORMAT)) }),
   v.object({ format: v.pipe(v.string(), v.regex(/^open-board-[1-9]/)) }),
 ]);
+
+const openBraces = (bytes: Uint8Array) =>
+  bytes.reduce((open, byte) => open + Number(byte === OPENING_BRACE) - Number(byte === CLOSING_BRACE), 0);
 
 export async function readJson(entry: ZipEntry): Promise<unknown> {
   const bytes = await entry.read();
@@ -33,7 +36,7 @@ export async function readJson(entry: ZipEntry): Promise<unknown> {
     text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
     json = JSON.parse(text);
   } catch {
-    if (bytes.findLast((byte) => byte > 0x20) !== CLOSING_BRACE) throw new FileProblem('cutShort');
+    if (openBraces(bytes) > 0) throw new FileProblem('cutShort');
     throw new FileProblem(text === undefined ? 'encoding' : 'damaged');
   }
   if (v.is(newerSchema, json)) throw new FileProblem('newer');
