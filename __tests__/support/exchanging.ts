@@ -71,7 +71,7 @@ export async function importInto(test: TestApp, file: Uint8Array | ByteSource, t
 
 export const storiesOn = (test: TestApp) => Object.values(test.state().stories);
 
-export function expectUniqueCellIds(test: TestApp) {
+export function hasUniqueCellIds(test: TestApp) {
   const ids = storiesOn(test).flatMap((story) => everyCell(story).map(({ id }) => id));
-  expect(new Set(ids).size).toBe(ids.length);
+  return new Set(ids).size === ids.length;
 }

@@ -7,7 +7,7 @@ import {
   backupOf,
   deviceHolding,
   deviceWith,
-  expectUniqueCellIds,
+  hasUniqueCellIds,
   importInto,
   recording,
   storiesOn,
@@ -78,7 +78,7 @@ describe('on a device with stories', () => {
     expect([copy?.slotIndex, copy?.line[1]?.label, others]).toEqual([1, 'It was sunny', []]);
     expect(copy?.line[0]?.linkCellId).toBe(cellAt(zoo, 3).id);
     expect(cellAt(test.story(park.id), 2).label).toBe('It rained');
-    expectUniqueCellIds(test);
+    expect(hasUniqueCellIds(test)).toBe(true);
   });
 
   it('links two changed stories to each other, and knows them the next time', async () => {

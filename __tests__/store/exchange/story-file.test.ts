@@ -7,7 +7,7 @@ import { liveStories } from '@/rules/story/story';
 import {
   deviceHolding,
   deviceWith,
-  expectUniqueCellIds,
+  hasUniqueCellIds,
   importInto,
   recording,
   storiesOn,
@@ -89,7 +89,7 @@ it('comes back to its own device as a copy with its own links, which shares the 
   expect(original).toBe(story);
   expect(copy?.line[0]).toMatchObject({ imageId: 'dog.webp', linkCellId: copy?.sidePages[0]?.cells[0]?.id });
   expect(test.disk.media.size).toBe(2);
-  expectUniqueCellIds(test);
+  expect(hasUniqueCellIds(test)).toBe(true);
 });
 
 it('never overwrites another photo of the same name', async () => {

@@ -15,10 +15,10 @@ async function rest() {
   restedAt = performance.now();
 }
 
-function closeAndDelete(handle: FileHandle | undefined, files: File[]) {
+function closeAndDelete(handle: FileHandle | undefined, file: File | undefined) {
   try {
     handle?.close();
-    for (const file of files) if (file.exists) file.delete();
+    if (file?.exists) file.delete();
   } catch {
     // The next launch clears the scratch folder.
   }
@@ -28,21 +28,21 @@ export const archiveFiles: Pick<FileTools, 'open' | 'create'> = {
   async open(uri) {
     const original = new File(uri);
     if (!original.exists) throw new Error('The file is not there.');
-    // Another app's file may be a stream that cannot be read in parts.
-    const copy = await scratchFile('incoming');
+    // On Android another app's file may be a stream, which cannot be read in parts.
+    const copy = uri.startsWith('content:') ? await scratchFile('incoming') : undefined;
     // iOS hands over a copy of its own, which is then the app's to delete.
     const isOurs = Platform.OS === 'ios' && /Inbox\/[^/]+$/.test(uri);
     let handle: FileHandle | undefined;
     return {
       size: original.size,
       async read(start, length) {
-        if (!handle) await original.copy(copy, { overwrite: true });
-        handle ??= copy.open(FileMode.ReadOnly);
+        if (copy && !handle) await original.copy(copy, { overwrite: true });
+        handle ??= (copy ?? original).open(FileMode.ReadOnly);
         await rest();
         handle.offset = start;
         return handle.readBytes(length);
       },
-      close: () => closeAndDelete(handle, isOurs ? [copy, original] : [copy]),
+      close: () => closeAndDelete(handle, isOurs ? original : copy),
     };
   },
 
@@ -61,7 +61,7 @@ export const archiveFiles: Pick<FileTools, 'open' | 'create'> = {
         handle = undefined;
         await shareAsync(file.uri, { mimeType: 'application/octet-stream' });
       },
-      discard: () => closeAndDelete(handle, [file]),
+      discard: () => closeAndDelete(handle, file),
     };
   },
 };
