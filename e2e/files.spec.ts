@@ -19,10 +19,17 @@ test('another app’s boards are imported, told, and restored on a new device', 
     { id: 1, path: 'images/big.png' },
     { id: 2, url: 'https://example.com/never-fetched.png' },
   ];
-  const buttons = [{ label: 'happy', image_id: 1 }, { label: 'colours', image_id: 2, load_board: { path: 'b.obf' } }];
+  const buttons = [
+    { label: 'happy', image_id: 1 },
+    { label: 'colours', image_id: 2, load_board: { path: 'b.obf' } },
+  ];
   await app.launch();
   const { buffer } = await makePhoto(app.page, 'png', 2048, 1024);
-  const file = zipOf({ 'a.obf': board(buttons, { images }), 'b.obf': board(['green']), 'images/big.png': buffer });
+  const file = zipOf({
+    'a.obf': board(buttons, { images }),
+    'b.obf': board(['green']),
+    'images/big.png': buffer,
+  });
   await expect(app.get('import-file')).toHaveCount(0);
   await app.unlock();
 
@@ -32,7 +39,9 @@ test('another app’s boards are imported, told, and restored on a new device', 
   await app.get('confirm').waitFor();
   await app.tap('cancel');
   await chooseFile(app, file);
-  await expect(app.get('import-found')).toHaveText('Found 3 cells, 1 side page, 1 picture. It goes to Arrows, slot 1.');
+  await expect(app.get('import-found')).toHaveText(
+    'Found 3 cells, 1 side page, 1 picture. It goes to Arrows, slot 1.',
+  );
   await expect(app.get('import-left-out')).toContainText('only a web address');
   await app.tap('confirm');
   await expect(app.get('backup-needed')).toBeVisible();
@@ -60,7 +69,9 @@ test('another app’s boards are imported, told, and restored on a new device', 
 });
 
 test('a browser’s recording leaves as a WAV, and is known again when it comes back', async ({ app }) => {
-  await app.launch([makeStory('arrows', { cells: { 2: { visibility: 'hidden', imageId: 'library:1f31e' } } })]);
+  await app.launch([
+    makeStory('arrows', { cells: { 2: { visibility: 'hidden', imageId: 'library:1f31e' } } }),
+  ]);
   await openCellEditor(app);
   await app.tap('record');
   await expect(app.page.getByRole('timer')).toHaveText(/0:(?!00)\d\d of/);
@@ -73,16 +84,23 @@ test('a browser’s recording leaves as a WAV, and is known again when it comes 
   expect(name).toBe('The park.obz');
 
   const entries = unzipSync(readFileSync(path));
-  expect(Buffer.from(entries['images/library-1f31e.webp'] ?? [])).toEqual(readFileSync('assets/pictures/1f31e.webp'));
+  expect(Buffer.from(entries['images/library-1f31e.webp'] ?? [])).toEqual(
+    readFileSync('assets/pictures/1f31e.webp'),
+  );
   const [, wav = new Uint8Array()] = Object.entries(entries).find(([entry]) => entry.endsWith('.wav')) ?? [];
   const [recorded = Buffer.of()] = await savedFiles(app.page);
   const measure = (bytes: Uint8Array) =>
     app.page.evaluate(async (content) => {
-      const sound = await new OfflineAudioContext(1, 1, 48_000).decodeAudioData(new Uint8Array(content).buffer);
+      const sound = await new OfflineAudioContext(1, 1, 48_000).decodeAudioData(
+        new Uint8Array(content).buffer,
+      );
       return { seconds: sound.duration, peak: sound.getChannelData(0).reduce((a, b) => Math.max(a, b)) };
     }, new Uint8Array(bytes));
   const { seconds, peak } = await measure(recorded);
-  expect(await measure(wav)).toEqual({ seconds: expect.closeTo(seconds, 1), peak: expect.closeTo(peak, 0.5) });
+  expect(await measure(wav)).toEqual({
+    seconds: expect.closeTo(seconds, 1),
+    peak: expect.closeTo(peak, 0.5),
+  });
 
   await app.tap('home', 'back');
   await chooseFile(app, path);

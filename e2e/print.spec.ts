@@ -8,7 +8,9 @@ import { expect, test } from './support/test';
 
 const TYPED = ['ذهبنا إلى الحديقة', '公園に行きました', '<b>bold</b> &amp;'];
 
-test('a printed story holds its text as typed, dims what is dimmed and has no hidden cell', async ({ app }) => {
+test('a printed story holds its text as typed, dims what is dimmed and has no hidden cell', async ({
+  app,
+}) => {
   const story = makeStory('arrows', {
     title: '</title><i>Trip',
     cells: {

@@ -33,7 +33,11 @@ export async function deviceHolding(content: Content, files: Record<string, stri
 }
 
 /** Each photo and recording that the stories name is there, and holds its own name unless `files` says otherwise. */
-export function deviceWith(stories: Story[] = [], settings: Partial<Settings> = {}, files: Record<string, string> = {}) {
+export function deviceWith(
+  stories: Story[] = [],
+  settings: Partial<Settings> = {},
+  files: Record<string, string> = {},
+) {
   const names = stories.flatMap(mediaOf).filter((name) => !libraryPictureId(name));
   const photos = names.filter((name) => name.endsWith('.webp')).map((id) => [id, photoRecord(id)]);
   return deviceHolding(

@@ -7,7 +7,10 @@ export function board(buttons: (string | Json)[], rest: Json = {}) {
   return {
     format: 'open-board-0.1',
     name: 'Feelings',
-    buttons: buttons.map((button, id) => ({ id, ...(typeof button === 'string' ? { label: button } : button) })),
+    buttons: buttons.map((button, id) => ({
+      id,
+      ...(typeof button === 'string' ? { label: button } : button),
+    })),
     grid: { rows: 1, columns: buttons.length, order: [buttons.map((_, id) => id)] },
     ...rest,
   };
@@ -19,7 +22,9 @@ export const bytesOf = (content: unknown): Uint8Array =>
     : strToU8(typeof content === 'string' ? content : JSON.stringify(content));
 
 export const zipOf = (entries: Json, level: 0 | 6 = 6) =>
-  zipSync(Object.fromEntries(Object.entries(entries).map(([name, each]) => [name, [bytesOf(each), { level }]])));
+  zipSync(
+    Object.fromEntries(Object.entries(entries).map(([name, each]) => [name, [bytesOf(each), { level }]])),
+  );
 
 export const jsonIn = <Shape = Json>(zip: Uint8Array, path: string) =>
   JSON.parse(strFromU8(unzipSync(zip)[path] ?? new Uint8Array())) as Shape;
@@ -33,4 +38,5 @@ export function withReplaced(zip: Uint8Array, from: string | RegExp, to: string)
   return zipOf(Object.fromEntries(entries));
 }
 
-export const dataUri = (content: string) => `data:image/png;base64,${Buffer.from(content).toString('base64')}`;
+export const dataUri = (content: string) =>
+  `data:image/png;base64,${Buffer.from(content).toString('base64')}`;

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { CARD_COLORS } from '@/constants/theme';
+import { mediaOf } from '@/rules/story/media';
 import { everyCell } from '@/rules/story/story';
 import { PLAN_KINDS, STYLES, VISIBILITIES, type BinnedPage, type Cell, type Story } from '@/types/story';
 
@@ -57,8 +58,14 @@ const storyPlan = fc.record({
 export const anyLibrary = fc
   .record({
     plans: fc.array(storyPlan, { maxLength: 5 }),
-    settings: fc.record({ voice: fc.constantFrom('male', 'female'), scanning: fc.boolean(), phrases: fc.tuple(text, text, text) }),
-    contents: fc.array(fc.tuple(fc.uint8Array({ maxLength: 300 }), fc.constantFrom(...SIGNATURES)), { minLength: 6 }),
+    settings: fc.record({
+      voice: fc.constantFrom('male', 'female'),
+      scanning: fc.boolean(),
+      phrases: fc.tuple(text, text, text),
+    }),
+    contents: fc.array(fc.tuple(fc.uint8Array({ maxLength: 300 }), fc.constantFrom(...SIGNATURES)), {
+      minLength: 6,
+    }),
   })
   .map(({ plans, settings, contents }) => {
     const stories = plans.map(({ line: lineCells, sides, binned, ...rest }, index): Story => {
@@ -71,7 +78,11 @@ export const anyLibrary = fc
         ...rest,
         slotIndex: 24 - 5 * index,
         line,
-        sidePages: sides.map((page, order) => ({ id: editContext.newId(), order, cells: page.map(makeCell) })),
+        sidePages: sides.map((page, order) => ({
+          id: editContext.newId(),
+          order,
+          cells: page.map(makeCell),
+        })),
         binnedPages: binned.map((page, at) => ({
           id: editContext.newId(),
           deletedAt: `2027-01-0${at + 1}T09:00:00.000Z`,
@@ -81,11 +92,14 @@ export const anyLibrary = fc
       });
     });
     const all = stories.flatMap(everyCell);
-    for (const cell of all) cell.linkCellId &&= all[Number(cell.linkCellId) % (all.length + 1)]?.id ?? 'deleted';
-    const files = [...PHOTOS, ...RECORDINGS].map((name, at) => {
-      const [bytes = [], signature] = contents[at] ?? [];
-      return [name, `${signature}${Buffer.from(bytes).toString('latin1')}${signature}`] as const;
-    });
+    for (const cell of all)
+      cell.linkCellId &&= all[Number(cell.linkCellId) % (all.length + 1)]?.id ?? 'deleted';
+    const files = [...PHOTOS, ...RECORDINGS.filter((name) => stories.flatMap(mediaOf).includes(name))].map(
+      (name, at) => {
+        const [bytes = [], signature] = contents[at] ?? [];
+        return [name, `${signature}${Buffer.from(bytes).toString('latin1')}${signature}`] as const;
+      },
+    );
     const images = Object.fromEntries(PHOTOS.map((id) => [id, photoRecord(id)]));
     return { content: { ...makeContent(stories, settings), images }, files: Object.fromEntries(files) };
   });

@@ -5,7 +5,9 @@ import type { Driver } from './driver';
 /** From the Library, unlocked. `file` is a path, or the content of a file that has no extension. */
 export async function chooseFile(app: Driver, file: string | Uint8Array) {
   const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tap('import-file')]);
-  await chooser.setFiles(typeof file === 'string' ? file : { name: 'FILE', mimeType: '', buffer: Buffer.from(file) });
+  await chooser.setFiles(
+    typeof file === 'string' ? file : { name: 'FILE', mimeType: '', buffer: Buffer.from(file) },
+  );
 }
 
 /** Taps a Print button, and opens in a page of its own what the browser was asked to print. */

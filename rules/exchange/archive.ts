@@ -5,6 +5,7 @@ import { FORMAT } from '@/rules/storage/envelope';
 import type { ByteSource } from '@/types/exchange';
 
 import { FileProblem } from './file-problem';
+import { LOCAL_HEADER } from './zip-format';
 import { readZip, type ZipEntry } from './zip-reader';
 
 /** An .obz, or an .obf as an archive of one board. */
@@ -52,11 +53,22 @@ export function checked<Output>(schema: v.GenericSchema<unknown, Output>, json: 
 const partsOf = (path: string) => path.split(/[\\/]/).filter((part) => part !== '' && part !== '.');
 const looseName = (path: string) => partsOf(path).join('/').normalize().toLowerCase();
 
+const lettersAt = async (source: ByteSource, start: number, length: number) =>
+  String.fromCharCode(...(await source.read(start, length)));
+
+/** No checksum covers a name, and without its manifest, which comes last, a backup would pass for one story. */
+async function hasMisnamedManifest(source: ByteSource, last: ZipEntry | undefined) {
+  return (
+    last && MANIFEST.test(await lettersAt(source, last.offset + LOCAL_HEADER.length, 'manifest.json'.length))
+  );
+}
+
 async function zipArchive(source: ByteSource): Promise<Archive> {
   const entries = (await readZip(source)).filter(({ name }) => !MAC_EXTRAS.test(name));
   const [manifest] = entries
     .filter(({ name }) => MANIFEST.test(name))
     .sort((a, b) => a.name.length - b.name.length);
+  if (!manifest && (await hasMisnamedManifest(source, entries.at(-1)))) throw new FileProblem('damaged');
   const boards = entries.filter(({ name }) => /\.obf$/i.test(name));
   // Everything may be wrapped in folders, which the paths inside do not name.
   const folders = partsOf((manifest ?? boards[0])?.name ?? '').map((_, depth, all) =>
@@ -84,11 +96,11 @@ export async function openArchive(source: ByteSource): Promise<Archive> {
   const { size } = source;
   if (size === 0) throw new FileProblem('empty');
   if (size > MAX_FILE_BYTES) throw new FileProblem('tooLarge');
-  const start = String.fromCharCode(...(await source.read(0, 1024)));
+  const start = await lettersAt(source, 0, 1024);
   if (/^PK(?:[\x03\x05\x07]|$)/.test(start)) return zipArchive(source);
   if (/^(?:\xff\xfe|\xfe\xff)?\0?\{\0/.test(start)) throw new FileProblem('encoding');
   if (!/^(?:\xef\xbb\xbf)?\s*\{\s*(?:"|$)/.test(start)) throw new FileProblem('otherKind');
   if (size > MAX_ENTRY_BYTES) throw new FileProblem('entryTooLarge');
-  const board = { name: '', size, crc: 0, read: () => source.read(0, size) };
+  const board = { name: '', size, crc: 0, offset: 0, read: () => source.read(0, size) };
   return { manifest: undefined, boards: [board], find: () => undefined };
 }

@@ -12,6 +12,7 @@ const LONGEST_COMMENT = 0xffff;
 const ENCRYPTED = 1;
 /** Stands for a number that is given in a Zip64 record instead. */
 const IN_ZIP64 = 0xffffffff;
+const COUNT_IN_ZIP64 = 0xffff;
 const ZIP64_FIELD = 1;
 /** Unpacks to 16 MB at most, so that an entry which lies about its size is caught early. */
 const INFLATE_STEP = 16 * 1024;
@@ -22,12 +23,14 @@ export interface ZipEntry {
   crc: number;
   /** Rejects unless the bytes have the size and checksum above. */
   read(): Promise<Bytes>;
+  /** Where its own header lies in the file. */
+  offset: number;
 }
 
 const uint64 = (view: DataView, at: number) =>
   view.getUint32(at, true) + view.getUint32(at + 4, true) * 2 ** 32;
 
-async function readDirectory(source: ByteSource): Promise<Bytes> {
+async function readDirectory(source: ByteSource) {
   const tailStart = Math.max(0, source.size - END_RECORD.length - LONGEST_COMMENT);
   const tail = viewOf(await source.read(tailStart, source.size - tailStart));
   let end = tail.byteLength - END_RECORD.length;
@@ -40,7 +43,7 @@ async function readDirectory(source: ByteSource): Promise<Bytes> {
     [length, start] = [uint64(record, 40), uint64(record, 48)];
   }
   if (start + length > source.size || length > MAX_ENTRY_BYTES) throw new FileProblem('damaged');
-  return source.read(start, length);
+  return { directory: await source.read(start, length), count: tail.getUint16(end + 10, true) };
 }
 
 /** Gives a function that passes a number on, or takes the next one of the entry's Zip64 field in its place. */
@@ -90,11 +93,11 @@ function entryAt(source: ByteSource, view: DataView, at: number, name: string): 
     if (bytes.length !== size || checksum(bytes) !== crc) throw new FileProblem('damaged');
     return bytes;
   }
-  return { name, size, crc, read };
+  return { name, size, crc, offset, read };
 }
 
 async function listEntries(source: ByteSource): Promise<ZipEntry[]> {
-  const directory = await readDirectory(source);
+  const { directory, count } = await readDirectory(source);
   const view = viewOf(directory);
   const decoder = new TextDecoder();
   const entries: ZipEntry[] = [];
@@ -105,6 +108,7 @@ async function listEntries(source: ByteSource): Promise<ZipEntry[]> {
     entries.push(entryAt(source, view, at, decoder.decode(directory.slice(nameStart, nameEnd))));
     at = nameEnd + view.getUint16(at + 30, true) + view.getUint16(at + 32, true);
   }
+  if (count !== COUNT_IN_ZIP64 && entries.length < count) throw new FileProblem('damaged');
   if (entries.reduce((total, { size }) => total + size, 0) > MAX_FILE_BYTES)
     throw new FileProblem('tooLarge');
   return entries;

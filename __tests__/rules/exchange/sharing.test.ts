@@ -22,7 +22,9 @@ describe.each([false, true])('with Show everything %s', (showEverything) => {
   const maskSettings = { dimOpacity: 0.4, dimmedActive: true, showEverything };
 
   it('a picture or a print holds what the communicator can reach, as it is drawn', () => {
-    expect(cellsToShare(stories, story, maskSettings).map(({ cell, opacity }) => `${cell.label} ${opacity}`)).toEqual([
+    expect(
+      cellsToShare(stories, story, maskSettings).map(({ cell, opacity }) => `${cell.label} ${opacity}`),
+    ).toEqual([
       'We went out 1',
       'I saw a dog 0.3',
       'He had a ball 0.4',
@@ -33,7 +35,11 @@ describe.each([false, true])('with Show everything %s', (showEverything) => {
   });
 
   it('the editor is told what more the file holds, and what it lacks', () => {
-    expect(storyFileCautions(stories, story, maskSettings)).toEqual({ hiddenCells: 1, unreachablePages: 2, outsideLinks: 1 });
+    expect(storyFileCautions(stories, story, maskSettings)).toEqual({
+      hiddenCells: 1,
+      unreachablePages: 2,
+      outsideLinks: 1,
+    });
   });
 });
 

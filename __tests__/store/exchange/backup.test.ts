@@ -121,7 +121,9 @@ describe('on a device with stories', () => {
     const test = await deviceWith(here);
     const offer = await importInto(test, backup);
     expect(offer?.found).toContain('1 story finds no free slot, and goes to the Restore bin.');
-    expect(addedTo(test, ...here).map(({ title, slotIndex, deletedAt }) => [title, deletedAt ? 'bin' : slotIndex])).toEqual([
+    expect(
+      addedTo(test, ...here).map(({ title, slotIndex, deletedAt }) => [title, deletedAt ? 'bin' : slotIndex]),
+    ).toEqual([
       ['Old 0', 24],
       ['Old 1', 'bin'],
       ['Old 23', 23],
@@ -130,7 +132,9 @@ describe('on a device with stories', () => {
   });
 
   it('changes the settings only if asked, never the cloud backup, and all in one undo step', async () => {
-    const backup = await backupOf(await deviceWith(Object.values(linkedStories()), { voice: 'male', cloudBackup: true }));
+    const backup = await backupOf(
+      await deviceWith(Object.values(linkedStories()), { voice: 'male', cloudBackup: true }),
+    );
     const test = await deviceWith([makeStory('swipe')]);
     const before = test.content();
     expect((await importInto(test, backup))?.takesSettings).toBe(false);

@@ -33,14 +33,22 @@ it.each<[string, () => Uint8Array | ByteSource, string]>([
   ['a photo', () => bytesOf('\x89PNG\r\n'), 'another kind'],
   ['a letter', () => bytesOf('{\\rtf1 Dear all}'), 'another kind'],
   ['other JSON', () => bytesOf({ name: 'package' }), 'another kind'],
-  ['another zip', () => zipOf({ 'word/document.xml': '<a/>', 'manifest.json': { name: 'x' } }), 'another kind'],
+  [
+    'another zip',
+    () => zipOf({ 'word/document.xml': '<a/>', 'manifest.json': { name: 'x' } }),
+    'another kind',
+  ],
   ['half a backup', () => backup.slice(0, backup.length / 2), 'cut short'],
   ['half a board', () => bytesOf(plain.slice(0, 60)), 'cut short'],
   ['a board cut after a brace', () => bytesOf(plain.slice(0, -1)), 'cut short'],
   ['a mistyped board', () => bytesOf(plain.replace(':', '')), 'damaged'],
   ['a board in Latin-1', () => Buffer.from(plain, 'latin1'), 'not UTF-8'],
   ['a board in UTF-16', () => Buffer.from(`\ufeff${plain}`, 'utf16le'), 'not UTF-8'],
-  ['a changed byte in a recording', () => Buffer.from(Buffer.from(backup).toString('latin1').replace('of bark', 'of dark'), 'latin1'), 'damaged'],
+  [
+    'a changed byte in a recording',
+    () => Buffer.from(Buffer.from(backup).toString('latin1').replace('of bark', 'of dark'), 'latin1'),
+    'damaged',
+  ],
   ['a missing photo', () => withReplaced(backup, 'images/dog', 'images/cat'), 'damaged'],
   ['a slot that no grid has', () => withReplaced(backup, '"slotIndex":0', '"slotIndex":25'), 'damaged'],
   ['a password', () => claiming(backup, 'flags', 1), 'password'],
@@ -49,7 +57,11 @@ it.each<[string, () => Uint8Array | ByteSource, string]>([
   ['over 2 GB', () => ({ ...sourceOf(backup), size: MAX_FILE_BYTES + 1 }), '2 GB'],
   ['over 2 GB unpacked', () => claiming(manyEntries(), 'size', MAX_ENTRY_BYTES), '2 GB'],
   ['an entry over 50 MB', () => claiming(backup, 'size', MAX_ENTRY_BYTES + 1), '50 MB'],
-  ['an entry larger than it says', () => claiming(zipOf({ 'a.obf': ' '.repeat(1e6) }), 'size', 10), 'damaged'],
+  [
+    'an entry larger than it says',
+    () => claiming(zipOf({ 'a.obf': ' '.repeat(1e6) }), 'size', 10),
+    'damaged',
+  ],
   ['too many cells', () => bytesOf(board(countTo(MAX_FILE_CELLS + 1).map(String))), '50,000'],
 ])('refuses %s by its cause, and changes nothing', async (_, makeFile, cause) => {
   const test = await deviceWith();
@@ -61,13 +73,21 @@ it.each<[string, () => Uint8Array | ByteSource, string]>([
 
 it('imports a backup with any byte changed either whole or not at all', async () => {
   await fc.assert(
-    fc.asyncProperty(fc.nat(600), fc.integer({ min: 1, max: 255 }), fc.boolean(), async (distance, flip, isNearEnd) => {
-      const at = isNearEnd ? backup.length - 1 - distance : Math.floor((distance / 601) * backup.length);
-      const test = await deviceWith();
-      await importInto(test, backup.map((byte, index) => (index === at ? byte ^ flip : byte)));
-      const isRefused = /Nothing was changed\.$/.test(test.notice() ?? '');
-      expect([storiesOn(test), test.disk.media.size]).toEqual(isRefused ? [[], 0] : [[story], 2]);
-    }),
+    fc.asyncProperty(
+      fc.nat(600),
+      fc.integer({ min: 1, max: 255 }),
+      fc.boolean(),
+      async (distance, flip, isNearEnd) => {
+        const at = isNearEnd ? backup.length - 1 - distance : Math.floor((distance / 601) * backup.length);
+        const test = await deviceWith();
+        await importInto(
+          test,
+          backup.map((byte, index) => (index === at ? byte ^ flip : byte)),
+        );
+        const isRefused = /Nothing was changed\.$/.test(test.notice() ?? '');
+        expect([storiesOn(test), test.disk.media.size]).toEqual(isRefused ? [[], 0] : [[story], 2]);
+      },
+    ),
     { seed: 16, numRuns: 300 },
   );
 }, 60_000);
@@ -77,7 +97,10 @@ it('writes no file that it would refuse', async () => {
   test.services.media.read = async (names) => names.map(() => new Uint8Array(MAX_ENTRY_BYTES + 1));
   await test.app.exchange.backUp();
   expect(test.notice()).toContain('50 MB');
-  await test.app.exchange.shareStory({ ...story, line: countTo(MAX_FILE_CELLS + 1).map(() => cellAt(story, 2)) });
+  await test.app.exchange.shareStory({
+    ...story,
+    line: countTo(MAX_FILE_CELLS + 1).map(() => cellAt(story, 2)),
+  });
   expect(test.notice()).toContain('50,000 cells');
   expect([test.exchange.sent, test.exchange.unfinished.size]).toEqual([[], 0]);
 });

@@ -1,7 +1,15 @@
 import { TIMING } from '@/constants/timing';
 import { countTo } from '@/rules/numbers';
 
-import { backupOf, beginImport, deviceWith, importInto, recording, storiesOn, unlocked } from '../../support/exchanging';
+import {
+  backupOf,
+  beginImport,
+  deviceWith,
+  importInto,
+  recording,
+  storiesOn,
+  unlocked,
+} from '../../support/exchanging';
 import type { Fault } from '../../support/fake-storage';
 import { settled } from '../../support/manual-clock';
 import { board, bytesOf, dataUri } from '../../support/open-boards';
@@ -9,7 +17,9 @@ import { editContext, makeStory } from '../../support/stories';
 import { launch, present, relaunch, type TestApp } from '../../support/test-app';
 
 const here = makeStory('arrows', { title: 'Here', cells: { 1: { imageId: 'mine.webp' } } });
-const foreign = bytesOf(board([{ label: 'happy', image_id: 1 }], { images: [{ id: 1, data: dataUri('smile') }] }));
+const foreign = bytesOf(
+  board([{ label: 'happy', image_id: 1 }], { images: [{ id: 1, data: dataUri('smile') }] }),
+);
 
 async function makeBackup() {
   const cells = { 1: { imageId: 'dog.webp' }, 2: { audio: recording('bark.m4a') } };
@@ -24,7 +34,11 @@ async function afterRelaunch(test: TestApp) {
   await again.clock.advance(TIMING.afterLaunch);
   await again.app.exchange.checkBackup();
   await settled();
-  return { content: again.content(), files: again.disk.media.size, words: (await again.app.words.all()).length };
+  return {
+    content: again.content(),
+    files: again.disk.media.size,
+    words: (await again.app.words.all()).length,
+  };
 }
 
 describe.each([
@@ -36,29 +50,36 @@ describe.each([
     { lands: true, then: 'none' },
     { lands: false, then: 'additions' },
     { lands: false, then: 'all' },
-  ])('is all or nothing, whichever write fails with %j', async (fault) => {
-    const file = await makeFile();
-    const rehearsal = await deviceWith([here]);
-    const before = await afterRelaunch(rehearsal);
-    rehearsal.storage.setFault(null);
-    await importInto(rehearsal, file, true);
+  ])(
+    'is all or nothing, whichever write fails with %j',
+    async (fault) => {
+      const file = await makeFile();
+      const rehearsal = await deviceWith([here]);
+      const before = await afterRelaunch(rehearsal);
+      rehearsal.storage.setFault(null);
+      await importInto(rehearsal, file, true);
 
-    let failures = 0;
-    for (const after of countTo(rehearsal.storage.writes())) {
-      const test = await deviceWith([here]);
-      test.storage.setFault({ ...fault, after });
-      await importInto(test, file, true);
-      const found = await afterRelaunch(test);
-      if (test.state().history.undo.length > 0) {
-        expect({ ...found, stories: Object.keys(found.content.stories).length }).toMatchObject(whole);
-        continue;
+      let failures = 0;
+      for (const after of countTo(rehearsal.storage.writes())) {
+        const test = await deviceWith([here]);
+        test.storage.setFault({ ...fault, after });
+        await importInto(test, file, true);
+        const found = await afterRelaunch(test);
+        if (test.state().history.undo.length > 0) {
+          expect({ ...found, stories: Object.keys(found.content.stories).length }).toMatchObject(whole);
+          continue;
+        }
+        failures += 1;
+        expect([test.notice(), test.content()]).toEqual([
+          'Not enough space — nothing was changed.',
+          before.content,
+        ]);
+        expect(found).toEqual(before);
       }
-      failures += 1;
-      expect([test.notice(), test.content()]).toEqual(['Not enough space — nothing was changed.', before.content]);
-      expect(found).toEqual(before);
-    }
-    expect(failures).toBeGreaterThan(3);
-  }, 60_000);
+      expect(failures).toBeGreaterThan(3);
+    },
+    60_000,
+  );
 });
 
 describe.each<[string, (test: TestApp) => unknown]>([
@@ -104,5 +125,7 @@ it('does nothing for a locked app, and holds a file from another app until the u
 
   await test.app.lock.chooseCode('2580');
   await settled();
-  expect(present(test.app.exchange.state.getState().transfer)).toMatchObject({ offer: { title: 'Import “Feelings”?' } });
+  expect(present(test.app.exchange.state.getState().transfer)).toMatchObject({
+    offer: { title: 'Import “Feelings”?' },
+  });
 });

@@ -15,7 +15,8 @@ async function imported(file: unknown) {
   const offer = await importInto(test, bytesOf(file));
   expect(test.notice()).toMatch(/^Imported/);
   const story = present(storiesOn(await relaunch(test))[0]);
-  const targets = (cells: Cell[]) => cells.map(({ linkCellId }) => findCell(story, linkCellId ?? '')?.cell.label);
+  const targets = (cells: Cell[]) =>
+    cells.map(({ linkCellId }) => findCell(story, linkCellId ?? '')?.cell.label);
   return { test, story, targets, leftOut: offer?.leftOut };
 }
 
@@ -23,7 +24,13 @@ it('tells the buttons in the grid’s order, however loosely they are written', 
   const { story } = await imported({
     name: ' Mixed ',
     buttons: [
-      { id: 2, label: ' cat ', vocalization: 'feline', background_color: 'rgba( 0, 255, 0, 0.5) ', image_id: '' },
+      {
+        id: 2,
+        label: ' cat ',
+        vocalization: 'feline',
+        background_color: 'rgba( 0, 255, 0, 0.5) ',
+        image_id: '',
+      },
       null,
       { id: 'spare', label: 'unplaced' },
       { id: '0', label: 7, hidden: true, background_color: '#ff3', load_board: null },
@@ -68,7 +75,14 @@ describe('linked boards', () => {
 
   it.each([
     ['plainly', entries],
-    ['on a Mac', { '__MACOSX/Set/._manifest.json': '\0', '__MACOSX/Set/boards/._main.obf': '\0', ...renamed((name) => `Set/${name}`) }],
+    [
+      'on a Mac',
+      {
+        '__MACOSX/Set/._manifest.json': '\0',
+        '__MACOSX/Set/boards/._main.obf': '\0',
+        ...renamed((name) => `Set/${name}`),
+      },
+    ],
     ['on Windows', renamed((name) => name.replace('/', '\\').toUpperCase())],
   ])('zipped %s become side pages', async (_, zipped) => {
     const { story, targets, leftOut } = await imported(zipOf(zipped));
@@ -82,15 +96,22 @@ describe('linked boards', () => {
     ]);
   });
 
-  it.each([{}, { 'manifest.json': { paths: null } }])('start at the one that nothing links to, given %j', async (manifest) => {
-    const file = zipOf({ ...boards, 'boards/colours.obf': board(['green']), ...manifest });
-    expect((await imported(file)).story.line[0]?.label).toBe('colours');
-  });
+  it.each([{}, { 'manifest.json': { paths: null } }])(
+    'start at the one that nothing links to, given %j',
+    async (manifest) => {
+      const file = zipOf({ ...boards, 'boards/colours.obf': board(['green']), ...manifest });
+      expect((await imported(file)).story.line[0]?.label).toBe('colours');
+    },
+  );
 
   it('run on over several side pages when they are very large', async () => {
     const large = board(countTo(301).map((n) => `word ${n}`));
     const { story, targets } = await imported(zipOf({ ...entries, 'boards/colours.obf': large }));
-    expect(story.sidePages.flatMap(({ cells }) => targets(cells.slice(-1)))).toEqual(['word 150', 'word 300', undefined]);
+    expect(story.sidePages.flatMap(({ cells }) => targets(cells.slice(-1)))).toEqual([
+      'word 150',
+      'word 300',
+      undefined,
+    ]);
   });
 });
 
@@ -105,7 +126,10 @@ it('takes media from data, else a path, else the manifest, and never from an add
     { id: 6, data: dataUri('notes.txt') },
   ];
   const buttons = countTo(8).map((id) => ({ label: `b${id}`, image_id: id, sound_id: id < 2 ? id : '' }));
-  const sounds = [{ id: 0, path: 'sigh.wav', duration: 2 }, { id: 1, data: dataUri('no sound') }];
+  const sounds = [
+    { id: 0, path: 'sigh.wav', duration: 2 },
+    { id: 1, data: dataUri('no sound') },
+  ];
   const file = zipOf({
     'manifest.json': { paths: { images: { 2: 'images/a.png' } } },
     'a.obf': board(buttons, { images, sounds }),
@@ -115,8 +139,19 @@ it('takes media from data, else a path, else the manifest, and never from an add
     'sigh.wav': 'ID3 really an MP3',
   });
   const { test, story, leftOut } = await imported(file);
-  const contents = story.line.map(({ imageId }) => test.disk.media.get(imageId ?? '')?.replace('temporary:', ''));
-  expect(contents).toEqual(['inline', 'custom', 'listed', '<svg width="100%"/>', 'outside', undefined, undefined, undefined]);
+  const contents = story.line.map(({ imageId }) =>
+    test.disk.media.get(imageId ?? '')?.replace('temporary:', ''),
+  );
+  expect(contents).toEqual([
+    'inline',
+    'custom',
+    'listed',
+    '<svg width="100%"/>',
+    'outside',
+    undefined,
+    undefined,
+    undefined,
+  ]);
   expect(story.line[0]).toMatchObject({
     imageId: story.coverImageId,
     audio: { localUri: expect.stringMatching(/\.mp3$/), durationMs: 3000 },
@@ -128,16 +163,25 @@ it('takes media from data, else a path, else the manifest, and never from an add
   ]);
 
   await importInto(test, file);
-  expect([...test.disk.media.keys()]).toEqual(countTo(6).map(() => expect.stringMatching(/^\w+\.(jpg|mp3)$/)));
+  expect([...test.disk.media.keys()]).toEqual(
+    countTo(6).map(() => expect.stringMatching(/^\w+\.(jpg|mp3)$/)),
+  );
 });
 
 it('loses no word of a long label or message', async () => {
-  const long = countTo(90).map((n) => `word${n}`).join(' ');
+  const long = countTo(90)
+    .map((n) => `word${n}`)
+    .join(' ');
   const labelled = (await imported(board([long]))).story.line;
   expect(labelsOf(labelled).join(' ')).toBe(long);
   expect(labelled.every(({ label }) => label.length <= 80)).toBe(true);
   const spoken = (await imported(board([{ label: 'News', vocalization: long }]))).story.line;
-  expect(spoken.map(({ spokenText }) => spokenText).join(' ').trim()).toBe(long);
+  expect(
+    spoken
+      .map(({ spokenText }) => spokenText)
+      .join(' ')
+      .trim(),
+  ).toBe(long);
   expect(spoken.every(({ spokenText }) => spokenText.length <= 300)).toBe(true);
 });
 

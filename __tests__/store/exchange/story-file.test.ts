@@ -21,7 +21,13 @@ import { cellAt, present } from '../../support/test-app';
 const story = makeStory('pages', {
   id: 'park',
   cells: {
-    1: { id: 'one', imageId: 'dog.webp', spokenText: 'We all went out', bgColor: '#FFF3B0', linkCellId: 'aside' },
+    1: {
+      id: 'one',
+      imageId: 'dog.webp',
+      spokenText: 'We all went out',
+      bgColor: '#FFF3B0',
+      linkCellId: 'aside',
+    },
     2: { id: 'two', imageId: 'library:1f31e', audio: recording('sun.m4a'), visibility: 'hidden' },
     3: { label: '' },
   },
@@ -51,7 +57,11 @@ it('is Open Board Format as other apps read it', async () => {
   expect(jsonIn(file, 'manifest.json')).toMatchObject({
     format: 'open-board-0.1',
     root,
-    paths: { boards: { 'story-park': root }, images: { 'dog.webp': rest[0] }, sounds: { 'sun.m4a': rest[2] } },
+    paths: {
+      boards: { 'story-park': root },
+      images: { 'dog.webp': rest[0] },
+      sounds: { 'sun.m4a': rest[2] },
+    },
   });
 
   const { buttons, ...board } = jsonIn<{ buttons: object[] }>(file, root);
@@ -60,7 +70,15 @@ it('is Open Board Format as other apps read it', async () => {
     format: 'open-board-0.1',
     name: 'The park',
     locale: 'en',
-    grid: { rows: 3, columns: 4, order: [['cell-one', 'cell-two', null, id], [id, id, id, id], ['cell-nine', null, null, null]] },
+    grid: {
+      rows: 3,
+      columns: 4,
+      order: [
+        ['cell-one', 'cell-two', null, id],
+        [id, id, id, id],
+        ['cell-nine', null, null, null],
+      ],
+    },
     images: [
       { id: 'dog.webp', width: 800, height: 600, content_type: 'image/webp', path: rest[0] },
       { path: rest[1], license: { type: 'CC BY-SA 4.0' } },
@@ -68,7 +86,12 @@ it('is Open Board Format as other apps read it', async () => {
     sounds: [{ id: 'sun.m4a', duration: 2, content_type: 'audio/mp4', path: rest[2] }],
   });
   expect(buttons.slice(0, 2)).toMatchObject([
-    { vocalization: 'We all went out', background_color: 'rgb(255, 243, 176)', image_id: 'dog.webp', load_board: { path: side } },
+    {
+      vocalization: 'We all went out',
+      background_color: 'rgb(255, 243, 176)',
+      image_id: 'dog.webp',
+      load_board: { path: side },
+    },
     { label: 'It was sunny', hidden: true, sound_id: 'sun.m4a' },
   ]);
 });
@@ -94,27 +117,42 @@ it('comes back to its own device as a copy with its own links, which shares the 
 
 it('never overwrites another photo of the same name', async () => {
   const file = await storyFileOf(await deviceWith([story]), story);
-  const test = await deviceWith([makeStory('swipe', { coverImageId: 'dog.webp' })], {}, { 'dog.webp': 'our own dog' });
+  const test = await deviceWith(
+    [makeStory('swipe', { coverImageId: 'dog.webp' })],
+    {},
+    { 'dog.webp': 'our own dog' },
+  );
   await importInto(test, file);
   await importInto(test, file);
   const imageId = present(cellAt(test.story('park'), 1).imageId);
-  expect([test.disk.media.get('dog.webp'), test.disk.media.get(imageId)]).toEqual(['our own dog', 'bytes of dog.webp']);
+  expect([test.disk.media.get('dog.webp'), test.disk.media.get(imageId)]).toEqual([
+    'our own dog',
+    'bytes of dog.webp',
+  ]);
   expect(Object.keys(test.state().images)).toEqual(['dog.webp', imageId]);
 });
 
-it.each(['../../spare/settings.webp', '/etc/dog.webp', 'dog.html', '__proto__x'])('never saves a file as %j', async (name) => {
-  const file = await storyFileOf(await deviceWith([story]), story);
-  const test = await deviceWith();
-  await importInto(test, withReplaced(file, '"dog.webp"', JSON.stringify(name)));
-  const imageId = present(cellAt(test.story('park'), 1).imageId);
-  expect([imageId, test.disk.media.get(imageId)]).toEqual([expect.stringMatching(/^\w+\.(webp|bin)$/), 'bytes of dog.webp']);
-});
+it.each(['../../spare/settings.webp', '/etc/dog.webp', 'dog.html', '__proto__x'])(
+  'never saves a file as %j',
+  async (name) => {
+    const file = await storyFileOf(await deviceWith([story]), story);
+    const test = await deviceWith();
+    await importInto(test, withReplaced(file, '"dog.webp"', JSON.stringify(name)));
+    const imageId = present(cellAt(test.story('park'), 1).imageId);
+    expect([imageId, test.disk.media.get(imageId)]).toEqual([
+      expect.stringMatching(/^\w+\.(webp|bin)$/),
+      'bytes of dog.webp',
+    ]);
+  },
+);
 
 it('mends a link to another story once that is imported too', async () => {
   const asking = makeStory('arrows', { cells: { 8: { linkCellId: 'nine' } } });
   const [school, home] = [await deviceWith([asking, story]), await deviceWith()];
   const offer = await importInto(home, await storyFileOf(school, asking));
-  expect(offer?.found).toContain('1 link leads to a story that is not here. It works once that story is imported.');
+  expect(offer?.found).toContain(
+    '1 link leads to a story that is not here. It works once that story is imported.',
+  );
   await importInto(home, await storyFileOf(school, story));
   expect(cellAt(home.story(asking.id), 8).linkCellId).toBe(cellAt(home.story('park'), 9).id);
 });

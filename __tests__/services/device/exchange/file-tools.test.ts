@@ -29,7 +29,11 @@ beforeEach(emptyFileSystem);
 
 it('backs up to the share sheet, restores from iOS’s inbox, and leaves no copy behind', async () => {
   const story = makeStory('arrows', { cells: { 1: { imageId: 'dog.webp', audio: recording('bark.m4a') } } });
-  const files = ['dog.webp', 'bark.m4a'].map((name, at) => ({ name, type: '', bytes: Uint8Array.of(0, 255, at) }));
+  const files = ['dog.webp', 'bark.m4a'].map((name, at) => ({
+    name,
+    type: '',
+    bytes: Uint8Array.of(0, 255, at),
+  }));
   await mediaFiles.write(files);
   await onPhoneFiles(await deviceWith([story])).app.exchange.backUp();
   const backup = await new File(present(jest.mocked(shareAsync).mock.lastCall)[0]).bytes();
@@ -38,7 +42,9 @@ it('backs up to the share sheet, restores from iOS’s inbox, and leaves no copy
   const received = new File(Paths.document, 'Inbox', 'BACKUP');
   received.create({ intermediates: true });
   received.write(backup);
-  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [{ uri: received.uri, name: '', lastModified: 0 }] });
+  jest
+    .mocked(getDocumentAsync)
+    .mockResolvedValue({ canceled: false, assets: [{ uri: received.uri, name: '', lastModified: 0 }] });
   const fresh = onPhoneFiles(await deviceWith());
   await fresh.app.exchange.chooseFile();
 
@@ -62,13 +68,19 @@ it('hears of the file that launched the app and of later ones, and of no other a
   const heard: string[] = [];
   exchangeServices.onFileOpened((uri) => heard.push(uri));
   await settled();
-  for (const url of ['exp://project', 'https://example.com/b.obz', 'content://mail/7']) listen.mock.lastCall?.[1]({ url });
+  for (const url of ['exp://project', 'https://example.com/b.obz', 'content://mail/7'])
+    listen.mock.lastCall?.[1]({ url });
   expect(heard).toEqual(['file:///Inbox/a.obz', 'content://mail/7']);
 });
 
 it('prints on the chosen paper, and takes a closed dialog for no failure', async () => {
-  jest.mocked(printAsync).mockRejectedValueOnce(new Error('Printing did not complete')).mockRejectedValue(new Error('Broken'));
+  jest
+    .mocked(printAsync)
+    .mockRejectedValueOnce(new Error('Printing did not complete'))
+    .mockRejectedValue(new Error('Broken'));
   await fileTools.print('<p>Hi</p>', 'a4');
-  expect(printAsync).toHaveBeenCalledWith(expect.objectContaining({ html: '<p>Hi</p>', width: 595, height: 842 }));
+  expect(printAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ html: '<p>Hi</p>', width: 595, height: 842 }),
+  );
   await expect(fileTools.print('', 'letter')).rejects.toThrow('Broken');
 });
