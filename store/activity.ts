@@ -20,33 +20,21 @@ export function createActivity({ state, services, overlays }: Needs) {
   const log = createActivityLog(services.logStore, () => subDays(clock.now(), LOG_DAYS).getTime());
   const moment = () => ({ timestamp: clock.now(), utcOffset: clock.utcOffset() });
 
-  /** `by` is how a person did it, or `app` for what the app did by itself. The lock tells which person. */
-  function record(fact: Fact, by?: AccessMethod | 'app'): void;
-  function record(
-    kind: 'speak' | 'word' | 'navigate',
-    text: string,
-    by?: AccessMethod,
-    cellId?: string,
-  ): void;
-  function record(fact: Fact | 'speak' | 'word' | 'navigate', by: string = 'touch') {
-    const { settings, isNewerFormat, editing } = state.getState();
-    if (!settings.tracking || isNewerFormat) return;
-    const actor = editing ? 'editor' : 'communicator';
-    if (typeof fact === 'string') {
-      const type = ({ speak: 'cell', word: 'word', navigate: 'worded' } as const)[fact];
-      return void log.append({ ...moment(), type, text: by });
-    }
-    const who = by === 'app' ? ({ actor: by } as const) : ({ actor, method: by as AccessMethod } as const);
-    void log.append({ ...moment(), ...who, ...detailsOf(fact) });
-  }
-
   return {
-    record,
     outline: log.outline,
     readBack: log.readBack,
     read: log.read,
     clear: log.clear,
     purge: log.purge,
+
+    /** `by` is how a person did it, or `app` for what the app did by itself. The lock tells which person. */
+    record(fact: Fact, by: AccessMethod | 'app' = 'touch') {
+      const { settings, isNewerFormat, editing } = state.getState();
+      if (!settings.tracking || isNewerFormat) return;
+      const person = editing ? 'editor' : 'communicator';
+      const who = by === 'app' ? { actor: by } : ({ actor: person, method: by } as const);
+      void log.append({ ...moment(), ...who, ...detailsOf(fact) });
+    },
 
     /** One day, or every day. */
     async exportLam(day: string | null) {

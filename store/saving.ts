@@ -3,7 +3,6 @@ import { NewerFormat, causeOf } from '@/rules/storage/failure';
 import { filesLetGo } from '@/rules/storage/files';
 import type { History } from '@/rules/story/history';
 import { Refusal } from '@/rules/story/refusal';
-import { masksChanged } from '@/rules/visibility/masking';
 import { openContentStore, type ContentStore } from '@/services/content-store';
 import { createQueue } from '@/services/queue';
 import type { Content, EditContext } from '@/types/content';
@@ -68,16 +67,12 @@ export function createSaving({ state, services, overlays, media }: Needs) {
     const saved = await commit(before, next).catch(explain);
     if (!saved) return null;
     overlays.succeeded(TASK);
-    state.setState(({ showEverything }) => ({
-      ...saved,
-      history: next.history,
-      showEverything: showEverything && !masksChanged(before.stories, saved.stories),
-    }));
+    state.setState({ ...saved, history: next.history });
     return saved;
   }
 
   return {
-    async open(): Promise<Pick<ContentStore, 'isNew' | 'settle'>> {
+    async open(): Promise<Pick<ContentStore, 'isNew'>> {
       stored = await openContentStore(services);
       const { content, damage, wasRestored, isNewer } = stored;
       state.setState({
@@ -103,9 +98,6 @@ export function createSaving({ state, services, overlays, media }: Needs) {
       if (!stored || stored.isNewer) return;
       stored.updateSpare();
       await Promise.allSettled([inTurn(stored.settle), files.deleteReleased(), files.findStrays()]);
-    },
-    sweepMedia() {
-      return this.tidyUp();
     },
 
     expectFiles: files.expect,

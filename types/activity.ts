@@ -44,7 +44,6 @@ export const eventSchema = v.object({
 });
 
 export type ActivityEvent = v.InferOutput<typeof eventSchema>;
-export type Actor = NonNullable<ActivityEvent['actor']>;
 export type Moment = Pick<ActivityEvent, 'timestamp' | 'utcOffset'>;
 
 /** Some of the log, latest first. */

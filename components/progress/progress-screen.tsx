@@ -4,15 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Hint } from '@/components/ui/app-text';
 import { EmptyState, Form, Loading, Section } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
+import { TaskButton } from '@/components/ui/task-button';
 import { Toggle } from '@/components/ui/toggle';
 import { useApp, useAppState } from '@/hooks/use-app';
 import { useAsync } from '@/hooks/use-async';
+import type { ScreenProps } from '@/hooks/use-routes';
 import { progressOf, progressSummary, progressTable, type DayProgress } from '@/rules/activity/progress';
 
 import { FigureTable } from './figure-table';
 import { ProgressChart } from './progress-chart';
 
-export function ProgressScreen({ route }: { route: { params: { storyId: string } } }) {
+export function ProgressScreen({ route }: ScreenProps<'Progress'>) {
   const { t } = useTranslation();
   const { activity } = useApp();
   const { storyId } = route.params;
@@ -57,6 +59,7 @@ function TrackingOffer() {
 
 function Report({ title, days, hasGaps }: { title: string; days: DayProgress[]; hasGaps: boolean }) {
   const { t } = useTranslation();
+  const { exchange } = useApp();
   const gaps = hasGaps && <Hint color="warningText">{t('log.gaps')}</Hint>;
   if (days.length === 0) {
     return (
@@ -67,6 +70,7 @@ function Report({ title, days, hasGaps }: { title: string; days: DayProgress[]; 
   }
   const table = progressTable(days);
   const summary = progressSummary(days);
+  const notes = [summary, ...(hasGaps ? [t('log.gaps')] : []), t('progress.meaning')];
   return (
     <>
       <Section title={title}>
@@ -78,6 +82,14 @@ function Report({ title, days, hasGaps }: { title: string; days: DayProgress[]; 
         <FigureTable {...table} />
         <Hint>{t('progress.meaning')}</Hint>
       </Section>
+      <TaskButton
+        icon="print"
+        label={t('progress.print')}
+        testID="print-progress"
+        onPress={() =>
+          exchange.printReport({ title: t('progress.printTitle', { title }), notes, tables: [table] })
+        }
+      />
     </>
   );
 }

@@ -53,8 +53,6 @@ export const activityText = {
     page: 'Go to cell {{position}}',
     link: 'Follow link',
     back: 'Back from link',
-    editModeOn: 'Edit mode on',
-    editModeOff: 'Edit mode off',
     recording: '[recording]',
   },
 };

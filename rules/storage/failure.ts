@@ -11,6 +11,8 @@ const NO_ROOM =
   /quota|SQLITE_FULL|disk is full|ENOSPC|no space left|enough (free )?space|out of space|Code=(28|640)\b/i;
 
 function describe(error: unknown): string {
+  // AsyncStorage rejects a write of several keys with a list of errors.
+  if (Array.isArray(error)) return error.map(describe).join(' ');
   if (typeof error !== 'object' || error === null) return String(error);
   const { name, message, cause } = error as Partial<Error>;
   return `${name} ${message} ${cause ? describe(cause) : ''}`;
