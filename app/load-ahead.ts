@@ -1,4 +1,3 @@
-import { carousel } from '@/components/lazy-parts';
 import { pictureSearch } from '@/components/pictures/lazy-search';
 import type { App } from '@/store/create-app';
 
@@ -6,7 +5,6 @@ import type { App } from '@/store/create-app';
 export function loadAhead({ state }: App) {
   return state.subscribe(({ screen }, before) => {
     if (screen === before.screen) return;
-    if (screen.name === 'HomeGrid' && screen.params.style !== 'arrows') void carousel.load();
     if (screen.name === 'CellEditor' || screen.name === 'StoryForm') void pictureSearch.load();
   });
 }

@@ -2,4 +2,3 @@ import { lazyModule } from '@/hooks/use-lazy';
 
 // What the communicator does not need at launch.
 export const editorTools = lazyModule(() => import('./editor-tools'));
-export const carousel = lazyModule(() => import('./player/sliding-pages'));
