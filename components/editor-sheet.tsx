@@ -11,6 +11,7 @@ import { RenameDialog } from './home-grid/rename-dialog';
 import { SlotMenu } from './home-grid/slot-menu';
 import { CellOrderSheet } from './pages/cell-order-sheet';
 import { LinkSheet } from './pages/link-sheet';
+import { PlanSheet } from './plans/plan-sheet';
 import { ShareSheet } from './sharing/share-sheet';
 import { VisibilitySheet } from './visibility/visibility-sheet';
 
@@ -34,6 +35,8 @@ function StorySheet({ sheet }: { sheet: Extract<Sheet, { storyId: string }> }) {
       return <SlotMenu story={story} />;
     case 'rename':
       return <RenameDialog story={story} />;
+    case 'plan':
+      return <PlanSheet story={story} />;
     case 'move':
       return <MoveSheet story={story} />;
     case 'visibility':

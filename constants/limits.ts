@@ -8,6 +8,7 @@ export const MAX_PASTE_LENGTH = 20_000;
 export const MAX_UNDO_STEPS = 50;
 export const MAX_RECORDING_MS = 5 * 60_000;
 export const MAX_SHARED_CELLS = 48;
+export const SHOW_EVERYTHING_MS = 12 * 3_600_000;
 export const LOG_DAYS = 30;
 
 export const CODE_LENGTH = 4;
@@ -27,6 +28,3 @@ export const HOLD_TO_PRESS_MS: Range = { min: 0, max: 2000, step: 250 };
 export const REPEAT_GUARDS_MS = [0, 350, 1000, 2000] as const;
 export const SCAN_PAUSES_MS = [0, 5000, 15_000, 30_000, 60_000] as const;
 export const MAGNIFICATIONS = [1, 1.5, 2, 2.5, 3] as const;
-
-/** Sideways travel, in points, past which a touch is a swipe and no longer an unsteady tap. */
-export const SWIPE_DISTANCE = 40;

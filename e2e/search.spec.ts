@@ -25,11 +25,14 @@ test('a result opens the player at its cell, in every style', async ({ app }) =>
     await expect(app.get('cell-6')).toHaveAccessibleName(`Only in ${style}`);
     await expect(app.get('cell-6')).toBeInViewport({ ratio: 1 });
     await app.tap('home', 'back');
+    await expect(app.get('set-arrows')).toBeVisible();
   }
 });
 
 test('a result on a linked page has a way back to its story', async ({ app }) => {
-  await app.launch([makeStory('arrows', { sides: { a: [{ label: 'Ice cream' }] } })]);
+  await app.launch([
+    makeStory('arrows', { cells: { 8: { linkCellId: 'a' } }, sides: { a: [{ label: 'Ice cream' }] } }),
+  ]);
   await app.get('search').fill('cream');
   await app.tap('search-result');
   await expect(app.get('cell-1')).toHaveAccessibleName('Ice cream');
@@ -58,4 +61,11 @@ test('a disabled story is found, and cannot be opened', async ({ app }) => {
   await app.launch([makeStory('arrows', { visibility: 'dimmed', dimmedActive: false })]);
   await app.get('search').fill('dog');
   await expect(app.get('search-result')).toBeDisabled();
+  await expect(app.get('search-result')).toContainText('This story is disabled, so it does not open.');
+});
+
+test('the words of a dimmed result are as faint as its card', async ({ app }) => {
+  await app.launch([makeStory('arrows', { cells: { 3: { visibility: 'dimmed', dimOpacity: 0.1 } } })]);
+  await app.get('search').fill('park dog');
+  await expect(app.get('search-result').getByText('I saw a dog').last()).toHaveCSS('opacity', '0.1');
 });

@@ -16,6 +16,7 @@ import {
   withStory,
   without,
 } from '@/rules/story/story-edits';
+import { followPlan } from '@/rules/visibility/plans';
 import type { Content, EditContext } from '@/types/content';
 import type { Settings } from '@/types/settings';
 import type { Cell, SlotAddress, Story } from '@/types/story';
@@ -31,7 +32,7 @@ interface Needs extends Core {
 
 /** What every change to a story brings with it. */
 function completed(before: Story, after: Story, { now }: EditContext): Story {
-  return after === before ? before : { ...withFirstCover(before, after), updatedAt: now };
+  return after === before ? before : { ...withFirstCover(before, followPlan(before, after)), updatedAt: now };
 }
 
 /** Everything an editor can change. Each resolves to what it saved, or to null after a notice. */

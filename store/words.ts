@@ -25,8 +25,6 @@ export function createWords({ state, services, overlays }: Needs) {
   const inTurn = createQueue();
   /** Parts that could not be read, which are left as they are. Null until the first read. */
   let untouchable: Set<string> | null = null;
-  /** The words picked in each draft, which its save must not count again. */
-  const picks = new Map<string, string[]>();
 
   async function read(): Promise<Set<string>> {
     if (untouchable) return untouchable;
@@ -100,12 +98,5 @@ export function createWords({ state, services, overlays }: Needs) {
     /** `picked` were counted when they were picked, and do not count again. */
     learnSaved: (before: string, after: string, picked: string[]) =>
       learn(newlyUsedWords(before, after, picked), after),
-    countPick(draftKey: string, word: string) {
-      picks.set(draftKey, [...(picks.get(draftKey) ?? []), word]);
-      return learn([word]);
-    },
-    countSaved: (draftKey: string, before: string, after: string) =>
-      learn(newlyUsedWords(before, after, picks.get(draftKey) ?? []), after),
-    forgetPicks: (draftKey: string) => void picks.delete(draftKey),
   };
 }

@@ -6,6 +6,7 @@ export type Sheet =
   | { kind: 'transfer' }
   | { kind: 'slot-menu'; storyId: string }
   | { kind: 'rename'; storyId: string }
+  | { kind: 'plan'; storyId: string }
   | { kind: 'move'; storyId: string }
   | { kind: 'visibility'; storyId: string; cellId?: string }
   | { kind: 'cell-order'; storyId: string; cellId: string }

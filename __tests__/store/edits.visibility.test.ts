@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
 import { cellsInScope, type Scope } from '@/rules/visibility/masking';
-import { baseCells, liveCells } from '@/rules/story/story';
+import { liveCells } from '@/rules/story/story';
 import type { Content } from '@/types/content';
-import { STYLES } from '@/types/story';
+import { STYLES, type Mask } from '@/types/story';
 
 import { anyMask, pick } from '../support/random-edits';
 import { makeStory } from '../support/stories';
@@ -30,7 +30,7 @@ it('any run of visibility changes leaves content alone, takes a step each, and c
         sides: { more: [{ label: 'More', spokenText: 'Tell me more' }] },
       }),
     ]);
-    const { edits } = test.app;
+    const { edits, masks, history } = test.app;
     const first = test.content();
     let alterations = 0;
     for (const { target, choice, mask } of changes) {
@@ -50,7 +50,7 @@ it('any run of visibility changes leaves content alone, takes a step each, and c
 
     const unmasked = (content: Content) => leavingOut([...MASK_FIELDS, 'updatedAt'], content);
     expect(unmasked(test.content())).toBe(unmasked(first));
-    for (let undone = 0; undone < alterations; undone += 1) await edits.undo();
+    for (let undone = 0; undone < alterations; undone += 1) await history.undo();
     expect(test.content()).toEqual(first);
     expect((await relaunch(test)).content()).toEqual(first);
   });
@@ -59,12 +59,52 @@ it('any run of visibility changes leaves content alone, takes a step each, and c
 
 it.each<[Scope, number[]]>([
   ['this', [5]],
-  ['from', [5, 6, 7, 8]],
+  ['from', [5, 6, 7, 8, 9]],
   ['upto', [1, 2, 3, 4, 5]],
-  ['all', [1, 2, 3, 4, 5, 6, 7, 8]],
+  ['all', [1, 2, 3, 4, 5, 6, 7, 8, 9]],
 ])('the scope "%s" at cell 5 covers cells %j', (scope, positions) => {
-  const story = makeStory('pages');
+  const story = makeStory('pages', { more: [{ label: 'Nine' }] });
   expect(cellsInScope(story, cellAt(story, 5).id, scope)).toEqual(positions.map((at) => cellAt(story, at)));
+});
+
+it.each<[string, Partial<Mask>[], Partial<Mask>]>([
+  [
+    'a custom value dims, and leaves the other to Settings',
+    [{ dimOpacity: 0.1 }],
+    { visibility: 'dimmed', dimOpacity: 0.1, dimmedActive: null },
+  ],
+  [
+    'Shown forgets custom values',
+    [{ dimOpacity: 0.1, dimmedActive: false }, { visibility: 'shown' }, { visibility: 'dimmed' }],
+    { visibility: 'dimmed', dimOpacity: null, dimmedActive: null },
+  ],
+  [
+    'the slider and the switch pass over what is hidden',
+    [{ visibility: 'hidden' }, { dimOpacity: 0.5 }, { dimmedActive: false }],
+    { visibility: 'hidden', dimOpacity: null, dimmedActive: null },
+  ],
+])('for a cell and for a story, %s', async (_name, changes, mask) => {
+  const test = await launchWith([makeStory('arrows', { id: 'park' })]);
+  for (const change of changes) {
+    await test.app.masks.maskCells('park', [cellAt(test.story('park'), 1).id], change);
+    await test.app.masks.maskSlot('park', change);
+  }
+  expect([test.story('park'), cellAt(test.story('park'), 1)]).toMatchObject([mask, mask]);
+});
+
+it('hiding the cell that gave the cover says that its picture is still the cover', async () => {
+  const imageId = 'library:1F415';
+  const test = await launchWith([
+    makeStory('arrows', { id: 'park', coverImageId: imageId, cells: { 2: { imageId } } }),
+  ]);
+  const notices = [];
+  for (const position of [1, 2]) {
+    await test.app.masks.maskCells('park', [cellAt(test.story('park'), position).id], {
+      visibility: 'hidden',
+    });
+    notices.push(test.notice());
+  }
+  expect(notices).toEqual([undefined, expect.stringContaining('still the story’s cover')]);
 });
 
 it('the undo stack holds the latest 50 steps', async () => {
@@ -78,12 +118,12 @@ it('duplicating, reordering, deleting and restoring carry a cell’s mask along'
   const mask = { visibility: 'dimmed', dimOpacity: 0.1, dimmedActive: false } as const;
   const test = await launchWith([makeStory('arrows', { id: 'park', cells: { 1: mask } })]);
   const { edits } = test.app;
-  const pageId = present(test.story('park').basePages[0]).id;
+  const pageId = cellAt(test.story('park'), 1).id;
   await edits.movePage('park', pageId, 1);
   await edits.deletePage('park', pageId);
-  await edits.restorePage('park', pageId);
+  await edits.restorePage('park', present(test.story('park').binnedPages[0]).id);
   await edits.duplicateStory('park');
-  expect(Object.values(test.state().stories).map((story) => baseCells(story)[1])).toMatchObject([mask, mask]);
+  expect(Object.values(test.state().stories).map((story) => story.line[1])).toMatchObject([mask, mask]);
 });
 
 describe('Show everything for now', () => {
@@ -91,7 +131,7 @@ describe('Show everything for now', () => {
     const story = makeStory('arrows', { id: 'park', cells: { 1: { visibility: 'hidden' } } });
     const test = await launchWith([{ ...story, visibility: 'hidden' }]);
     await test.app.lock.chooseCode('1234');
-    test.app.state.setState({ showEverything: true });
+    test.app.masks.setShowEverything(true);
     return test;
   }
   const firstCell = (test: TestApp) => cellAt(test.story('park'), 1).id;
@@ -101,17 +141,16 @@ describe('Show everything for now', () => {
     const [content, stored] = [test.content(), new Map(test.disk.store)];
     test.app.lock.leaveEditMode();
     test.app.player.show('park');
-    await test.clock.advance(400);
     void test.app.player.tap(1);
     expect(test.sound.said()).toEqual(['We went out']);
     expect([test.content(), test.disk.store]).toEqual([content, stored]);
     expect((await relaunch(test)).state().showEverything).toBe(false);
   });
 
-  it.each<[string, (test: TestApp) => Promise<boolean>, boolean]>([
+  it.each<[string, (test: TestApp) => Promise<unknown>, boolean]>([
     [
       'ends at a cell’s mask',
-      (t) => t.app.masks.maskCells('park', [firstCell(t)], { dimOpacity: 0.2 }),
+      (t) => t.app.masks.maskCells('park', [firstCell(t)], { visibility: 'dimmed' }),
       false,
     ],
     ['ends at a slot’s mask', (t) => t.app.masks.maskSlot('park', { visibility: 'shown' }), false],
@@ -124,6 +163,20 @@ describe('Show everything for now', () => {
   ])('%s', async (_name, change, stillOn) => {
     const test = await showingEverything();
     await change(test);
-    expect(test.state().showEverything).toBe(stillOn);
+    expect([test.state().showEverything, test.notice()]).toEqual([
+      stillOn,
+      stillOn ? undefined : expect.stringContaining('is off'),
+    ]);
+  });
+
+  it.each(['awake', 'asleep'])('ends after 12 hours %s', async (spent) => {
+    const { app, clock, state } = await showingEverything();
+    for (const stillOn of [true, false]) {
+      app.setInBackground(spent === 'asleep');
+      if (spent === 'asleep') clock.shiftDate(6 * 3_600_000);
+      else await clock.advance(6 * 3_600_000);
+      app.setInBackground(false);
+      expect(state().showEverything).toBe(stillOn);
+    }
   });
 });

@@ -156,7 +156,7 @@ describe('data from a newer format', () => {
     expect(await edits.changeSettings({ voice: 'male' })).toBeNull();
     expect(test.notice()).toMatch(/newer version/);
     void player.open(test.story('zoo'));
-    await words.countPick('draft', 'friend');
+    await words.learnPick('friend');
     reportCrash(new Error('Broken'));
     await test.clock.advance(2000);
     expect([test.sound.said(), disk]).toEqual([['The park'], before]);
@@ -170,7 +170,7 @@ describe('data from a newer format', () => {
     const before = copyOf(disk);
     const { app } = await launch(disk);
     await app.lock.chooseCode('1234');
-    await app.words.countPick('draft', 'friend');
+    await app.words.learnPick('friend');
     app.reportCrash(new Error('Broken'));
     await settled();
     expect([disk.store, disk.vault]).toEqual([before.store, before.vault]);

@@ -58,7 +58,7 @@ export const CardLayers = memo(function CardLayers({
         />
       )}
       {marked && saved.state !== 'shown' && (
-        <EditorMark saved={saved} drawn={drawn} label={face.label} width={width} height={height} />
+        <EditorMark saved={saved} opacity={opacity} face={face} width={width} height={height} />
       )}
     </>
   );

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/cell/card';
+import { PlanControls } from '@/components/plans/plan-controls';
 import { Hint } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Fill, Form, Row } from '@/components/ui/layout';
@@ -11,7 +12,7 @@ import { maskNotes } from '@/components/visibility/mask-notes';
 import { StateChoice } from '@/components/visibility/mask-choices';
 import { useApp, useMaskSettings } from '@/hooks/use-app';
 import { useRoutes } from '@/hooks/use-routes';
-import { previewing } from '@/rules/visibility/masking';
+import { masked } from '@/rules/visibility/masking';
 import type { Story } from '@/types/story';
 
 export function SlotMenu({ story }: { story: Story }) {
@@ -21,16 +22,17 @@ export function SlotMenu({ story }: { story: Story }) {
   const maskSettings = useMaskSettings();
   const [preview, setPreview] = useState<number | null>(null);
   const { id: storyId, style, slotIndex, title } = story;
-  const { masked, warning } = maskNotes(story, maskSettings);
+  const notes = Object.values(maskNotes(story, maskSettings)).filter(Boolean).join(' · ');
 
   function edit() {
     overlays.closeSheet();
     routes.navigate('StoryForm', { style, slotIndex, storyId });
   }
 
-  async function finishWith(saving: Promise<Story | null>, notice: string) {
+  async function finishWith(saving: Promise<Story | null>, notice: (saved: Story) => string) {
     overlays.closeSheet();
-    if (await saving) overlays.notify(notice);
+    const saved = await saving;
+    if (saved) overlays.notify(notice(saved));
   }
 
   return (
@@ -52,32 +54,46 @@ export function SlotMenu({ story }: { story: Story }) {
             testID="slot-move"
             onPress={() => overlays.openSheet({ kind: 'move', storyId })}
           />
+        </Row>
+        <Row>
+          <Button
+            stacked
+            icon="contrast"
+            label={t('visibility.title')}
+            aria-label={t('slotMenu.cellVisibility')}
+            testID="open-visibility"
+            onPress={() => overlays.openSheet({ kind: 'visibility', storyId })}
+          />
           <Button
             stacked
             icon="copy"
             label={t('slotMenu.duplicate')}
             testID="slot-duplicate"
-            onPress={() => void finishWith(edits.duplicateStory(storyId), t('slotMenu.duplicated'))}
+            onPress={() =>
+              void finishWith(edits.duplicateStory(storyId), (copy) =>
+                t('slotMenu.duplicated', { slot: copy.slotIndex + 1 }),
+              )
+            }
           />
           <Button
             stacked
             icon="trash"
             label={t('common.delete')}
             testID="slot-delete"
-            onPress={() => void finishWith(edits.deleteStory(storyId), t('bin.moved'))}
+            onPress={() => void finishWith(edits.deleteStory(storyId), () => t('bin.moved'))}
           />
         </Row>
-        <Button
-          icon="contrast"
-          label={t('slotMenu.cellVisibility')}
-          testID="open-visibility"
-          onPress={() => overlays.openSheet({ kind: 'visibility', storyId })}
-        />
+        <PlanControls story={story} />
         <Row>
-          <Card marked item={previewing(story, preview)} width={80} height={64} />
+          <Card
+            marked
+            item={preview ? masked(story, { dimOpacity: preview }) : story}
+            width={80}
+            height={64}
+          />
           <Fill>
             <Hint>{t('slotMenu.onTheGrid')}</Hint>
-            {(masked ?? warning) && <Hint>{[masked, warning].filter(Boolean).join(' · ')}</Hint>}
+            {notes !== '' && <Hint>{notes}</Hint>}
           </Fill>
         </Row>
         <StateChoice

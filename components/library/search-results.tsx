@@ -8,7 +8,6 @@ import { AppText, Hint } from '@/components/ui/app-text';
 import { EmptyState } from '@/components/ui/layout';
 import { List, listStyles } from '@/components/ui/list';
 import { Touchable } from '@/components/ui/touchable';
-import { OPACITY } from '@/constants/theme';
 import { useApp, useAppState, useEditing, useMaskSettings } from '@/hooks/use-app';
 import { useMaskedStories } from '@/hooks/use-player-view';
 import { t } from '@/locales';
@@ -38,7 +37,7 @@ const CARD = { width: 80, height: 64 };
 
 /** A story, or one of its cells. */
 const Result = memo(function Result({ story, at }: { story: Story; at?: FoundCell }) {
-  const { player } = useApp();
+  const { player, setSearchQuery } = useApp();
   const maskSettings = useMaskSettings();
   const editing = useEditing();
   const cell = at?.cell;
@@ -51,17 +50,20 @@ const Result = memo(function Result({ story, at }: { story: Story; at?: FoundCel
     cell && story.title,
     place,
     state !== 'shown' && t(`states.${state}`),
-    inHiddenStory && t('search.hiddenStory'),
+    inHiddenStory && t('storyStates.hidden'),
   ]
     .filter(Boolean)
     .join(' · ');
   // The match may lie in words that the card does not show.
   const unseenText = cell && cell.spokenText !== nameOf(item) ? cell.spokenText : '';
   const closed = !editing && !appearanceOf(story, maskSettings).responds;
+  // The words are a prompt too, so the communicator gets them as faint as the card.
+  const faint = !editing && { opacity: appearanceOf(item, maskSettings).opacity };
 
   function open() {
     Keyboard.dismiss();
     player.show(story.id, cell?.id);
+    setSearchQuery('');
   }
 
   return (
@@ -74,16 +76,17 @@ const Result = memo(function Result({ story, at }: { story: Story; at?: FoundCel
       <View aria-hidden style={styles.card}>
         <CardLayers item={item} {...CARD} marked={editing} />
       </View>
-      <View style={[styles.words, closed && styles.closed]}>
-        <AppText bold numberOfLines={2}>
+      <View style={styles.words}>
+        <AppText bold numberOfLines={2} style={faint}>
           {nameOf(item)}
         </AppText>
         {unseenText !== '' && (
-          <AppText size="small" numberOfLines={2}>
+          <AppText size="small" numberOfLines={2} style={faint}>
             {unseenText}
           </AppText>
         )}
         <Hint numberOfLines={2}>{where}</Hint>
+        {closed && <Hint color="warningText">{t('search.closed')}</Hint>}
       </View>
     </Touchable>
   );
@@ -93,5 +96,4 @@ const styles = StyleSheet.create({
   result: { flexDirection: 'row', alignItems: 'center' },
   card: { ...CARD },
   words: { flex: 1 },
-  closed: { opacity: OPACITY.inactive },
 });

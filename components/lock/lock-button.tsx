@@ -10,7 +10,7 @@ import { t } from '@/locales';
 import { useCodeReset } from './use-lock-note';
 
 export function LockButton() {
-  const { lock, overlays } = useApp();
+  const { lock, overlays, drafts } = useApp();
   const editing = useEditing();
   const reset = useCodeReset();
   return (
@@ -25,7 +25,7 @@ export function LockButton() {
           ? undefined
           : { ms: TIMING.lockHold, label: t('lock.unlock'), onHold: () => lock.askForCode() }
       }
-      onPress={editing ? lock.leaveEditMode : () => overlays.notify(t('lock.holdHint'))}
+      onPress={editing ? () => drafts.leave(lock.leaveEditMode) : () => overlays.notify(t('lock.holdHint'))}
     >
       {reset?.stage === 'waiting' && <WaitBadge hours={reset.hoursLeft} />}
     </RoundButton>

@@ -1,40 +1,35 @@
-import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { AppText, Hint } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
+import { PlanControls } from '@/components/plans/plan-controls';
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
-import { ScopeChoice, StateChoice, sharedVisibility } from '@/components/visibility/mask-choices';
+import { CellPicker } from '@/components/visibility/cell-picker';
+import { ScopeChoice, StateChoice } from '@/components/visibility/mask-choices';
+import { useSelection } from '@/components/visibility/use-selection';
+import { CELLS_PER_STORY } from '@/constants/limits';
 import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { useApp } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
 import { useMaskedStories } from '@/hooks/use-player-view';
-import { useRoutes } from '@/hooks/use-routes';
 import { t } from '@/locales';
 import { unreachablePages } from '@/rules/story/links';
-import { cellsInScope, type Scope } from '@/rules/visibility/masking';
-import { roundOf } from '@/rules/story/pages';
-import { asSaved } from '@/rules/visibility/visibility';
-import type { Visibility } from '@/types/story';
+import { appearanceOf, asSaved } from '@/rules/visibility/visibility';
+import type { Story } from '@/types/story';
 
-import { CellStrip } from './cell-strip';
 import { editPanelSize } from './panel-size';
+import { PanelTools } from './panel-tools';
 import { usePlayerLayout } from './player-layout';
 
-/** The strip of cells and the one-tap visibility control. */
+/** The picked cell's three states first, then which cells they change, and the rest quietly below. */
 export function EditPanel() {
-  const { view } = usePlayerLayout();
-  const { masks } = useApp();
-  const { stories, maskSettings } = useMaskedStories();
+  const { story, cells, cell, place } = usePlayerLayout().view;
+  const { player } = useApp();
   const metrics = useMetrics();
-  const { width, height, padding, thumbnail } = editPanelSize(metrics);
-  const [scope, setScope] = useState<Scope>('this');
-  const { story, cells, place } = view;
-  const storyId = story.id;
-  const cellId = (view.cell ?? cells[0])?.id ?? '';
-  const covered = cellsInScope(story, cellId, scope);
-  const { sidePageId } = place;
-  const round = roundOf(place.position);
+  const size = editPanelSize(metrics);
+  const { width, height, gap, padding } = size;
+  const cellId = (cell ?? cells[0])?.id ?? '';
+  const { narrow, ...selection } = useSelection(story, cellId);
 
   // Its colour runs on to the screen's edges, while its controls keep to the safe area.
   const { right, bottom } = metrics.insets;
@@ -45,78 +40,67 @@ export function EditPanel() {
     marginBottom: -bottom,
   };
 
-  function make(visibility: Visibility) {
-    void masks.maskCells(
-      storyId,
-      covered.map(({ id }) => id),
-      { visibility },
-    );
-    setScope('this');
+  function pick(pickedId: string) {
+    const position = (player.currentView()?.cells.findIndex(({ id }) => id === pickedId) ?? 0) + 1;
+    narrow();
+    void player.dispatch({ type: 'show', position, by: 'editor' });
   }
 
   return (
     <View style={[styles.panel, { width, height }, pastSafeArea, !metrics.landscape && styles.below]}>
-      <ScrollView contentContainerStyle={[styles.content, { padding }]}>
-        <CellStrip
-          cells={cells.slice(round.first - 1, round.last)}
-          first={round.first}
-          chosen={covered}
-          {...thumbnail}
+      <ScrollView contentContainerStyle={[styles.content, { gap, padding }]}>
+        <Row style={[styles.heading, { height: size.headingHeight }]}>
+          <AppText bold compact testID="selection" numberOfLines={1}>
+            {selection.heading}
+          </AppText>
+          <OutOfReach story={story} sidePageId={place.sidePageId} />
+        </Row>
+        <StateChoice
+          value={selection.visibility}
+          onChange={(visibility) => void selection.change({ visibility })}
         />
-        {sidePageId && (
-          <Row>
-            <Hint>
-              {t('pages.sidePage', { number: story.sidePages.findIndex(({ id }) => id === sidePageId) + 1 })}
-            </Hint>
-            {unreachablePages(stories, story, asSaved(maskSettings)).has(sidePageId) && (
-              <AppText size="small" color="warningText">
-                {t('pages.unreachable')}
-              </AppText>
-            )}
-          </Row>
-        )}
-        <ScopeChoice value={scope} onChange={setScope} />
-        <StateChoice value={sharedVisibility(covered)} onChange={make} />
-        <Tools storyId={storyId} cellId={cellId} />
+        <View style={styles.strip}>
+          <CellPicker
+            name="strip"
+            story={story}
+            cells={cells}
+            atOnce={CELLS_PER_STORY}
+            pickedId={cellId}
+            ringed={selection.cells}
+            columns={size.columns}
+            width={width - 2 * padding}
+            tileHeight={size.tileHeight}
+            onPick={pick}
+          />
+        </View>
+        <ScopeChoice value={selection.scope} onChange={selection.setScope} />
+        <View style={[{ gap }, size.toolsInOneRow && styles.oneRow]}>
+          <View style={size.toolsInOneRow && styles.half}>
+            <PanelTools storyId={story.id} cellId={cellId} />
+          </View>
+          <View style={size.toolsInOneRow && styles.half}>
+            <PlanControls story={story} />
+          </View>
+        </View>
       </ScrollView>
     </View>
   );
 }
 
-function Tools({ storyId, cellId }: { storyId: string; cellId: string }) {
-  const { overlays } = useApp();
-  const routes = useRoutes();
+/** Says when the communicator cannot get to these cells, however they are masked. */
+function OutOfReach({ story, sidePageId }: { story: Story; sidePageId: string | null }) {
+  const { stories, maskSettings } = useMaskedStories();
+  const saved = asSaved(maskSettings);
+  const { drawn, responds } = appearanceOf(story, saved);
+  const isUnlinked = sidePageId !== null && unreachablePages(stories, story, saved).has(sidePageId);
+  if (story.visibility === 'shown' && !isUnlinked) return null;
+  const state = !drawn ? 'hidden' : responds ? 'dimmed' : 'disabled';
   return (
-    <Row>
-      <Button
-        stacked
-        icon="create"
-        label={t('player.editCell')}
-        testID="edit-cell"
-        onPress={() => routes.navigate('CellEditor', { storyId, cellId })}
-      />
-      <Button
-        stacked
-        icon="options"
-        label={t('visibility.title')}
-        testID="open-visibility"
-        onPress={() => overlays.openSheet({ kind: 'visibility', storyId, cellId })}
-      />
-      <Button
-        stacked
-        icon="albums"
-        label={t('pages.title')}
-        testID="open-pages"
-        onPress={() => routes.navigate('PageManager', { storyId })}
-      />
-      <Button
-        stacked
-        icon="share-social"
-        label={t('share.short')}
-        aria-label={t('share.title')}
-        testID="share"
-        onPress={() => overlays.openSheet({ kind: 'share', storyId })}
-      />
+    <Row testID="out-of-reach" style={styles.warning}>
+      <Icon name="alert-circle" size={16} color="warningText" />
+      <AppText compact size="small" color="warningText" numberOfLines={1} style={styles.shrinks}>
+        {isUnlinked && responds ? t('pages.unreachable') : t(`storyStates.${state}`)}
+      </AppText>
     </Row>
   );
 }
@@ -124,5 +108,11 @@ function Tools({ storyId, cellId }: { storyId: string; cellId: string }) {
 const styles = StyleSheet.create({
   panel: { boxSizing: 'content-box', borderTopLeftRadius: RADIUS.sheet, backgroundColor: COLORS.sheet },
   below: { borderTopRightRadius: RADIUS.sheet },
-  content: { flexGrow: 1, justifyContent: 'center', gap: SPACE.s },
+  content: { flexGrow: 1 },
+  heading: { justifyContent: 'space-between', paddingHorizontal: SPACE.s },
+  strip: { flexGrow: 1, paddingVertical: SPACE.xs },
+  oneRow: { flexDirection: 'row' },
+  half: { flex: 1 },
+  warning: { flexShrink: 1, gap: SPACE.xs },
+  shrinks: { flexShrink: 1 },
 });

@@ -1,22 +1,25 @@
 import { CELLS_PER_STORY } from '@/constants/limits';
-import { SPACE } from '@/constants/theme';
+import { SPACE, WIDE_SCREEN } from '@/constants/theme';
 import type { Metrics } from '@/hooks/use-metrics';
 import { clamp } from '@/rules/numbers';
 
-const CONTROL_ROWS = 3;
+/** The share of the screen that the panel may take: beside the cell, and below it. */
+const SHARE = { beside: 0.45, below: 0.56 };
 
-/** The editor's panel lies beside the cell or below it, and takes its room from the cell's area. */
-export function editPanelSize({ body, landscape, target, gutter }: Metrics) {
-  const width = landscape ? clamp(body.width * 0.42, 290, 420) : body.width;
-  const padding = gutter + SPACE.xs;
-  const inner = width - 2 * padding;
-  const columns = inner >= 560 ? CELLS_PER_STORY : CELLS_PER_STORY / 2;
-  const thumbnailWidth = Math.floor((inner - (columns - 1) * SPACE.s) / columns);
-  const roomy = body.height > (landscape ? 600 : 660);
-  const thumbnail = {
-    width: thumbnailWidth,
-    height: roomy ? Math.max(target, thumbnailWidth * (landscape ? 1.3 : 0.8)) : target,
-  };
-  const rows = (CELLS_PER_STORY / columns) * (thumbnail.height + SPACE.s) + CONTROL_ROWS * (target + SPACE.s);
-  return { width, height: landscape ? body.height : rows - SPACE.s + 2 * padding, padding, thumbnail };
+/** The editor's panel takes its room from the cell's area, and gives all that its rows leave to the thumbnails. */
+export function editPanelSize({ body, landscape, target, gutter, scale }: Metrics) {
+  const width = landscape ? clamp(Math.round(body.width * SHARE.beside), 290, 560) : body.width;
+  const room = landscape ? body.height : body.height * SHARE.below;
+  const isCramped = room < 400;
+  const gap = isCramped ? SPACE.xs : SPACE.s;
+  const padding = gutter + (isCramped ? 0 : SPACE.xs);
+  const headingHeight = Math.round(20 * scale);
+  const toolsInOneRow = width >= WIDE_SCREEN;
+  const columns = landscape && room > WIDE_SCREEN ? 3 : CELLS_PER_STORY / 2;
+  const rows = Math.ceil(CELLS_PER_STORY / columns);
+  // The strip keeps a margin for its rings and marks.
+  const fixed = 2 * padding + headingHeight + gap + (toolsInOneRow ? 3 : 4) * (target + gap) + rows * SPACE.s;
+  const tileHeight = Math.floor(clamp((room - fixed) / rows, target, width / columns));
+  const height = landscape ? body.height : fixed + rows * tileHeight;
+  return { width, height, gap, padding, headingHeight, toolsInOneRow, columns, tileHeight };
 }

@@ -3,17 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { BackupSection } from '@/components/exchange/backup-section';
 import { TalkBarSettings } from '@/components/talk-bar/talk-bar-settings';
 import { Button } from '@/components/ui/button';
-import { Choice } from '@/components/ui/choice';
-import { Hint } from '@/components/ui/app-text';
 import { Form, Section } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { Toggle } from '@/components/ui/toggle';
-import { MAGNIFICATIONS } from '@/constants/limits';
 import { useApp, useSettings } from '@/hooks/use-app';
 import type { ScreenProps } from '@/hooks/use-routes';
 
 import { BackupToggle } from './backup-toggle';
 import { DimmingSection } from './dimming-section';
+import { MagnificationSetting } from './magnification-setting';
 import { PressSettings } from './press-settings';
 import { VoiceSection } from './voice-section';
 
@@ -27,17 +25,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <DimmingSection />
         <VoiceSection />
         <Section title={t('settings.access')}>
-          <Hint>{t('settings.magnification')}</Hint>
-          <Choice
-            label={t('settings.magnification')}
-            options={MAGNIFICATIONS.map((value) => ({
-              value: Number(value),
-              label: `${value}×`,
-              testID: `magnification-${value}`,
-            }))}
-            value={settings.magnification}
-            onChange={(magnification) => void edits.changeSettings({ magnification })}
-          />
+          <MagnificationSetting />
           <Button
             icon="scan"
             label={t('scanSetup.title')}

@@ -1,15 +1,8 @@
 import { STATE_ICONS } from '@/components/cell/editor-mark';
 import { Choice } from '@/components/ui/choice';
 import { t } from '@/locales';
-import type { Scope } from '@/rules/visibility/masking';
-import { VISIBILITIES, type Mask, type Visibility } from '@/types/story';
-
-const SCOPES: Scope[] = ['this', 'from', 'upto', 'all'];
-
-/** Undefined where they differ. */
-export function sharedVisibility([first, ...rest]: Mask[]): Visibility | undefined {
-  return rest.every(({ visibility }) => visibility === first?.visibility) ? first?.visibility : undefined;
-}
+import { SCOPES, type Scope } from '@/rules/visibility/masking';
+import { VISIBILITIES, type Visibility } from '@/types/story';
 
 export function StateChoice({
   value,

@@ -30,6 +30,7 @@ export const pagesText = {
   },
   pages: {
     title: 'Page Manager',
+    arrange: 'Arrange',
     page: 'Page {{number}}',
     sidePage: 'Side page {{number}}',
     sideTag: 'S{{number}}',

@@ -2,7 +2,6 @@ export const settingsText = {
   settings: {
     title: 'Settings',
     access: 'Access',
-    magnification: 'Magnification',
     words: 'Word prediction',
     wordLearning: 'Word learning',
     wordLearningHint: 'Suggests the words you use most first.',

@@ -39,7 +39,9 @@ function stopsOf(cells: Cell[], maskSettings: MaskSettings, editing: boolean): n
   const key = JSON.stringify([maskSettings, editing]);
   const known = knownStops.get(cells);
   if (known?.key === key) return known.stops;
-  const stops = cells.flatMap((cell, index) => (editing || appearanceOf(cell, maskSettings).drawn ? [index + 1] : []));
+  const stops = cells.flatMap((cell, index) =>
+    editing || appearanceOf(cell, maskSettings).drawn ? [index + 1] : [],
+  );
   knownStops.set(cells, { key, stops });
   return stops;
 }
@@ -83,13 +85,6 @@ export function screensOf(view: PlayerView, wide: boolean): number[][] {
   const screens = known?.key === key ? known.screens : cutIntoScreens(view, wide);
   knownScreens.set(view.stops, { key, screens });
   return screens;
-}
-
-/** Where a swipe lands: on the first stop of the neighbouring screen, or on its Home column. */
-export function swipeTarget(view: PlayerView, wide: boolean, direction: 1 | -1): number | undefined {
-  const screens = screensOf(view, wide);
-  const screen = screens[screens.findIndex((each) => each.includes(view.place.position)) + direction];
-  return screen?.find((position) => view.stops.includes(position)) ?? screen?.[0];
 }
 
 /** Where the current cell would jump to, if it responds. Edit mode never jumps. */

@@ -1,9 +1,11 @@
+import { UNMASKED, findCell, hasMessage, isBlank, liveCells } from '@/rules/story/story';
+import { mapCells, patched } from '@/rules/story/story-edits';
 import type { Cell, Mask, Stories, Story } from '@/types/story';
 
-import { findCell, hasMessage, liveCells } from '@/rules/story/story';
 import { appearanceOf, asSaved, type MaskSettings } from './visibility';
 
-export type Scope = 'this' | 'from' | 'upto' | 'all';
+export const SCOPES = ['this', 'from', 'upto', 'all'] as const;
+export type Scope = (typeof SCOPES)[number];
 
 /** "From" and "up to" run along the whole line, or along the cell's side page. "All" takes in both. */
 export function cellsInScope(story: Story, cellId: string, scope: Scope): Cell[] {
@@ -15,14 +17,36 @@ export function cellsInScope(story: Story, cellId: string, scope: Scope): Cell[]
   return cells.slice(scope === 'upto' ? 0 : position - 1, scope === 'from' ? undefined : position);
 }
 
-export const APP_DIMMING = { dimOpacity: null, dimmedActive: null };
+export const DEFAULT_DIMMING = { dimOpacity: null, dimmedActive: null };
 
-/** How a cell or slot would be if the slider were let go at this opacity. */
-export function previewing<Item extends Mask>(item: Item, dimOpacity: number | null): Item {
-  return dimOpacity === null ? item : { ...item, visibility: 'dimmed', dimOpacity };
+/**
+ * What an editor's change makes of a cell or slot. Only Shown and Dimmed un-hide, Shown forgets custom
+ * values, and giving a custom value dims.
+ */
+export function masked<Item extends Mask>(item: Item, change: Partial<Mask>): Item {
+  const set = (mask: Partial<Mask>) => patched<Mask>(item, mask) as Item;
+  if (change.visibility) return set(change.visibility === 'shown' ? UNMASKED : change);
+  if (item.visibility === 'hidden') return item;
+  const isCustom = Object.values(change).some((value) => value !== null);
+  return set(isCustom ? { ...change, visibility: 'dimmed' } : change);
 }
 
-export const hasOwnDimming = (mask: Mask) => mask.dimOpacity !== null || mask.dimmedActive !== null;
+export function maskCells(story: Story, cellIds: string[], change: Partial<Mask>): Story {
+  const chosen = new Set(cellIds);
+  return mapCells(story, (cell) => (chosen.has(cell.id) ? masked(cell, change) : cell));
+}
+
+/** The one value that all the items have, or undefined where they differ. */
+export function sharedValue<Item, Value>(items: Item[], valueOf: (item: Item) => Value): Value | undefined {
+  const values = new Set(items.map(valueOf));
+  return values.size === 1 ? [...values][0] : undefined;
+}
+
+/** Blank places say nothing about a selection, unless it holds nothing else. */
+export function withoutBlanks(cells: Cell[]): Cell[] {
+  const used = cells.filter((cell) => !isBlank(cell));
+  return used.length > 0 ? used : cells;
+}
 
 export interface MaskSummary {
   dimmed: number;
@@ -43,7 +67,7 @@ export function summarizeMasks(story: Story, maskSettings: MaskSettings): MaskSu
   };
 }
 
-const sameMask = (a: Mask, b: Mask) =>
+export const sameMask = (a: Mask, b: Mask) =>
   a.visibility === b.visibility && a.dimOpacity === b.dimOpacity && a.dimmedActive === b.dimmedActive;
 
 /** Whether any cell or slot that is there both before and after has another mask. */
@@ -51,10 +75,9 @@ export function masksChanged(before: Stories, after: Stories): boolean {
   return Object.values(after).some((story) => {
     const earlier = before[story.id];
     if (!earlier || earlier === story) return false;
-    const earlierCells = new Map(liveCells(earlier).map((cell) => [cell.id, cell]));
     return (
       !sameMask(earlier, story) ||
-      liveCells(story).some((cell) => !sameMask(earlierCells.get(cell.id) ?? cell, cell))
+      liveCells(story).some((cell) => !sameMask(findCell(earlier, cell.id)?.cell ?? cell, cell))
     );
   });
 }

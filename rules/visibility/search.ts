@@ -1,7 +1,8 @@
-import type { Cell, Stories, Story } from '@/types/story';
-
+import { unreachablePages } from '@/rules/story/links';
 import { bySlot, cellIndex, labelOf, liveStories, type FoundCell } from '@/rules/story/story';
 import { foldText } from '@/rules/words/text';
+import type { Cell, Stories, Story } from '@/types/story';
+
 import { appearanceOf, type MaskSettings } from './visibility';
 
 export interface SearchResult {
@@ -10,32 +11,49 @@ export interface SearchResult {
   at?: FoundCell;
 }
 
-const foldedTexts = new WeakMap<Cell | Story, string>();
+/** People leave apostrophes out when they search. */
+const plain = (text: string) => foldText(text).replaceAll("'", '');
+
+const plainTexts = new WeakMap<Cell | Story, string>();
 
 function searchableText(item: Cell | Story): string {
-  const text = foldedTexts.get(item) ?? foldText(`${labelOf(item)} ${item.spokenText}`);
-  foldedTexts.set(item, text);
+  const text = plainTexts.get(item) ?? plain(`${labelOf(item)} ${item.spokenText}`);
+  plainTexts.set(item, text);
   return text;
 }
 
-/** Titles first, then cells. Every word of the query must occur, in any order. */
+/** Punctuation counts only in a query that has nothing else. */
+function wordsOf(query: string): string[] {
+  const words = plain(query)
+    .split(/[ \p{P}]/u)
+    .filter(Boolean);
+  return words.length > 0 ? words : plain(query).split(' ').filter(Boolean);
+}
+
+/** Titles first, then cells. Every word must occur, in any order, and some of a cell's may be in its title. */
 export function search(
   stories: Stories,
   query: string,
   maskSettings: MaskSettings,
   editing: boolean,
 ): SearchResult[] {
-  const words = foldText(query).split(' ').filter(Boolean);
+  const words = wordsOf(query);
   if (words.length === 0) return [];
   const findable = (item: Cell | Story) => editing || appearanceOf(item, maskSettings).drawn;
-  const matches = (item: Cell | Story) => words.every((word) => searchableText(item).includes(word));
+  const occursIn = (item: Cell | Story) => (word: string) => searchableText(item).includes(word);
 
-  const open = liveStories(stories).filter(findable).sort(bySlot);
-  const results: SearchResult[] = open.filter(matches).map((story) => ({ story }));
-  for (const story of open) {
+  const titles: SearchResult[] = [];
+  const cells: SearchResult[] = [];
+  for (const story of liveStories(stories).filter(findable).sort(bySlot)) {
+    const beyondTitle = words.filter((word) => !occursIn(story)(word));
+    if (beyondTitle.length === 0) titles.push({ story });
+    let unreachable: Set<string> | undefined;
     for (const at of cellIndex(story).values()) {
-      if (matches(at.cell) && findable(at.cell)) results.push({ story, at });
+      const { cell, sidePage } = at;
+      if (!words.some(occursIn(cell)) || !beyondTitle.every(occursIn(cell)) || !findable(cell)) continue;
+      if (sidePage && !editing) unreachable ??= unreachablePages(stories, story, maskSettings);
+      if (!sidePage || !unreachable?.has(sidePage.id)) cells.push({ story, at });
     }
   }
-  return results;
+  return [...titles, ...cells];
 }

@@ -1,10 +1,9 @@
-import { MAX_LABEL_LENGTH } from '@/constants/limits';
+import { MAX_LABEL_LENGTH, MAX_PASTE_LENGTH } from '@/constants/limits';
 
 import { listItems } from './list-items';
 import { sentencesOf } from './sentences';
 import { textLength, tidyText, visibleLines } from './text';
 
-export const MAX_PASTE_LENGTH = 20_000;
 /** A keyboard that completes or corrects a word puts in no more than this at once. */
 const LONGEST_TYPED_WORD = 30;
 

@@ -3,7 +3,7 @@ import { HOME_COLUMN } from '@/rules/story/links';
 import { countTo } from '@/rules/numbers';
 import { needsNextButton, stepPlayer, type PlayerEvent } from '@/rules/player/player';
 import { startPlayer } from '@/rules/player/player-state';
-import { screensOf, swipeTarget, viewAt } from '@/rules/player/player-view';
+import { screensOf, viewAt } from '@/rules/player/player-view';
 import { playerRound } from '@/rules/scanning/player-round';
 import { maskSettingsOf } from '@/rules/visibility/visibility';
 import { VISIBILITIES, type Story, type Style, type Visibility } from '@/types/story';
@@ -53,7 +53,7 @@ function retell(story: Story, dimmedActive: boolean, wide: boolean) {
       spoken.push(said.label);
       send({ type: 'sound-ended', cellId: said.id, outcome: 'finished' });
     }
-    const swipeTo = story.style === 'swipe' ? swipeTarget(view(), wide, 1) : undefined;
+    const swipeTo = story.style === 'swipe' ? screens[index + 1]?.[0] : undefined;
     const hasNext =
       story.style === 'arrows' ||
       (story.style === 'pages' && screenIndex() === index && needsNextButton(state, view(), world));

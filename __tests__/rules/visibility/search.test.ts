@@ -16,13 +16,20 @@ it.each([
   ["It's mine", 'it’s'],
   ['<b>(1+1)*</b>', '(1+1)*'],
   ['שלום 🐕', '🐕'],
+  ['I saw a cat', 'cat.'],
+  ['I saw a cat', '“park, cat!”'],
+  ['Grandma’s house', 'grandmas'],
+  ['Ice cream', 'ice-cream'],
   ['Red\nballoon', 'red balloon'],
 ])('finds %j by %j', (label, query) => {
   expect(found({ cells: { 1: { label } } }, query)).toEqual([label]);
 });
 
-it('finds titles, spoken text and extra pages', () => {
-  const plan = { cells: { 1: { spokenText: 'To the park' } }, sides: { more: [{ label: 'Park again' }] } };
+it('finds titles, spoken text and side pages', () => {
+  const plan = {
+    cells: { 1: { spokenText: 'To the park', linkCellId: 'more' } },
+    sides: { more: [{ label: 'Park again' }] },
+  };
   expect(found(plan, 'park')).toEqual(['The park', 'We went out', 'Park again']);
 });
 
@@ -33,6 +40,15 @@ it.each(['', '  ', '.*'])('finds nothing by %j', (query) => {
 it.each<[string, StoryPlan, number, number]>([
   ['a disabled cell', { cells: { 3: { visibility: 'dimmed' } } }, 1, 1],
   ['a hidden cell', { cells: { 3: { visibility: 'hidden' } } }, 0, 1],
+  [
+    'a side page behind a hidden cell',
+    {
+      cells: { 3: { label: 'Look', visibility: 'hidden', linkCellId: 'a' } },
+      sides: { a: [{ label: 'Dog' }] },
+    },
+    0,
+    1,
+  ],
   ['a cell of a disabled story', { visibility: 'dimmed' }, 1, 1],
   ['a cell of a hidden story', { visibility: 'hidden' }, 0, 1],
   ['a cell of a deleted story', { deletedAt: '2027-01-05T00:00:00.000Z' }, 0, 0],
