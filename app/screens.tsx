@@ -4,8 +4,8 @@ import type { ComponentType } from 'react';
 import { HomeGridScreen } from '@/components/home-grid/home-grid-screen';
 import { editorTools } from '@/components/lazy-parts';
 import { LibraryScreen } from '@/components/library/library-screen';
+import { LoadingPart } from '@/components/loading-part';
 import { PlayerScreen } from '@/components/player/player-screen';
-import { Loading } from '@/components/ui/layout';
 import { COLORS } from '@/constants/theme';
 import { useEditing } from '@/hooks/use-app';
 import { useLazy } from '@/hooks/use-lazy';
@@ -32,7 +32,11 @@ type EditorScreenName = (typeof EDITOR_SCREENS)[number];
 function EditorScreen(props: ScreenProps<EditorScreenName>) {
   // The route's name picks the screen, so its params are the ones that screen takes.
   const Content = useLazy(editorTools)?.[props.route.name] as ComponentType<typeof props> | undefined;
-  return Content ? <Content {...props} /> : <Loading />;
+  return Content ? (
+    <Content {...props} />
+  ) : (
+    <LoadingPart part={editorTools} onBack={props.navigation.goBack} />
+  );
 }
 
 export function Screens() {

@@ -95,7 +95,7 @@ test('a story fades by degrees, and one tap returns a cell to the defaults', asy
 });
 
 test('cells follow the slider live, and one drag is one save and one undo step', async ({ app, page }) => {
-  const revision = () => page.evaluate(() => Number(/"data":(\d+)/.exec(localStorage.revision)?.[1]));
+  const revision = async () => Number(JSON.parse((await storedUnder(page, 'revision')).revision ?? '').data);
   await edit(app, [makeStory('arrows', { cells: { 1: DIMMED } })]);
   await app.tap('open-visibility');
   const before = await revision();

@@ -12,6 +12,7 @@ import type { ScreenProps } from '@/hooks/use-routes';
 import { BackupToggle } from './backup-toggle';
 import { DimmingSection } from './dimming-section';
 import { MagnificationSetting } from './magnification-setting';
+import { OfflineSection } from './offline-section';
 import { PressSettings } from './press-settings';
 import { VoiceSection } from './voice-section';
 
@@ -73,6 +74,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             onPress={() => overlays.openSheet({ kind: 'change-code' })}
           />
         </Section>
+        <OfflineSection />
         <Button
           icon="ribbon"
           label={t('credits.title')}

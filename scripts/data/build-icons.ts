@@ -44,3 +44,6 @@ const ICONS = {
 for (const [name, image] of Object.entries(ICONS)) {
   writeProjectFile(`assets/app/${name}.png`, await image.png({ compressionLevel: 9 }).toBuffer());
 }
+// For the web app's manifest. The mark lies inside the circle that a maskable icon may be cut to.
+for (const side of [192, 512])
+  writeProjectFile(`public/icons/${side}.png`, await ICONS.icon.clone().resize(side).toBuffer());
