@@ -11,7 +11,8 @@ import { Touchable, type TouchableProps } from './touchable';
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   icon?: IconName;
-  tone?: 'plain' | 'accent' | 'warning';
+  /** A quiet button has no fill, for tools that should not outweigh a screen's main control. */
+  tone?: 'plain' | 'quiet' | 'accent' | 'warning';
   /** Icon over a small label, sharing a row equally with others. */
   stacked?: boolean;
   /** It sits in a header, which has no room for the largest text. */
@@ -20,7 +21,7 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
 
 export function Button({ label, icon, tone = 'plain', stacked, compact, style, ...rest }: ButtonProps) {
   const { target } = useMetrics();
-  const color = tone === 'plain' ? 'text' : 'ink';
+  const color = tone === 'plain' || tone === 'quiet' ? 'text' : 'ink';
   return (
     <Touchable
       style={[
@@ -62,6 +63,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.control,
   },
   stacked: { flex: 1, flexDirection: 'column', gap: 0, paddingHorizontal: 0 },
+  quiet: { backgroundColor: COLORS.clear, borderColor: COLORS.clear },
   accent: { backgroundColor: COLORS.accent, borderColor: COLORS.accent },
   warning: { backgroundColor: COLORS.warning, borderColor: COLORS.warning },
   inactive: { opacity: OPACITY.inactive },

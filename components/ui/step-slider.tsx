@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Range } from '@/constants/limits';
 import { SLIDER_INSET } from '@/constants/presses';
-import { COLORS, SPACE } from '@/constants/theme';
+import { COLORS, OPACITY, SPACE } from '@/constants/theme';
 import { useMetrics } from '@/hooks/use-metrics';
 import { t } from '@/locales';
 import { snapToRange } from '@/rules/numbers';
@@ -19,6 +19,7 @@ interface Props {
   label: string;
   range: Range;
   value: number;
+  disabled?: boolean;
   format(value: number): string;
   /** Each value on the way, then null once the last is saved. */
   onPreview?(value: number | null): void;
@@ -32,7 +33,7 @@ function valueAt({ point, bounds }: Drag, { min, max }: Range) {
   return min + ((max - min) * (point.x - bounds.left - SLIDER_INSET)) / (bounds.width - 2 * SLIDER_INSET);
 }
 
-export function StepSlider({ label, range, value, format, onPreview, onCommit, name }: Props) {
+export function StepSlider({ label, range, value, disabled, format, onPreview, onCommit, name }: Props) {
   const { target } = useMetrics();
   const [unsaved, setUnsaved] = useState<number | null>(null);
   const shown = unsaved ?? value;
@@ -59,8 +60,8 @@ export function StepSlider({ label, range, value, format, onPreview, onCommit, n
 
   const track = usePressTarget({
     kind: 'slider',
-    onDrag: (drag) => preview(valueAt(drag, range)),
-    onDrop: (drag) => (drag ? void commit(valueAt(drag, range)) : callOff()),
+    onDrag: (drag) => disabled || preview(valueAt(drag, range)),
+    onDrop: (drag) => (drag && !disabled ? void commit(valueAt(drag, range)) : callOff()),
   });
 
   return (
@@ -77,11 +78,16 @@ export function StepSlider({ label, range, value, format, onPreview, onCommit, n
           icon="remove"
           label={t('slider.less', { label })}
           testID={`${name}-less`}
-          disabled={shown <= range.min}
+          disabled={disabled || shown <= range.min}
           onPress={() => void commit(shown - range.step)}
         />
         {/* Screen readers and keyboards get the two buttons. */}
-        <View aria-hidden testID={`${name}-slider`} style={styles.track} {...track}>
+        <View
+          aria-hidden
+          testID={`${name}-slider`}
+          style={[styles.track, disabled && styles.inactive]}
+          {...track}
+        >
           {/* It only draws: left to itself it would take a scroll or a bounce for a new value. */}
           <View {...unreachableProps(true)}>
             <Slider
@@ -100,7 +106,7 @@ export function StepSlider({ label, range, value, format, onPreview, onCommit, n
           icon="add"
           label={t('slider.more', { label })}
           testID={`${name}-more`}
-          disabled={shown >= range.max}
+          disabled={disabled || shown >= range.max}
           onPress={() => void commit(shown + range.step)}
         />
       </View>
@@ -111,6 +117,7 @@ export function StepSlider({ label, range, value, format, onPreview, onCommit, n
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  inactive: { opacity: OPACITY.inactive },
   fill: { flex: 1 },
   track: { flex: 1, cursor: 'pointer', touchAction: 'pan-y', userSelect: 'none' },
 });
