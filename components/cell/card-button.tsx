@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Ring, ScanRing } from '@/components/ui/ring';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
-import { LAYER } from '@/constants/theme';
+import { LAYER, RING_ROOM } from '@/constants/theme';
 import { useEditing, useMaskSettings, useScanFocus } from '@/hooks/use-app';
 import { useCover, useMagnification } from '@/hooks/use-magnification';
 import { magnify, type Growth, type Room } from '@/rules/layout/magnify';
@@ -61,6 +61,8 @@ export function CardButton({
 
   const place = magnify(rect, room.limit, growth?.factor ?? 1);
   const radius = cardRadius(place);
+  // Magnified, its ring needs a strip of ground to stand out from the cards beneath.
+  const isRinged = scanned || pressed || !!status;
   return (
     <Touchable
       steady
@@ -78,6 +80,7 @@ export function CardButton({
       ]}
       {...touch}
     >
+      {growth && isRinged && <Ring color="ground" radius={radius} width={RING_ROOM} />}
       <CardLayers
         item={item}
         width={place.width}
@@ -90,7 +93,7 @@ export function CardButton({
       {scanned ? (
         <ScanRing radius={radius} />
       ) : (
-        (pressed || status) && (
+        isRinged && (
           <Ring
             color={
               status && !pressed && !(editing && status === 'current') ? STATUS_COLORS[status] : 'accent'

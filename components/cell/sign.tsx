@@ -21,7 +21,13 @@ export function Sign({ label, within, textSize, icon }: Props) {
   return (
     <>
       {icon && <Icon {...icon} size={iconSize} />}
-      <FittedText fit={fitLabel(measureLabel(label), box, textSize)} />
+      <FittedText
+        fit={fitLabel(
+          measureLabel(label, () => true),
+          box,
+          textSize,
+        )}
+      />
     </>
   );
 }

@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/layout';
 import { ScanRing } from '@/components/ui/ring';
 import { Touchable } from '@/components/ui/touchable';
 import { COLORS, LAYER, OPACITY, RADIUS, TEXT_SIZE } from '@/constants/theme';
-import { useApp, useAppState, useScanFocus } from '@/hooks/use-app';
+import { useApp, useScanFocus } from '@/hooks/use-app';
 import { useMagnification } from '@/hooks/use-magnification';
 import { useMetrics } from '@/hooks/use-metrics';
 import { t } from '@/locales';
@@ -40,7 +40,7 @@ export function SetTile({ style, shelf, rect, limit, sketched }: Props) {
   const { scale } = useMetrics();
   const scanned = useScanFocus(scanId.set(style));
   const [touched, setTouched] = useState(false);
-  const factor = useMagnification(useAppState((state) => touched && !state.editing) || scanned);
+  const factor = useMagnification(scanned || (touched && !shelf.editing));
   const slots = slotsOf(shelf.stories, style).map((story) =>
     story && appearanceOf(story, shelf).drawn ? story : undefined,
   );
@@ -81,7 +81,11 @@ export function SetTile({ style, shelf, rect, limit, sketched }: Props) {
           </AppText>
         </Row>
         {described && (
-          <Hint compact centered={upright} style={[styles.about, upright && { minHeight: 3 * countSize }]}>
+          <Hint
+            compact
+            centered={upright}
+            style={[styles.about, upright && { minHeight: 3 * countSize, maxWidth: 12 * countSize }]}
+          >
             {t(`library.about.${style}`)}
           </Hint>
         )}

@@ -1,8 +1,10 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
 
+import { editorTools } from '@/components/lazy-parts';
 import { Scroller } from '@/components/ui/scroller';
 import { SPACE } from '@/constants/theme';
+import { useLazy } from '@/hooks/use-lazy';
 import { useMetrics } from '@/hooks/use-metrics';
 import { atOrigin } from '@/rules/layout/rects';
 import { splitOffButton, tilePlaces } from '@/rules/layout/tile-layout';
@@ -29,7 +31,7 @@ export function Shelves({ gap, onTry }: Props) {
   const banner = useBanner();
   const firstStoryHeight = onTry && !landscape ? target + SPACE.s + gap : 0;
   const room = body.height - target - firstStoryHeight - 2 * gap;
-  const notesHeight = banner ? BANNER_HEIGHT * scale + gap : 0;
+  const notesHeight = (banner ? BANNER_HEIGHT * scale + gap : 0) + (shelf.editing ? target + gap : 0);
   const area = { width: body.width - 2 * gap, height: Math.max(room - notesHeight, room * LEAST_SHARE) };
 
   return (
@@ -54,8 +56,14 @@ export function Shelves({ gap, onTry }: Props) {
       {notesHeight > 0 && (
         <Scroller contentContainerStyle={{ gap, paddingHorizontal: gap, paddingBottom: gap }}>
           {banner && <LibraryBanner {...banner} />}
+          {shelf.editing && <LazyLibraryFiles />}
         </Scroller>
       )}
     </>
   );
+}
+
+function LazyLibraryFiles() {
+  const tools = useLazy(editorTools);
+  return tools && <tools.LibraryFiles />;
 }

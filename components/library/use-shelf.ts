@@ -6,13 +6,14 @@ import { liveStories } from '@/rules/story/story';
 import { maskSettingsOf, type MaskSettings } from '@/rules/visibility/visibility';
 import type { AppState } from '@/store/app-state';
 
-/** All that the Library's thumbnails are drawn from. */
-export type Shelf = MaskSettings & Pick<AppState, 'stories' | 'pictures'>;
+/** All that the Library's tiles are drawn from. */
+export type Shelf = MaskSettings & Pick<AppState, 'stories' | 'pictures' | 'editing'>;
 
-const shelfOf = ({ stories, pictures, settings, showEverything }: AppState): Shelf => ({
+const shelfOf = ({ stories, pictures, editing, settings, showEverything }: AppState): Shelf => ({
   ...maskSettingsOf(settings, showEverything),
   stories,
   pictures,
+  editing,
 });
 
 function createSelector() {

@@ -1,15 +1,14 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Sign } from '@/components/cell/sign';
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
 import { ScanRing } from '@/components/ui/ring';
 import { RoundButton } from '@/components/ui/round-button';
 import { Touchable } from '@/components/ui/touchable';
-import { COLORS, LAYER, OPACITY, RADIUS, TEXT_SIZE } from '@/constants/theme';
-import { useApp, useEditing, useScanFocus } from '@/hooks/use-app';
-import { useCover, useMagnification } from '@/hooks/use-magnification';
+import { COLORS, RADIUS, SPACE } from '@/constants/theme';
+import { useApp, useAppState, useScanFocus } from '@/hooks/use-app';
 import { t } from '@/locales';
-import { magnify, type Room } from '@/rules/layout/magnify';
 import { scanId } from '@/rules/scanning/scan-targets';
 import type { Rect } from '@/types/geometry';
 
@@ -27,40 +26,32 @@ export function HomeButton() {
   );
 }
 
+/** A magnified card could cover the Home column, so with magnification on the corner button stays. */
+export const useHomeStaysInCorner = () => useAppState((state) => state.settings.magnification > 1);
+
 interface ColumnProps {
   rect: Rect;
-  room: Room;
   isInView: boolean;
   isPassing(): boolean;
 }
 
-/** The first of Swipe's nine columns. Out of view, it leaves its handle and highlight to the corner. */
-export const HomeColumn = memo(function HomeColumn({ rect, room, isInView, isPassing }: ColumnProps) {
+/** The first of Swipe's nine columns. While the corner button is drawn, that has the handle and the highlight. */
+export const HomeColumn = memo(function HomeColumn({ rect, isInView, isPassing }: ColumnProps) {
   const { player } = useApp();
-  const scanned = useScanFocus(scanId.home) && isInView;
-  const [touched, setTouched] = useState(false);
-  const editing = useEditing();
-  const factor = useMagnification(scanned || (touched && !editing));
-  useCover(factor > 1);
-  const place = magnify(rect, room.limit, factor);
-  const iconSize = (Math.min(rect.width, rect.height) / 3) * factor;
+  const isOnlyHome = !useHomeStaysInCorner() && isInView;
+  const scanned = useScanFocus(scanId.home) && isOnlyHome;
   return (
     <Touchable
       steady
-      testID={isInView ? 'home' : undefined}
-      layer={factor > 1 ? LAYER.magnified : undefined}
-      ownPressEffect
+      testID={isOnlyHome ? 'home' : undefined}
       accepts={() => !isPassing()}
-      onPressChange={setTouched}
       onPress={() => player.goHome()}
-      style={[styles.column, place, factor > 1 ? styles.magnified : touched && styles.pressed]}
+      style={[styles.column, rect]}
     >
-      <Sign
-        label={t('scan.home')}
-        within={place}
-        textSize={TEXT_SIZE.title * factor}
-        icon={{ name: 'home', size: iconSize }}
-      />
+      <Icon name="home" size={Math.min(rect.width, rect.height) / 3} />
+      <AppText bold compact size="title">
+        {t('scan.home')}
+      </AppText>
       {scanned && <ScanRing radius={RADIUS.card} />}
     </Touchable>
   );
@@ -71,11 +62,10 @@ const styles = StyleSheet.create({
     position: 'absolute',
     alignItems: 'center',
     justifyContent: 'center',
+    gap: SPACE.s,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: COLORS.controlEdge,
-    backgroundColor: COLORS.solidControl,
+    backgroundColor: COLORS.control,
   },
-  pressed: { opacity: OPACITY.pressed },
-  magnified: { zIndex: LAYER.magnified },
 });

@@ -19,7 +19,7 @@ import { swipesTurnPages } from '@/rules/presses/press-settings';
 import { HOME_COLUMN } from '@/rules/story/links';
 import type { Style } from '@/types/story';
 
-import { HomeButton } from './home-controls';
+import { HomeButton, useHomeStaysInCorner } from './home-controls';
 import { Pager } from './paging/pager';
 import { editPanelSize } from './panel-size';
 import { PlayerFooter } from './player-footer';
@@ -75,7 +75,7 @@ function Player({ view }: { view: PlayerView }) {
     screens.findIndex((screen) => screen.includes(place.position)),
   );
   const isEmpty = view.stops.length === 0;
-  const showsHomeColumn = !isEmpty && !!screens[screenIndex]?.includes(HOME_COLUMN);
+  const columnIsHome = !useHomeStaysInCorner() && !isEmpty && !!screens[screenIndex]?.includes(HOME_COLUMN);
 
   return (
     <PlayerLayoutContext value={{ view, stage, screens, screenIndex }}>
@@ -83,7 +83,7 @@ function Player({ view }: { view: PlayerView }) {
         <Screen
           title={story.title}
           titleHidden={isCovered}
-          leading={showsHomeColumn ? <View style={[styles.spacer, { width: target }]} /> : <HomeButton />}
+          leading={columnIsHome ? <View style={{ width: target }} /> : <HomeButton />}
           actions={stage.footer === 'in-header' && <PlayerFooter isCovered={isCovered} />}
         >
           <View style={[styles.body, { marginTop: -headerHeight }, landscape && styles.sideBySide]}>
@@ -124,5 +124,4 @@ const styles = StyleSheet.create({
   // It runs up behind the header, so that a card can grow to the whole screen without leaving its parent.
   body: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
-  spacer: { pointerEvents: 'none' },
 });

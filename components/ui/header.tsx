@@ -49,7 +49,13 @@ export function Header({ title, titleHidden, leading, actions, draft }: HeaderPr
         ]}
       >
         {leading === undefined ? <BackButton /> : leading}
-        <Fill style={[styles.words, leading === null && styles.indented, titleHidden && styles.unseen]}>
+        <Fill
+          style={[
+            styles.words,
+            leading === null ? styles.indented : !(isCrowded && editing) && styles.spaced,
+            titleHidden && styles.unseen,
+          ]}
+        >
           {!hasOwnLine && <Heading title={title} />}
         </Fill>
         {/* Undo keeps to the lock's side on every screen, so it never appears where Save was. */}
@@ -135,7 +141,8 @@ const styles = StyleSheet.create({
   header: { zIndex: LAYER.control, pointerEvents: 'box-none' },
   tight: { gap: SPACE.xs },
   crowded: { gap: 2 },
-  words: { paddingLeft: 2, pointerEvents: 'none' },
+  spaced: { paddingLeft: SPACE.xs },
+  words: { pointerEvents: 'none' },
   unseen: { opacity: 0 },
   ownLine: { justifyContent: 'space-between', paddingHorizontal: SPACE.m },
   indented: { paddingLeft: SPACE.s },

@@ -1,4 +1,4 @@
-import { LABEL, SPACE } from '@/constants/theme';
+import { LABEL, LARGE_CARD, SPACE } from '@/constants/theme';
 import { clamp } from '@/rules/numbers';
 import type { Rect, Size } from '@/types/geometry';
 
@@ -21,7 +21,7 @@ export interface CardLayout {
 /** A card narrower than this shows its picture alone, or else its label's first letter. */
 const TINY_CARD = 44;
 const SMALL_CARD = 120;
-/** From this width over height on, a picture and its label lie side by side. */
+/** From this width over height on, a picture of any shape and its label lie side by side. */
 const WIDE_CARD = 2;
 
 const shortSide = ({ width, height }: Size) => Math.min(width, height);
@@ -61,9 +61,10 @@ export function layOutCard(card: Size, { label, pictureAspect }: CardContent): C
   }
   if (tiny || !label) return { picture: centredIn(contain(pictureAspect, inner), inner), label: null };
 
-  const sideBySide = card.width >= WIDE_CARD * card.height;
-  const gap = sideBySide ? padding : padding / 2;
   const fullPicture = contain(pictureAspect, inner);
+  const leavesHalf = side >= LARGE_CARD && fullPicture.width <= inner.width * 0.53;
+  const sideBySide = leavesHalf || card.width >= WIDE_CARD * card.height;
+  const gap = sideBySide ? padding : padding / 2;
   // The smaller the card, the more of it a label needs in order to be read.
   const share = sideBySide ? (small ? 0.6 : 0.45) : clamp(48 / inner.height, 0.22, 0.6);
   const labelBox = sideBySide

@@ -1,5 +1,6 @@
 import { LABEL } from '@/constants/theme';
 import { clamp } from '@/rules/numbers';
+import { markCoreWords } from '@/rules/words/core-words';
 import type { Size } from '@/types/geometry';
 
 import { shorten, widthOf } from './text-width';
@@ -34,20 +35,24 @@ interface Word {
 
 export interface MeasuredLabel {
   text: string;
+  isBold(word: string): boolean;
   paragraphs: Word[][];
   widestWord: number;
   leading: number;
 }
 
-export function measureLabel(text: string): MeasuredLabel {
+const hasCoreWord = (text: string) => markCoreWords(text).some(({ isCore }) => isCore);
+
+/** On a card only the core words are bold. */
+export function measureLabel(text: string, isBold = hasCoreWord): MeasuredLabel {
   const paragraphs = text.split('\n').map((line) =>
-    (line.match(UNBREAKABLE) ?? []).map((word) => ({
-      width: widthOf(word.trimEnd()),
-      withSpace: widthOf(word),
-    })),
+    (line.match(UNBREAKABLE) ?? []).map((word) => {
+      const bold = isBold(word);
+      return { width: widthOf(word.trimEnd(), bold), withSpace: widthOf(word, bold) };
+    }),
   );
   const widestWord = Math.max(0, ...paragraphs.flat().map(({ width }) => width));
-  return { text, paragraphs, widestWord, leading: TALL_SCRIPT.test(text) ? 1.5 : 1.25 };
+  return { text, isBold, paragraphs, widestWord, leading: TALL_SCRIPT.test(text) ? 1.5 : 1.25 };
 }
 
 function countLines(paragraphs: Word[][], lineWidth: number): number {
@@ -107,11 +112,11 @@ export function fitLabel(label: MeasuredLabel, box: Size, largest: number): Labe
 
   const lineWidth = box.width / (LABEL.smallest * LABEL.narrowest);
   const shortened = label.text.replace(UNBREAKABLE, (piece) => {
-    const word = shorten(piece.trimEnd(), lineWidth);
+    const word = shorten(piece.trimEnd(), lineWidth, label.isBold(piece));
     return piece.startsWith(word) ? piece : `${word} `;
   });
   return {
-    ...wrap(measureLabel(shortened.trimEnd()), box, LABEL.smallest, LABEL.narrowest),
+    ...wrap(measureLabel(shortened.trimEnd(), label.isBold), box, LABEL.smallest, LABEL.narrowest),
     wordsWhole: false,
   };
 }

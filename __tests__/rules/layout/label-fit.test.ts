@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 
-import { fitLabel } from '@/rules/layout/label-fit';
+import { layOutCard } from '@/rules/layout/card-layout';
+import { fitLabel, measureLabel } from '@/rules/layout/label-fit';
+import { initialOf } from '@/rules/layout/text-width';
 
 const CARD = { width: 180, height: 260 };
-const fit = (label: string, box = CARD) => fitLabel(label, box, 12, 64);
+const fit = (label: string, box = CARD) => fitLabel(measureLabel(label), box, 64);
 
 it('draws a short label at the largest size', () => {
   expect(fit('Hi')).toMatchObject({ fontSize: 64, lines: 1, whole: true });
@@ -44,3 +46,38 @@ it('stays between the sizes asked for, for any label in any box', () => {
   });
   fc.assert(property, { seed: 2, numRuns: 300 });
 });
+
+describe('on a slot of a 320 pt grid', () => {
+  const titled = (label: string) =>
+    layOutCard({ width: 58.4, height: 92 }, { label, pictureAspect: 1 }).label;
+
+  it.each(['The playground', 'My birthday party', 'Thanksgiving', 'Halloween costume', 'Grandma’s house'])(
+    '“%s” is whole at 12 pt or more',
+    (text) => {
+      expect(titled(text)).toMatchObject({ text, whole: true, wordsWhole: true });
+      expect(titled(text)?.fontSize).toBeGreaterThanOrEqual(12);
+    },
+  );
+
+  it('squeezes only a title that needs it', () => {
+    expect(titled('The zoo')?.squeeze).toBe(1);
+    expect(titled('The playground')?.squeeze).toBeLessThan(1);
+  });
+
+  it('shortens a word that cannot fit, and never breaks it', () => {
+    expect(titled('My Geburtstagsfeier today')).toMatchObject({
+      text: expect.stringMatching(/^My Geburts\w*… today$/),
+      lines: 3,
+    });
+  });
+});
+
+it.each(['👨‍👩‍👧‍👦', '🇬🇧', '👍🏽', '🏖️', '1️⃣', '🏴󠁧󠁢󠁷󠁬󠁳󠁿', 'E\u0301', 'कि', 'P'])(
+  'takes all of %s as a title’s first letter',
+  (first) => {
+    expect(initialOf(`${first}${first} day`)).toBe(first);
+    expect(
+      layOutCard({ width: 40, height: 40 }, { label: `${first} day`, pictureAspect: null }).label?.text,
+    ).toBe(first);
+  },
+);

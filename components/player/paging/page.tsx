@@ -29,7 +29,7 @@ export function Page({ index }: { index: number }) {
     const [cell, rect] = [view.cells[position - 1], columns[column]];
     if (!rect) return null;
     if (position === HOME_COLUMN)
-      return <HomeColumn key={position} rect={rect} room={room} isInView={isInView} isPassing={isPassing} />;
+      return <HomeColumn key={position} rect={rect} isInView={isInView} isPassing={isPassing} />;
     return (
       cell && (
         <PlayerCell

@@ -13,7 +13,7 @@ interface Handover extends Pick<PlayerLayout, 'stage' | 'screens'> {
   Track: ComponentType<TrackProps>;
 }
 
-const loadCarousel = () => import('../sliding-pages').catch(() => null);
+const loadCarousel = () => import('./carousel-track').catch(() => null);
 
 const isQuiet = (now: AppState) =>
   now.messageSince === null && !now.editing && !isScanning(now) && !isCovered(now);

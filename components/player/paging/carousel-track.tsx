@@ -6,8 +6,8 @@ import { Carousel } from 'react-native-reanimated-carousel';
 import { PAGING } from '@/constants/paging';
 import { countTo } from '@/rules/numbers';
 
-import { Page } from './paging/page';
-import type { TrackProps } from './paging/track';
+import { Page } from './page';
+import type { TrackProps } from './track';
 
 const easing = Easing.bezier(...PAGING.easing);
 const renderItem = ({ item }: { item: number }) => <Page index={item} />;
