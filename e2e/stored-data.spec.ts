@@ -70,7 +70,7 @@ test('a full browser refuses a save, and still deletes forever', async ({ app, p
   await fillStorage(page);
   await renameFirstStory(app);
   await expect(app.get('notice')).toHaveText(/Not enough space — nothing was changed\./);
-  await app.tap('cancel', 'back', 'open-bin', 'delete-forever', 'confirm');
+  await app.tap('cancel', 'open-bin', 'delete-forever', 'confirm');
   await expect.poll(() => storedUnder(page, ZOO_KEY)).toEqual({});
 });
 
