@@ -21,7 +21,7 @@ export interface Assembly {
   storyRecords: Map<string, StoryRecords>;
   /** The stories that are no longer what is stored: they were migrated, or had to give up their slot. */
   altered: Set<string>;
-  /** The stories that lack a run of cells. */
+  /** The stories that lack a run of cells, or their own record. */
   incomplete: Set<string>;
 }
 
@@ -91,5 +91,6 @@ export function assemble(records: Map<string, ReadRecord>): Assembly {
 
   const altered = new Set(migrated.map(({ id }) => id));
   const stories = seatedApart(found, altered);
+  for (const id of storyRecords.keys()) if (!stories[id]) incomplete.add(id);
   return { content: { stories, images, settings }, storyRecords, altered, incomplete };
 }
