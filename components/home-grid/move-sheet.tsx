@@ -30,7 +30,7 @@ export function MoveSheet({ story }: { story: Story }) {
   }
 
   return (
-    <BottomSheet title={t('move.title', { title })}>
+    <BottomSheet asks title={t('move.title', { title })}>
       <Form>
         <Choice
           label={t('move.style')}

@@ -44,7 +44,7 @@ export function LinkSheet({ story, request }: { story: Story; request: LinkReque
   }
 
   return (
-    <BottomSheet tall title={t('link.choose')}>
+    <BottomSheet asks tall title={t('link.choose')}>
       <Row style={styles.row}>
         <Fill>
           <Field

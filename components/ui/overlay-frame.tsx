@@ -66,9 +66,11 @@ interface SheetProps {
   wide?: boolean;
   /** It takes the screen's height, and its content does its own scrolling. */
   tall?: boolean;
+  /** Nothing happens until a choice in it is confirmed, so closing it must not look like that. */
+  asks?: boolean;
 }
 
-export function BottomSheet({ title, actions, wide, tall, children }: SheetProps) {
+export function BottomSheet({ title, actions, wide, tall, asks, children }: SheetProps) {
   const { overlays } = useApp();
   const { insets } = useMetrics();
   const width = useSheetWidth(wide) + 2 * SPACE.m;
@@ -97,8 +99,8 @@ export function BottomSheet({ title, actions, wide, tall, children }: SheetProps
           {actions}
           <Button
             compact
-            tone="accent"
-            label={t('common.done')}
+            tone={asks ? 'plain' : 'accent'}
+            label={t(asks ? 'common.close' : 'common.done')}
             testID="done"
             onPress={overlays.closeSheet}
           />

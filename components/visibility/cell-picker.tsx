@@ -5,10 +5,9 @@ import { CardLayers } from '@/components/cell/card';
 import { describe } from '@/components/cell/describe';
 import { Thumbnail } from '@/components/cell/thumbnail';
 import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { Ring } from '@/components/ui/ring';
-import { COLORS, RADIUS, SPACE } from '@/constants/theme';
+import { RADIUS, SPACE } from '@/constants/theme';
 import { useMaskSettings } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
 import { t } from '@/locales';
@@ -119,17 +118,13 @@ const Tile = memo(function Tile({ cell, name, tag, ringed, width, height, onPick
       width={width}
       height={height}
       tag={tag}
+      icon={cell.audio ? 'mic' : undefined}
       chosen={ringed}
       testID={`${name}-${tag}`}
       aria-label={`${t('common.cell', { position: tag })}${recorded}: ${describe(cell, useMaskSettings(), true)}`}
       onPress={() => onPick(cell.id)}
     >
       <CardLayers marked item={cell} width={width} height={height} />
-      {cell.audio && (
-        <View testID="recorded" style={styles.recorded}>
-          <Icon name="mic" size={12} />
-        </View>
-      )}
     </Thumbnail>
   );
 });
@@ -137,14 +132,4 @@ const Tile = memo(function Tile({ cell, name, tag, ringed, width, height, onPick
 const styles = StyleSheet.create({
   tiles: { flexWrap: 'wrap' },
   more: { position: 'absolute', right: 0, bottom: 0 },
-  recorded: {
-    position: 'absolute',
-    left: -3,
-    bottom: -3,
-    padding: 2,
-    borderRadius: RADIUS.round,
-    borderWidth: 1,
-    borderColor: COLORS.controlEdge,
-    backgroundColor: COLORS.sheet,
-  },
 });
