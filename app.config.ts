@@ -63,6 +63,7 @@ const config: ExpoConfig = {
     ['./plugins/with-database-size.ts', { megabytes: 256 }],
     './plugins/with-device-backup.ts',
     './plugins/with-offline-release.ts',
+    './plugins/with-story-files.ts',
     './plugins/without-focus-tint.ts',
   ],
 };

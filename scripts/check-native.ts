@@ -2,9 +2,14 @@
 // It writes only to a scratch folder, and needs neither Xcode nor the Android SDK.
 import fs from 'node:fs';
 
-import { checkAndroidActivity, checkAndroidPermissions, checkAndroidStorage } from './native/android';
+import {
+  checkAndroidActivity,
+  checkAndroidPermissions,
+  checkAndroidStorage,
+  checkAndroidStoryFiles,
+} from './native/android';
 import { CAN_COMPILE, checkAutolinking, checkBundles, checkSyntax } from './native/code';
-import { checkIosPermissions, checkIosScene } from './native/ios';
+import { checkIosPermissions, checkIosScene, checkIosStoryFiles } from './native/ios';
 import { generateProjects, scratch } from './native/scratch';
 
 const STEPS = {
@@ -13,8 +18,10 @@ const STEPS = {
   'Android permissions': checkAndroidPermissions,
   'Android backup and database size': checkAndroidStorage,
   'Android activity and theme': checkAndroidActivity,
+  'Android opens story files': checkAndroidStoryFiles,
   'iOS permissions and backup': checkIosPermissions,
   'iOS scene': checkIosScene,
+  'iOS opens story files': checkIosStoryFiles,
   'backup and key modules linked': checkAutolinking,
   [`iOS and Android bundles ${CAN_COMPILE ? 'as Hermes bytecode' : '(not compiled: no Hermes here)'}`]:
     checkBundles,

@@ -3,13 +3,15 @@ import { createApp } from '@/store/create-app';
 import { keepVoiceAlive } from '@/store/voice-revival';
 
 import { createFakeDevice } from '../support/fake-device';
+import { createFakeSound } from '../support/fake-sound';
 import { createFakeSpeechEngine } from '../support/fake-speech-engine';
 import { copyOf } from '../support/fake-storage';
 import { settled } from '../support/manual-clock';
-import { launch } from '../support/test-app';
+import { makeStory } from '../support/stories';
+import { diskWith, launch } from '../support/test-app';
 
 const AUDIO = { id: 'take', localUri: 'take.m4a', durationMs: 5000 };
-const NO_NAVIGATION = { toLibrary() {}, toGrid() {}, toPlayer() {} };
+const NO_NAVIGATION = { toLibrary() {}, toGrid() {}, toPlayer() {}, push() {}, back() {} };
 const never = () => new Promise<never>(() => {});
 
 /** The app with its real speaker, over an engine that the test drives. */
@@ -199,21 +201,36 @@ describe('an engine that has shut down', () => {
     expect(notice()).toMatch(/has shut down its voice/);
   });
 
-  it('restarts the app once, when that loses no edit', async () => {
-    const { app, services } = await launch();
-    const { sound } = createFakeDevice(copyOf());
-    const hasDraft = jest.fn(() => true);
-    keepVoiceAlive({ ...app, services: { ...services, ...sound.services }, hasDraft });
+  it('restarts the app once, as soon as it is locked and in front', async () => {
+    const { app, engine } = await setUp();
     app.state.setState({ editing: true });
-    sound.engine.report({ isShutDown: true });
-    app.state.setState({ editing: false });
-    expect(sound.engine.restarts).toBe(0);
+    await engine.changeVoices('shut-down');
+    app.state.setState({ editing: false, inBackground: true });
+    expect(engine.restartApp).not.toHaveBeenCalled();
+    app.state.setState({ inBackground: false });
+    await engine.changeVoices('shut-down');
+    app.overlays.clearNotice();
+    expect(engine.restartApp).toHaveBeenCalledTimes(1);
+  });
 
-    app.state.setState({ editing: true });
-    hasDraft.mockReturnValue(false);
-    app.state.setState({ editing: false });
+  it('never costs a draft that the lock has kept', async () => {
+    const { app, services } = await setUp();
+    const sound = createFakeSound();
+    keepVoiceAlive({ ...app, services: { ...services, ...sound.services }, hasDraft: () => true });
     sound.engine.report({ isShutDown: true });
     app.overlays.clearNotice();
-    expect(sound.engine.restarts).toBe(1);
+    expect(sound.engine.restarts).toBe(0);
   });
+});
+
+it('text is still saved while every call to the media storage hangs', async () => {
+  const story = makeStory('arrows', { cells: { 1: { audio: AUDIO } } });
+  const { services, clock, disk } = createFakeDevice(await diskWith([story]));
+  const media = new Proxy(services.media, { get: () => never });
+  const app = createApp({ ...services, media }, NO_NAVIGATION);
+  await app.start();
+  await clock.advance(5000);
+  void app.edits.renameStory(story.id, 'The zoo');
+  await settled();
+  expect((await launch(copyOf(disk))).story(story.id).title).toBe('The zoo');
 });

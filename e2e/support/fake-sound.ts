@@ -11,6 +11,10 @@ export interface FakeSound {
   /** `held` starts and never ends, `mute` gives no sign at all. */
   mode: 'quick' | 'held' | 'error' | 'mute';
   voices: { name: string; lang: string; localService: boolean }[];
+  /** This voice gives an error, whatever the mode. */
+  brokenVoice?: string;
+  /** A paused engine says nothing until it is resumed. */
+  paused: boolean;
   finish(): void;
 }
 
@@ -42,6 +46,7 @@ export function installFakeSound() {
     spoken: [],
     cancels: 0,
     mode: 'quick',
+    paused: false,
     voices: [
       { name: 'Google US English', lang: 'en-US', localService: false },
       { name: 'Samantha', lang: 'en-US', localService: true },
@@ -49,9 +54,21 @@ export function installFakeSound() {
     ],
     finish: () => tell(current, 'end'),
   };
+  function utter(utterance: Utterance) {
+    const mode = utterance.voice && utterance.voice.name === sound.brokenVoice ? 'error' : sound.mode;
+    const later = (ms: number, type: string) =>
+      setTimeout(() => current === utterance && tell(utterance, type, 'synthesis-failed'), ms);
+    if (mode === 'error') later(5, 'error');
+    if (mode === 'quick' || mode === 'held') later(5, 'start');
+    if (mode === 'quick') later(60, 'end');
+  }
   const engine = Object.assign(new EventTarget(), {
     getVoices: () => sound.voices.map((voice) => ({ ...voice, voiceURI: voice.name, default: false })),
-    resume() {},
+    resume() {
+      const wasPaused = sound.paused;
+      sound.paused = false;
+      if (wasPaused && current) utter(current);
+    },
     cancel() {
       const cancelled = current;
       current = null;
@@ -60,16 +77,12 @@ export function installFakeSound() {
     },
     speak(utterance: Utterance) {
       const { text, volume, rate, voice } = utterance;
-      const { mode } = sound;
       sound.spoken.push({ text, volume, rate, voice: voice?.name });
       current = utterance;
-      const later = (ms: number, type: string) =>
-        setTimeout(() => current === utterance && tell(utterance, type, 'synthesis-failed'), ms);
-      if (mode === 'error') later(5, 'error');
-      if (mode === 'quick' || mode === 'held') later(5, 'start');
-      if (mode === 'quick') later(60, 'end');
+      if (!sound.paused) utter(utterance);
     },
   });
+  Object.defineProperty(engine, 'paused', { get: () => sound.paused });
   window.sound = sound;
   Object.defineProperty(window, 'speechSynthesis', { value: engine });
   Object.defineProperty(window, 'SpeechSynthesisUtterance', { value: Utterance });

@@ -16,6 +16,8 @@ const SURVIVED_CHANGES = [
 
 const readManifest = (file: string) => AndroidConfig.Manifest.readAndroidManifestAsync(file);
 const appManifest = (variant: string) => path.join(scratch, `android/app/src/${variant}/AndroidManifest.xml`);
+const mainActivity = () =>
+  readManifest(appManifest('main')).then(AndroidConfig.Manifest.getMainActivityOrThrow);
 
 /** The manifests of every linked library, which Gradle merges into the app's. */
 function libraryManifests() {
@@ -78,9 +80,7 @@ export async function checkAndroidStorage() {
 }
 
 export async function checkAndroidActivity() {
-  const { $: activity } = AndroidConfig.Manifest.getMainActivityOrThrow(
-    await readManifest(appManifest('main')),
-  );
+  const { $: activity } = await mainActivity();
   const handled = activity['android:configChanges']?.split('|');
   for (const change of SURVIVED_CHANGES) {
     assert.ok(handled?.includes(change), `the activity survives a change of ${change}`);
@@ -88,4 +88,10 @@ export async function checkAndroidActivity() {
   const [theme = ''] =
     /<style name="AppTheme".*?<\/style>/s.exec(read('android/app/src/main/res/values/styles.xml')) ?? [];
   assert.match(theme, /<item name="android:defaultFocusHighlightEnabled"[^>]*>false</);
+}
+
+export async function checkAndroidStoryFiles() {
+  const filters = (await mainActivity())['intent-filter'] ?? [];
+  const types = filters.flatMap(({ data = [] }) => data.map(({ $ }) => $['android:mimeType']));
+  for (const type of ['obz', 'obf', 'octet-stream']) assert.ok(types.includes(`application/${type}`), type);
 }

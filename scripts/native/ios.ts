@@ -18,6 +18,15 @@ export function checkIosPermissions() {
   assert.match(plist, /<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/);
 }
 
+export function checkIosStoryFiles() {
+  const plist = readPlist();
+  for (const extension of ['obz', 'obf']) {
+    const type = `<string>org.openboardformat.${extension}</string>`;
+    assert.match(plist, new RegExp(`<key>LSItemContentTypes</key>((?!</array>).)*${type}`, 's'));
+    assert.match(plist, new RegExp(`<key>UTTypeIdentifier</key>\\s*${type}`));
+  }
+}
+
 export function checkIosScene() {
   assert.match(readPlist(), /<key>UIApplicationSceneManifest<\/key>.*<string>EXExpoAppSceneDelegate</s);
   const appDelegate = read('ios/StoryVoice/AppDelegate.swift');

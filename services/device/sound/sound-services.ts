@@ -9,8 +9,10 @@ import { createRecordingPlayer } from './recording-player';
 import { createSpeaker } from './speaker';
 import { speechEngine } from './speech-engine';
 
-export const soundServices: SoundServices = {
+export const createSoundServices = (): SoundServices => ({
   speaker: createSpeaker(speechEngine, clock),
   recordingPlayer: createRecordingPlayer(openClip, clock),
   recorder: createRecorder(microphone, mediaFiles.discard, clock),
-};
+});
+
+export const soundServices = createSoundServices();
