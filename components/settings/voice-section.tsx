@@ -39,11 +39,6 @@ export function VoiceSection() {
         value={settings.voice}
         onChange={(value) => void edits.changeSettings({ voice: value })}
       />
-      {problem && (
-        <Hint testID="voice-missing" color="warningText">
-          {t(problem)}
-        </Hint>
-      )}
       <StepSlider
         name="rate"
         label={t('voiceSettings.rate')}
@@ -58,6 +53,12 @@ export function VoiceSection() {
         testID="try-voice"
         onPress={() => void voice.say({ text: t('voiceSettings.sampleSentence') })}
       />
+      {/* Below the button, which would otherwise move from under the finger that tries the voice. */}
+      {problem && (
+        <Hint testID="voice-missing" color="warningText">
+          {t(problem)}
+        </Hint>
+      )}
       <Toggle
         testID="finish-sentences"
         label={t('voiceSettings.finishSentences')}
