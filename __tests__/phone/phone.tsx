@@ -85,7 +85,10 @@ export function layOut() {
 /** Ends the app if it is running, and starts it on what the phone has stored. */
 export async function launch(platform = Platform.OS) {
   await cleanupAsync();
+  // Clearing the timers also winds the date back.
+  const now = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(now);
   ExpoKeyEvent.removeAllListeners('onKeyPress');
   for (const memory of [system.stateListeners, disk.unwrittenRows, audio.players]) memory.clear();
   Object.assign(speech, { queue: [], startUp: null, isShutDown: false });

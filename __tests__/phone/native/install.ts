@@ -7,7 +7,7 @@ import { ExpoAudio } from './audio';
 import { ExpoSecureStore, RNCAsyncStorage } from './disk';
 import { ExpoKeyEvent } from './keys';
 import { CameraView, ExpoCamera, ExpoImageManipulator, ExponentImagePicker, loadImage } from './pictures';
-import { ExpoSharing, RNViewShot } from './sharing';
+import { ExpoSharing } from './sharing';
 import { ExpoSpeech } from './speech';
 import { deviceState } from './system';
 
@@ -18,6 +18,8 @@ jest.mock(
 );
 // Jest's preset passes for Expo Go.
 jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
+// Its JavaScript needs a native view, which the test renderer does not make.
+jest.mock('react-native-view-shot', () => ({ captureRef: async () => btoa('a picture of the story') }));
 jest.mock('@/data/picture-files', () => ({ pictureFile: () => 1 }));
 
 // Jest picks a library's iOS file wherever there are two. These are the Android files that matter here.
@@ -57,4 +59,3 @@ for (const finder of ['requireNativeModule', 'requireOptionalNativeModule'] as c
 core.requireNativeViewManager = (name) =>
   name === 'ExpoCamera' ? CameraView : preset.requireNativeViewManager(name);
 Object.assign(NativeModules, { RNCAsyncStorage });
-Object.defineProperty(NativeModules, 'RNViewShot', { value: RNViewShot });

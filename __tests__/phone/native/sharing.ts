@@ -20,5 +20,3 @@ export const ExpoSharing = {
     if (isAndroid()) reportAppState('active');
   },
 };
-
-export const RNViewShot = { captureRef: async () => btoa('a picture of the story') };
