@@ -15,6 +15,9 @@ export interface Message {
 
 export type MessageOutcome = 'finished' | 'stopped' | 'failed';
 
+const SLOW_NOTICE = 'slow-voice';
+const FAILURE_NOTICE = 'failed-voice';
+
 interface Needs extends Core {
   overlays: Overlays;
   media: Media;
@@ -27,16 +30,6 @@ export function createVoice({ state, services, overlays, media }: Needs) {
   const endListeners = new Set<(outcome: MessageOutcome) => void>();
   /** Settles the message that is being said. */
   let current: ((outcome: MessageOutcome) => void) | null = null;
-  let ownNotice: string | null = null;
-
-  function warn(problem: 'slow' | 'failed' | 'no-voice' | 'shut-down') {
-    ownNotice = t(`speech.${problem}`);
-    overlays.warn(ownNotice);
-  }
-
-  function withdraw(notice: string | null) {
-    if (state.getState().notice?.text === notice) overlays.clearNotice();
-  }
 
   function speak(text: string, options: SoundOptions) {
     const { voice, rate } = state.getState().settings;
@@ -86,7 +79,7 @@ export function createVoice({ state, services, overlays, media }: Needs) {
     current = null;
     slowTimer.stop();
     state.setState({ messageSince: null });
-    withdraw(t('speech.slow'));
+    overlays.succeeded(SLOW_NOTICE);
     endListeners.forEach((listener) => listener(outcome));
   }
 
@@ -104,18 +97,19 @@ export function createVoice({ state, services, overlays, media }: Needs) {
         if (hasBegun) return;
         hasBegun = true;
         if (isCurrent()) slowTimer.stop();
-        withdraw(ownNotice);
+        overlays.succeeded(SLOW_NOTICE);
+        overlays.succeeded(FAILURE_NOTICE);
         onBegun?.();
       }
 
       current?.('stopped');
       current = resolve;
-      slowTimer.start(VOICE_PATIENCE.notice, () => warn('slow'));
+      slowTimer.start(VOICE_PATIENCE.notice, () => overlays.warn(t('speech.slow'), SLOW_NOTICE));
       // The engine is called before anything is drawn or logged.
       void sound(message, { volume: 1, onStart }, isCurrent).then((outcome) => {
         if (!isCurrent()) return;
         if (outcome === 'finished' || outcome === 'stopped') return endMessage(outcome);
-        warn(outcome);
+        overlays.warn(t(`speech.${outcome}`), FAILURE_NOTICE);
         endMessage('failed');
       });
       state.setState({ messageSince: clock.now() });
