@@ -51,7 +51,14 @@ test('a story is pasted, reordered, pictured, recorded and moved in a few taps, 
   await test.step('a pasted message takes no tap', () => paste(app, 'story-label-1', MESSAGE));
   await test.step('cell 6 goes to place 2 in one drag', async () => {
     const to = await app.centre('story-drag-2');
-    await app.touch(await app.centre('story-drag-6'), { to });
+    // The finger rests before it lifts, or Chromium takes the next tap as stopping a fling.
+    await app.touch(await app.centre('story-drag-6'), {
+      to,
+      during: () =>
+        expect(app.get('lifted-row'))
+          .toBeInViewport()
+          .then(() => page.waitForTimeout(100)),
+    });
   });
   await test.step('a sentence goes in at place 4 in two taps', async () => {
     await app.tap('story-label-4', 'row-insert');

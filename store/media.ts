@@ -50,6 +50,8 @@ export function createMedia({ state, services }: Core) {
 
   // Pictures that arrive together are drawn together.
   function publish(imageId: string, picture: LoadedPicture | null) {
+    // A browser may only have lost its server for a moment, so the next card asks again.
+    if (!picture && libraryPictureId(imageId) !== null) requested.delete(imageId);
     if (!arrivals) {
       services.clock.after(0, () => {
         state.setState(({ pictures }) => ({ pictures: { ...pictures, ...arrivals } }));

@@ -23,7 +23,6 @@ import { FormFrame } from './form-frame';
 import { SoundNotes } from './item-notes';
 import { LinkField } from './link-field';
 import { RecordingControls } from './recording-controls';
-import { SuggestionBar } from './suggestion-bar';
 import { VisibilityField } from './visibility-field';
 
 const PREVIEW_SIDE = 88;
@@ -36,16 +35,16 @@ export function CellEditorScreen({ route }: ScreenProps<'CellEditor'>) {
 
 function CellEditor({ found }: { found: FoundCell }) {
   const { drafts } = useApp();
-  const routes = useRoutes();
   const { story, cell, sidePage } = found;
   const { id } = cell;
   const isLinkedFromDraft = useDraft(isOnSidePage);
   const soundsStale = useDraft(({ now }) => Object.values(staleSounds(now, id)).includes(true));
   const languageHint = !cell.audio && looksNonEnglish(spokenTextOf(cell)) ? t('form.nonEnglish') : undefined;
+  const hasNext = !sidePage || !!cellAfter(story, id);
   const change = (patch: Partial<Cell>) => drafts.change((now) => patchCells(now, [id], patch));
 
   return (
-    <FormFrame title={placeName(found)} firstItemId={id}>
+    <FormFrame title={placeName(found)} firstItemId={id} tools={hasNext && <SaveAndNext />}>
       <Form>
         {isLinkedFromDraft && <Hint>{t('cellEditor.newSidePage')}</Hint>}
         <Row>
@@ -76,14 +75,6 @@ function CellEditor({ found }: { found: FoundCell }) {
         <Section title={t('audio.title')}>
           <RecordingControls itemId={id} audio={cell.audio} />
         </Section>
-        {(!sidePage || cellAfter(story, id)) && (
-          <TaskButton
-            icon="arrow-forward"
-            label={t('cellEditor.saveAndNext')}
-            testID="save-next"
-            onPress={() => drafts.saveAndNext((cellId) => routes.setParams({ cellId }))}
-          />
-        )}
         <Later>
           <Section title={t('cellEditor.look')}>
             <ColourChoice value={cell.bgColor} onChange={(bgColor) => change({ bgColor })} />
@@ -104,7 +95,20 @@ function CellEditor({ found }: { found: FoundCell }) {
           </Section>
         </Later>
       </Form>
-      <SuggestionBar />
     </FormFrame>
+  );
+}
+
+function SaveAndNext() {
+  const { drafts } = useApp();
+  const routes = useRoutes();
+  return (
+    <TaskButton
+      compact
+      icon="arrow-forward"
+      label={t('cellEditor.saveAndNext')}
+      testID="save-next"
+      onPress={() => drafts.saveAndNext((cellId) => routes.setParams({ cellId }))}
+    />
   );
 }

@@ -28,12 +28,17 @@ export const useFormFocus = <T>(select: (focus: FormFocus) => T) => useStore(for
 export const isField = ({ field }: FormFocus, { itemId, name }: TextField) =>
   field?.itemId === itemId && field.name === name;
 
-export const chooseField = ({ itemId, name }: TextField, isWanted = false) =>
-  formFocus.setState({ field: { itemId, name }, caret: Infinity, isCaretMoved: false, isWanted });
+export const chooseField = ({ itemId, name }: TextField) =>
+  formFocus.setState({ field: { itemId, name }, caret: Infinity, isCaretMoved: false, isWanted: false });
 
-export const focusLabel = (itemId: string) => chooseField({ itemId, name: 'label' }, true);
+export function focusField(field: TextField) {
+  chooseField(field);
+  formFocus.setState({ isWanted: true, ...(field.name === 'spokenText' && { soundId: field.itemId }) });
+}
 
-export const toggleSound = (itemId: string) =>
+export function toggleSound(itemId: string) {
+  chooseField({ itemId, name: 'label' });
   formFocus.setState(({ soundId }) => ({ soundId: soundId === itemId ? null : itemId }));
+}
 
 export const resetFormFocus = () => formFocus.setState(formFocus.getInitialState());

@@ -1,24 +1,34 @@
 import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/ui/screen';
 import { TaskButton } from '@/components/ui/task-button';
+import { COLORS, FORM_WIDTH, SPACE, WIDE_SCREEN } from '@/constants/theme';
 import { useApp } from '@/hooks/use-app';
 import { useDraft } from '@/hooks/use-draft';
+import { useMetrics } from '@/hooks/use-metrics';
 import { t } from '@/locales';
 import { isBusy } from '@/rules/drafts/draft';
 
-import { chooseField, resetFormFocus } from './form-focus';
+import { chooseField, focusField, resetFormFocus } from './form-focus';
+import { SuggestionBar } from './suggestion-bar';
 
 interface Props {
   title: string;
   /** Whose label takes a suggested word before any field has been touched. */
   firstItemId: string;
+  /** They stay at the foot with the suggestions, above the keyboard. */
+  tools: ReactNode;
   children: ReactNode;
 }
 
 /** A screen over the open draft, with its Save, Undo and Redo. */
-export function FormFrame({ title, firstItemId, children }: Props) {
+export function FormFrame({ title, firstItemId, tools, children }: Props) {
   const { drafts } = useApp();
+  const { landscape, body } = useMetrics();
+  // A phone on its side has room for only one bar above its keyboard.
+  const sharesBar = !!tools && landscape && body.height < WIDE_SCREEN;
+  const width = Math.min(sharesBar ? body.width / 2 : body.width, FORM_WIDTH);
   const busy = useDraft(isBusy);
   const canUndo = useDraft(({ undo }) => undo.length > 0);
   // A saved edit that was undone after this step is redone before it.
@@ -31,7 +41,7 @@ export function FormFrame({ title, firstItemId, children }: Props) {
   }, [firstItemId]);
 
   useEffect(() => {
-    if (problem) chooseField(problem, true);
+    if (problem) focusField(problem);
   }, [problem]);
 
   return (
@@ -51,6 +61,19 @@ export function FormFrame({ title, firstItemId, children }: Props) {
       }
     >
       {children}
+      <View style={[styles.foot, sharesBar && styles.sideBySide]}>
+        {tools && <View style={[styles.tools, { width }, !sharesBar && styles.above]}>{tools}</View>}
+        <View style={sharesBar && { width }}>
+          <SuggestionBar minWidth={width} />
+        </View>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  foot: { backgroundColor: COLORS.sheet },
+  sideBySide: { flexDirection: 'row', justifyContent: 'center' },
+  tools: { alignSelf: 'center', paddingHorizontal: SPACE.xs },
+  above: { paddingTop: SPACE.xs },
+});

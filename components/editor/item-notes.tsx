@@ -1,27 +1,14 @@
-import { STATE_ICONS } from '@/components/cell/editor-mark';
 import { placeName } from '@/components/pages/page-name';
 import { RoundButton } from '@/components/ui/round-button';
-import { useApp, useAppState, useMaskSettings } from '@/hooks/use-app';
+import { useApp, useAppState } from '@/hooks/use-app';
 import { useDraft } from '@/hooks/use-draft';
 import { usePlayback } from '@/hooks/use-playback';
 import { t } from '@/locales';
 import { staleSounds } from '@/rules/drafts/items';
-import { toPercent } from '@/rules/numbers';
 import { findCell, findCellIn } from '@/rules/story/story';
-import { appearanceOf, asSaved } from '@/rules/visibility/visibility';
 import type { AudioAsset, Cell, Story } from '@/types/story';
 
 import { Note } from './note';
-
-/** Says that a cell or story is masked. A blank cell is judged as it will be once it is filled. */
-export function MaskNote({ item }: { item: Cell | Story }) {
-  const filled = item.kind === 'cell' ? { ...item, label: item.label || '…' } : item;
-  const { state, responds, opacity } = appearanceOf(filled, asSaved(useMaskSettings()));
-  if (state !== 'dimmed' && state !== 'hidden') return null;
-  const mask = state === 'hidden' ? state : responds ? 'active' : 'disabled';
-  const text = t(`notes.${item.kind}.${mask}`, { percent: toPercent(opacity) });
-  return <Note isWarning={!responds} icon={STATE_ICONS[state]} text={text} testID="mask-note" />;
-}
 
 /** What is really said in place of the label, with one tap to drop it. */
 export function SoundNotes({ item: { id, audio, spokenText } }: { item: Cell | Story }) {

@@ -17,8 +17,8 @@ import { faceOf } from '@/rules/story/face';
 import { findCell } from '@/rules/story/story';
 import type { AudioAsset } from '@/types/story';
 
-import { MaskNote } from './item-notes';
 import { LevelMeter } from './level-meter';
+import { MaskNote } from './mask-notes';
 import { MicrophoneDenied, useMicrophoneDenied } from './microphone-denied';
 
 /** Shows each cell in turn and records it. One tap keeps a take and starts the next. */
@@ -84,8 +84,10 @@ export function RecordAllSheet() {
                 height={body.height * (landscape ? 0.75 : 0.5)}
               />
             )}
-            {cell.spokenText !== '' && <AppText size="lead">{t('notes.says', cell)}</AppText>}
-            <MaskNote item={cell} />
+            {cell.spokenText !== '' && (
+              <AppText size="lead">{t('notes.says', { spokenText: cell.spokenText })}</AppText>
+            )}
+            <MaskNote itemId={cell.id} />
           </Form>
         </Fill>
         <View style={[styles.controls, landscape && styles.half]}>
@@ -167,7 +169,7 @@ function ListenButton({ audio, isRecording, disabled }: ListenProps) {
 
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
-  controls: { justifyContent: 'center', padding: SPACE.m, gap: SPACE.s },
+  controls: { justifyContent: 'flex-end', padding: SPACE.m, gap: SPACE.s },
   half: { width: '50%' },
   status: { justifyContent: 'center' },
 });

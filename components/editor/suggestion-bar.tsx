@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
-import { COLORS, FORM_WIDTH, RADIUS, SPACE } from '@/constants/theme';
+import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { useApp } from '@/hooks/use-app';
 import { useDraft } from '@/hooks/use-draft';
 import { useMetrics } from '@/hooks/use-metrics';
@@ -15,10 +15,10 @@ import { completeWord, wordAtCursor } from '@/rules/words/typed-words';
 
 import { formFocus, useFormFocus } from './form-focus';
 
-/** Lies at the foot of a form, which is just above the keyboard. */
-export function SuggestionBar() {
+/** Completes the word at the caret of the field that was last typed in. */
+export function SuggestionBar({ minWidth }: { minWidth: number }) {
   const { drafts } = useApp();
-  const { target, body } = useMetrics();
+  const { target } = useMetrics();
   const field = useFormFocus((focus) => focus.field);
   const text = useDraft(({ now }) => field && textIn(now.story, field)) ?? '';
   const caret = useFormFocus((focus) => Math.min(focus.caret, text.length));
@@ -37,11 +37,7 @@ export function SuggestionBar() {
   // Long words overflow a phone.
   const onScroll = useScrollToStart(prefix, () => scroller.current?.scrollTo({ x: 0, animated: false }));
   return (
-    <View
-      role="toolbar"
-      aria-label={t('form.suggestions')}
-      style={[styles.bar, { height: target + 2 * SPACE.xs }]}
-    >
+    <View role="toolbar" aria-label={t('form.suggestions')} style={{ height: target + 2 * SPACE.xs }}>
       <ScrollView
         ref={scroller}
         horizontal
@@ -51,7 +47,7 @@ export function SuggestionBar() {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.centred}
       >
-        <View style={[styles.words, { minWidth: Math.min(body.width, FORM_WIDTH) }]}>
+        <View style={[styles.words, { minWidth }]}>
           {suggestions.map((word, index) => (
             <Touchable
               key={index}
@@ -71,7 +67,6 @@ export function SuggestionBar() {
 }
 
 const styles = StyleSheet.create({
-  bar: { backgroundColor: COLORS.sheet },
   centred: { flexGrow: 1, justifyContent: 'center' },
   words: { flexDirection: 'row', gap: SPACE.xs, padding: SPACE.xs },
   word: {

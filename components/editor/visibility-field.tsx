@@ -3,10 +3,10 @@ import { useApp } from '@/hooks/use-app';
 import { useDraft } from '@/hooks/use-draft';
 import { t } from '@/locales';
 import { isNewPage, openCell } from '@/rules/drafts/draft';
-import { patchCells } from '@/rules/story/story-edits';
+import { maskCells } from '@/rules/visibility/masking';
 import type { Cell, Story } from '@/types/story';
 
-import { MaskNote } from './item-notes';
+import { MaskNote, PlanNote } from './mask-notes';
 import { Note } from './note';
 
 /** Shown, Dimmed or Hidden for the Cell Editor's cell, and what follows from it. */
@@ -21,17 +21,18 @@ export function VisibilityField({ story, cell }: { story: Story; cell: Cell }) {
     <>
       <StateChoice
         value={cell.visibility}
-        onChange={(visibility) => drafts.change((now) => patchCells(now, [cell.id], { visibility }))}
+        onChange={(visibility) => drafts.change((now) => maskCells(now, [cell.id], { visibility }))}
       />
       {isHidden && startedHidden ? (
         <Note isWarning icon="eye-off" text={t('notes.startsHidden')} testID="mask-note" />
       ) : (
-        <MaskNote item={cell} />
+        <MaskNote itemId={cell.id} />
       )}
+      <PlanNote cellId={cell.id} />
       {isHidden && cell.imageId !== null && cell.imageId === story.coverImageId && (
-        <Note icon="image" text={t('notes.stillCover')} testID="cover-note" />
+        <Note icon="image" text={t('visibility.stillCover')} testID="cover-note" />
       )}
-      <MaskNote item={story} />
+      <MaskNote itemId={story.id} />
     </>
   );
 }

@@ -1,9 +1,10 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useRef, useState, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, Text, TextInput, View, type TextInputProps } from 'react-native';
 
 import { MAX_PASTE_LENGTH } from '@/constants/limits';
 import { COLORS, RADIUS, SPACE, TEXT_SIZE } from '@/constants/theme';
 import { useApp } from '@/hooks/use-app';
+import { useBulkInsertion } from '@/hooks/use-bulk-insertion';
 import { useMetrics } from '@/hooks/use-metrics';
 import { t } from '@/locales';
 
@@ -52,11 +53,15 @@ export function Field({
   };
   const needsSizer = input.multiline && Platform.OS === 'web';
 
+  const box = useRef<View>(null);
+  const refuse = () =>
+    overlays.warn(t('form.pasteTooLong', { limit: MAX_PASTE_LENGTH.toLocaleString('en') }), 'paste');
+  useBulkInsertion(box, refuse);
+
   function accept(typed: string) {
-    if (typed.length <= MAX_PASTE_LENGTH) {
-      overlays.succeeded('paste');
-      onChangeText?.(typed);
-    } else overlays.warn(t('form.pasteTooLong', { limit: MAX_PASTE_LENGTH.toLocaleString('en') }), 'paste');
+    if (typed.length > MAX_PASTE_LENGTH) return refuse();
+    overlays.succeeded('paste');
+    onChangeText?.(typed);
   }
 
   return (
@@ -64,7 +69,7 @@ export function Field({
       {!labelHidden && <Hint aria-hidden>{label}</Hint>}
       <View style={styles.row}>
         {before}
-        <View style={styles.box}>
+        <View ref={box} style={styles.box}>
           {/* A browser's text area does not grow by itself, so an unseen copy of the text sets its height. */}
           {needsSizer && (
             <Text aria-hidden style={[styles.input, text, styles.sizer]}>{`${input.value} `}</Text>
@@ -80,6 +85,7 @@ export function Field({
               styles.input,
               text,
               needsSizer && StyleSheet.absoluteFill,
+              !input.value && styles.placeholder,
               focused && styles.focused,
               !!error && styles.wrong,
             ]}
@@ -121,6 +127,8 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  // A placeholder needs its contrast, so its slant tells it from typed text.
+  placeholder: { fontStyle: 'italic' },
   focused: { borderColor: COLORS.accent },
   wrong: { borderColor: COLORS.warning },
 });

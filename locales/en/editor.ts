@@ -29,7 +29,7 @@ export const editorText = {
     titleSound: 'Recording or spoken text for the title',
     sameAsTitle: 'The same as the title',
     addPhotos: 'Add photos',
-    pasteHint: 'Type a sentence in each row, or paste a whole message into one.',
+    pasteHint: 'One sentence a row, or paste a whole message.',
     // Get attention, tell it, and hand over the turn.
     placeholders: [
       'Guess what!',
@@ -61,7 +61,7 @@ export const editorText = {
       disabled: 'This story is dimmed to {{percent}}% and disabled, so it cannot be opened.',
     },
     startsHidden: 'This page starts hidden, because the cell before it is hidden.',
-    stillCover: 'Its picture is still the story’s cover. The story form can change that.',
+    joinsPlan: 'It joins the teaching plan, which sets its visibility.',
     says: 'Says “{{spokenText}}”',
     dropSpoken: 'Remove the spoken text “{{spokenText}}”',
     recording: 'Plays a recording',

@@ -153,6 +153,18 @@ describe('Undo and Redo in a form', () => {
   });
 });
 
+it('changes nothing that a form draws while it saves, and leaves it with its draft', async () => {
+  const forms = await launchForms(makeStory('arrows'));
+  forms.openCell(1);
+  forms.typeLabel('We stayed in');
+  const screensAtNextRender: string[] = [];
+  forms.drafts.store.subscribe(() =>
+    queueMicrotask(() => screensAtNextRender.push(forms.state().screen.name)),
+  );
+  await forms.drafts.save();
+  expect(screensAtNextRender).toEqual(['Library']);
+});
+
 it('saves a new story once, however often Save is pressed, and opens it', async () => {
   const forms = await launchForms(makeStory('pages'));
   forms.openNewStory();

@@ -2,6 +2,8 @@ import { launchForms } from '@/__tests__/support/forms';
 import { LABELS, makeStory } from '@/__tests__/support/stories';
 import { cellAt } from '@/__tests__/support/test-app';
 import { openCell } from '@/rules/drafts/draft';
+import { asPlanned, joinsPlan } from '@/rules/drafts/planned';
+import { startPlan } from '@/rules/visibility/plans';
 import { STYLES } from '@/types/story';
 
 describe.each(STYLES)('a new page in %s', (style) => {
@@ -29,6 +31,19 @@ describe.each(STYLES)('a new page in %s', (style) => {
     await forms.drafts.save();
     expect(cellAt(forms.saved(), 9).visibility).toBe('hidden');
   });
+});
+
+it('a cell that joins a teaching plan is shown in its form as it will be saved', async () => {
+  const forms = await launchForms(
+    startPlan(makeStory('arrows', { cells: { 8: { label: '' } } }), 'grow', false),
+  );
+  forms.openForm();
+  forms.typeRow(8, 'The end');
+  const { now } = forms.draft();
+  expect([7, 8].map((position) => joinsPlan(now, forms.rowId(position)))).toEqual([false, true]);
+  await forms.drafts.save();
+  expect(cellAt(forms.saved(), 8).visibility).toBe('hidden');
+  expect(asPlanned(now).line).toEqual(forms.saved().line);
 });
 
 it('"Save and next" leads along the line, and then to a new page', async () => {

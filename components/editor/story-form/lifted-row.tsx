@@ -36,8 +36,7 @@ export function LiftedRow({ drag }: { drag: RowDrag }) {
 const styles = StyleSheet.create({
   layer: {
     position: 'absolute',
-    top: 0,
-    bottom: 0,
+    height: '100%',
     alignSelf: 'center',
     width: '100%',
     maxWidth: FORM_WIDTH + 2 * SPACE.m,

@@ -3,11 +3,11 @@ import { Keyboard, type TextInputProps } from 'react-native';
 import { insertRow, rowIndex } from '@/rules/drafts/rows';
 import type { Drafts } from '@/store/drafts/drafts';
 
-import { focusLabel } from '../form-focus';
+import { focusField } from '../form-focus';
 
 function focusRow(drafts: Drafts, index: number) {
   const cell = drafts.current()?.now.story.line[index];
-  if (cell) focusLabel(cell.id);
+  if (cell) focusField({ itemId: cell.id, name: 'label' });
   else Keyboard.dismiss();
 }
 

@@ -5,13 +5,14 @@ import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { useApp } from '@/hooks/use-app';
 import { useDraft } from '@/hooks/use-draft';
 import { t } from '@/locales';
-import { spokenTextOf } from '@/rules/story/story';
+import { isBlank, spokenTextOf } from '@/rules/story/story';
 import { looksNonEnglish } from '@/rules/words/non-english';
 import type { Cell, Story } from '@/types/story';
 
 import { DraftField } from '../draft-field';
 import { toggleSound, useFormFocus } from '../form-focus';
-import { LinkNote, MaskNote, SoundNotes } from '../item-notes';
+import { LinkNote, SoundNotes } from '../item-notes';
+import { MaskNote, PlanNote } from '../mask-notes';
 import { Note } from '../note';
 import { RecordingControls } from '../recording-controls';
 
@@ -20,7 +21,8 @@ export function RowDetails({ item }: { item: Cell | Story }) {
   const isSoundOpen = useFormFocus(({ soundId }) => soundId === item.id);
   return (
     <>
-      {item.visibility !== 'shown' && <MaskNote item={item} />}
+      <MaskNote itemId={item.id} />
+      {item.kind === 'cell' && !isBlank(item) && <PlanNote cellId={item.id} />}
       {item.kind === 'cell' && item.linkCellId !== null && <LinkNote cellId={item.linkCellId} />}
       {isSoundOpen ? (
         <View style={styles.sound}>

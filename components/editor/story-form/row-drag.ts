@@ -29,6 +29,9 @@ export function createRowDrag({ drafts, services }: App, handleHeight: number) {
   let scrolled = 0;
   let startY: number | null = null;
 
+  const scrollBy = (dy: number) =>
+    list?.scrollToOffset({ offset: Math.max(0, scrolled + dy), animated: false });
+
   function move(cellId: string, dy: number) {
     const story = drafts.current()?.now.story;
     const own = rows.get(cellId);
@@ -48,7 +51,7 @@ export function createRowDrag({ drafts, services }: App, handleHeight: number) {
     const direction = y < top + EDGE.width ? -1 : y > bottom - EDGE.width ? 1 : 0;
     if (direction === 0) return scrollTimer.stop();
     if (scrollTimer.isRunning()) return;
-    list?.scrollToOffset({ offset: Math.max(0, scrolled + direction * EDGE.step), animated: false });
+    scrollBy(direction * EDGE.step);
     scrollTimer.start(EDGE.ms, () => move(cellId, dy));
   }
 
@@ -67,6 +70,14 @@ export function createRowDrag({ drafts, services }: App, handleHeight: number) {
     setScrolled: (offset: number) => void (scrolled = offset),
     register: (cellId: string, view: View | null) =>
       void (view ? rows.set(cellId, view) : rows.delete(cellId)),
+
+    /** For a row that was moved by the buttons. */
+    keepInSight(cellId: string) {
+      const [row, view] = [rows.get(cellId)?.getBoundingClientRect(), frame?.getBoundingClientRect()];
+      if (!row || !view) return;
+      const beyond = row.top - clamp(row.top, view.top, view.bottom - row.height);
+      if (beyond !== 0) scrollBy(beyond);
+    },
 
     /** `dy` is null when the drag was called off. */
     drop(cellId: string, dy: number | null) {

@@ -46,6 +46,14 @@ export function RowList({ storyId }: { storyId: string }) {
       list.current?.scrollToIndex({ index: wantedIndex, viewPosition: 0.5, animated: false });
   }, [wantedIndex, contentHeight]);
 
+  const chosenId = useFormFocus(({ field }) => field?.itemId ?? '');
+  const chosenIndex = cellIds.indexOf(chosenId);
+  const lastChosenId = useRef(chosenId);
+  useEffect(() => {
+    if (lastChosenId.current === chosenId) drag.keepInSight(chosenId);
+    lastChosenId.current = chosenId;
+  }, [drag, chosenId, chosenIndex]);
+
   return (
     <View ref={(view) => drag.setFrame(view)} style={styles.frame}>
       <FlatList

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
-import { FORM_WIDTH, SPACE } from '@/constants/theme';
+import { SPACE } from '@/constants/theme';
 import { useApp } from '@/hooks/use-app';
 import { useDraft } from '@/hooks/use-draft';
 import { t } from '@/locales';
@@ -75,13 +75,4 @@ export function RowTools() {
   );
 }
 
-const styles = StyleSheet.create({
-  tools: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: FORM_WIDTH,
-    gap: SPACE.xs,
-    paddingHorizontal: SPACE.xs,
-    paddingTop: SPACE.xs,
-  },
-});
+const styles = StyleSheet.create({ tools: { gap: SPACE.xs } });
