@@ -81,6 +81,24 @@ export const createStateStore = (): StateStore =>
     scanFocus: null,
   }));
 
+const dueChecks = new Set<() => void>();
+let isChecking = false;
+
+/** A listener may write to the state, and no other may then start in the middle of it. */
+function checkInTurn(check: () => void) {
+  dueChecks.add(check);
+  if (isChecking) return;
+  isChecking = true;
+  try {
+    for (const due of dueChecks) {
+      dueChecks.delete(due);
+      due();
+    }
+  } finally {
+    isChecking = false;
+  }
+}
+
 /** Calls `listener` when what `select` picks out has changed. Arrays and objects are compared by their items. */
 export function watch<T>(
   state: StateStore,
@@ -88,11 +106,12 @@ export function watch<T>(
   listener: (now: T, before: T) => void,
 ) {
   let latest = select(state.getState());
-  return state.subscribe(() => {
+  function check() {
     const before = latest;
     latest = select(state.getState());
     if (!shallow(latest, before)) listener(latest, before);
-  });
+  }
+  return state.subscribe(() => checkInTurn(check));
 }
 
 export const contentOf = ({ stories, images, settings }: AppState): Content => ({

@@ -59,15 +59,18 @@ it('Home stops it', async () => {
   expect(test.sound.said()).toEqual(['The park']);
 });
 
-it('an editor hears only the title, and locking in the player leads in', async () => {
-  const test = await leadingIn('arrows');
-  await test.unlock();
-  test.app.player.open(test.story('park'));
-  await test.sound.finish();
-  test.app.lock.leaveEditMode();
-  await test.sound.finish();
-  expect(test.sound.said()).toEqual(['The park', 'The park', 'The park', 'We went out']);
-});
+it.each([false, true])(
+  'an editor hears only the title, and locking leads in, with scanning %s',
+  async (scanning) => {
+    const test = await leadingIn('arrows', { scanning });
+    await test.unlock();
+    test.app.player.open(test.story('park'));
+    await test.sound.finish();
+    test.app.lock.leaveEditMode();
+    await test.sound.finish();
+    expect(test.sound.said()).toEqual(['The park', 'The park', 'The park', 'We went out']);
+  },
+);
 
 it('a telling is finished once for each time that every cell has been said in one opening', async () => {
   const test = await leadingIn('swipe');

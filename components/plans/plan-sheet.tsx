@@ -40,6 +40,7 @@ export function PlanSheet({ story }: { story: Story }) {
   }
   return (
     <BottomSheet
+      asks
       title={running ? `${t(`plan.kinds.${running.kind}`)} · ${stepName(story)}` : t('plan.title')}
     >
       <Form>
