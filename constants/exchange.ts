@@ -5,9 +5,6 @@ export const MAX_FILE_BYTES = 2048 * MEGABYTE;
 export const MAX_ENTRY_BYTES = 50 * MEGABYTE;
 export const MAX_FILE_CELLS = 50_000;
 
-/** How much of a file's media is in memory at a time. */
-export const BATCH_BYTES = 4 * MEGABYTE;
-
 /** Enough for speech: five minutes take 14 MB. */
 export const WAV_SAMPLE_RATE = 24_000;
 

@@ -23,6 +23,7 @@ export function createFakeExchange() {
   }
 
   const tools: FileTools = {
+    batchBytes: 40,
     pick: async () => picked,
     async open(uri) {
       const source = outside.get(uri);

@@ -7,7 +7,6 @@ import { Dialog } from '@/components/ui/overlay-frame';
 import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { useApp } from '@/hooks/use-app';
 import { t } from '@/locales';
-import { toPercent } from '@/rules/numbers';
 
 import { ImportQuestion } from './import-question';
 
@@ -18,8 +17,7 @@ export function TransferDialog() {
   if (!transfer) return null;
   if (transfer.step === 'asking') return <ImportQuestion offer={transfer.offer} onAccept={transfer.accept} />;
 
-  const { title } = transfer;
-  const percent = toPercent(transfer.progress);
+  const { title, percent } = transfer;
   return (
     // A stray touch beside the dialog must not throw minutes of work away.
     <Dialog label={title} onDismiss={() => undefined}>

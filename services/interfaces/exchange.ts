@@ -25,6 +25,8 @@ export interface FileTools {
   pick(): Promise<string | null>;
   open(uri: string): Promise<IncomingFile>;
   create(fileName: string): Promise<OutgoingFile>;
+  /** How much of a file's media to hold in memory at a time. */
+  batchBytes: number;
   /** Gives the address of a temporary file, which `media.keep` and `media.discard` take. */
   temporary(bytes: Bytes, extension: string, type?: string): Promise<string>;
   libraryPicture(pictureId: string): Promise<Bytes | null>;

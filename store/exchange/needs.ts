@@ -10,9 +10,9 @@ import type { Saving } from '../saving';
 import type { createWords } from '../words';
 
 export interface ExchangeState {
-  /** What the transfer dialog shows. `progress` runs from 0 to 1. */
+  /** What the transfer dialog shows. */
   transfer:
-    | { step: 'working'; title: string; progress: number }
+    | { step: 'working'; title: string; percent: number }
     | { step: 'asking'; offer: ImportOffer; accept(takesSettings: boolean): void }
     | null;
   /** There is work that no backup holds. */

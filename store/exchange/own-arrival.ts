@@ -16,7 +16,7 @@ import type { Job } from './transfers';
 /** What each file of the archive is called here. One whose bytes are here already takes that file's name. */
 async function namesHere(needs: Needs, incoming: OwnMedia[], saved: Set<string>, job: Job) {
   const names = new Map<string, string>();
-  for (const batch of inBatches(incoming)) {
+  for (const batch of inBatches(incoming, needs.tools.batchBytes)) {
     job.report(names.size / incoming.length);
     const lookalikes = batch.flatMap((media) => lookalikesOf(media, saved).map(({ name }) => name));
     const contents = lookalikes.length > 0 ? await readMedia(needs, lookalikes) : [];
@@ -56,7 +56,7 @@ export async function ownArrival(needs: Needs, archive: Archive, job: Job): Prom
     leftOut: {},
     newFiles: fresh.map(({ name }) => name),
     async saveFiles({ report }) {
-      const batches = inBatches(fresh);
+      const batches = inBatches(fresh, needs.tools.batchBytes);
       for (const [index, batch] of batches.entries()) {
         const files = [];
         for (const { name, read } of batch)

@@ -54,7 +54,7 @@ export function createSending(needs: Needs & { transfer: Transfer; backups: Back
 
     const written: OutgoingMedia[] = [];
     const originals = new Map<string, number>();
-    for (const batch of inBatches([...wanted.values()])) {
+    for (const batch of inBatches([...wanted.values()], tools.batchBytes)) {
       job.report(written.length / wanted.size);
       for (const { media, bytes, originalCrc } of await readBatch(batch)) {
         if (!bytes) continue;

@@ -1,3 +1,6 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { snapToRange, toPercent } from '@/rules/numbers';
 import { createQueue } from '@/services/queue';
 import type { ImportOffer } from '@/types/exchange';
 import type { Notice, Sheet } from '@/types/overlay';
@@ -11,6 +14,9 @@ export interface Job {
   /** Resolves to whether the editor wants the file's settings. The work then goes on under `nextTitle`. */
   ask(offer: ImportOffer, nextTitle: string): Promise<boolean>;
 }
+
+/** Coarse, since each step draws the dialog again. */
+const PROGRESS = { min: 0, max: 1, step: 0.02 };
 
 class Cancelled extends Error {}
 
@@ -30,7 +36,8 @@ export function createTransfers({ state, overlays, exchangeState }: Needs) {
 
     function report(progress: number) {
       if (!isOpen()) throw new Cancelled();
-      exchangeState.setState({ transfer: { step: 'working', title, progress } });
+      const transfer = { step: 'working', title, percent: toPercent(snapToRange(progress, PROGRESS)) } as const;
+      if (!shallow(transfer, exchangeState.getState().transfer)) exchangeState.setState({ transfer });
     }
 
     async function ask(offer: ImportOffer, nextTitle: string) {

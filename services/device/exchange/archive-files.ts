@@ -24,7 +24,9 @@ function closeAndDelete(handle: FileHandle | undefined, file: File | undefined) 
   }
 }
 
-export const archiveFiles: Pick<FileTools, 'open' | 'create'> = {
+export const archiveFiles: Pick<FileTools, 'batchBytes' | 'open' | 'create'> = {
+  batchBytes: 512 * 1024,
+
   async open(uri) {
     const original = new File(uri);
     if (!original.exists) throw new Error('The file is not there.');

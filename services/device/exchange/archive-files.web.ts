@@ -1,10 +1,13 @@
-import { BATCH_BYTES } from '@/constants/exchange';
 import type { FileTools } from '@/services/interfaces/exchange';
 import type { Bytes } from '@/types/exchange';
 
 import { download } from './sharing.web';
 
-export const archiveFiles: Pick<FileTools, 'open' | 'create'> = {
+const BATCH_BYTES = 8 * 1024 * 1024;
+
+export const archiveFiles: Pick<FileTools, 'batchBytes' | 'open' | 'create'> = {
+  batchBytes: BATCH_BYTES,
+
   async open(uri) {
     const file = await (await fetch(uri)).blob();
     // Each read is a round trip to another process, so one read serves the many small ones that follow it.
