@@ -45,7 +45,7 @@ test('another app’s boards are imported, told, and restored on a new device', 
   await expect(app.get('import-left-out')).toContainText('only a web address');
   await app.tap('confirm');
   await expect(app.get('backup-needed')).toBeVisible();
-  await app.tap('settings');
+  await app.tap('open-settings');
   const backup = await app.download('backup-file');
   await app.tap('back');
   await expect(app.get('import-file')).toBeVisible();

@@ -40,7 +40,7 @@ export const exchangeText = {
       'in the Library.',
     making: 'Making the backup…',
     name: 'Story Voice backup {{day}}',
-    needed: 'There is work here that no backup holds. Back up in Settings.',
+    needed: 'Some work is in no backup. Make one in Settings.',
   },
   sending: {
     full: 'There is not enough space to make the file. Free some, and try again.',

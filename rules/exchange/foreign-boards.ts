@@ -78,7 +78,7 @@ function mediaFinder(archive: Archive, manifest: Manifest) {
       const entry = archive.find(path) ?? archive.find(manifest.paths[group].get(id));
       if (!inline && !entry && (url || data_url)) return void addresses.add(url || data_url);
       const key = inline ?? entry ?? `${group} ${id}`;
-      const read = async () => (inline ? fromDataUri(inline) : (entry?.read() ?? null));
+      const read = async () => fromDataUri(inline ?? '') ?? entry?.read() ?? null;
       if (!known.has(key)) known.set(key, { group, read, declaredSeconds: Number(duration) || 0 });
       return known.get(key);
     };

@@ -4,6 +4,15 @@ import * as v from 'valibot';
 
 const text = v.fallback(v.pipe(v.union([v.string(), v.number()]), v.transform(String), v.trim()), '');
 
+/** Without control characters, at which a speech engine may stop. */
+const words = v.nullish(
+  v.pipe(
+    text,
+    v.transform((value) => value.replace(/[\0-\x08\x0e-\x1f\x7f]/g, '')),
+  ),
+  '',
+);
+
 const flag = v.optional(
   v.pipe(
     v.unknown(),
@@ -44,11 +53,11 @@ export const boardOutlineSchema = v.object({ buttons: v.array(v.unknown()) });
 
 export const boardSchema = v.object({
   id: text,
-  name: text,
+  name: words,
   buttons: listOf({
     id: text,
-    label: text,
-    vocalization: text,
+    label: words,
+    vocalization: words,
     hidden: flag,
     background_color: text,
     image_id: text,

@@ -12,6 +12,12 @@ import type { SharedCell } from './sharing';
 const SHEET_HEIGHT = 660;
 const CARDS_HEIGHT = 580;
 
+/** Two columns put a label beside its picture, and one puts it below. */
+const LAYOUTS = {
+  1: { columns: 1, rows: 1, largest: 44, textWidth: 490, textHeight: 200 },
+  8: { columns: 2, rows: 4, largest: 18, textWidth: 226, textHeight: 104 },
+};
+
 const escaped = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
 const element = (tag: string, text: string, style = '') =>
   `<${tag} dir="auto" style="${style}">${escaped(text)}</${tag}>`;
@@ -28,9 +34,16 @@ body { background: ${PRINT_COLORS.paper}; color: ${COLORS.ink}; font-family: ${F
 ${styles}</style></head><body>${body}</body></html>`;
 }
 
-/** The size in points at which a text fits an area, were each of its characters as wide as it is tall. */
-const fitted = (text: string, area: number, largest: number) =>
-  `font-size: ${clamp(Math.floor(Math.sqrt(area / (1.3 * [...text].length))), 7, largest)}pt`;
+/** A run longer than this is no word, and may be broken. */
+const LONGEST_WORD = 20;
+
+/** The size at which a text fits a box, were each character as wide as it is tall, and no word need be broken. */
+function fitted(text: string, width: number, height: number, largest: number): string {
+  const longest = text.split(/\s/).reduce((most, { length }) => Math.max(most, length), 1);
+  const byArea = Math.sqrt((width * height) / (1.3 * [...text].length));
+  const byWord = width / (0.62 * Math.min(longest, LONGEST_WORD));
+  return `font-size: ${clamp(Math.floor(Math.min(byArea, byWord)), 7, largest)}pt`;
+}
 
 /** `pictures` holds a data URI for each image id. */
 export function storyPage(
@@ -39,8 +52,7 @@ export function storyPage(
   pictures: ReadonlyMap<string | null, string>,
   { paper, cellsPerSheet }: PrintLayout,
 ): string {
-  const [columns, rows, largest] = cellsPerSheet === 1 ? [1, 1, 44] : [2, 4, 18];
-  const cardArea = (440 * 480) / cellsPerSheet;
+  const { columns, rows, largest, textWidth, textHeight } = LAYOUTS[cellsPerSheet];
   const sheetCount = Math.ceil(cells.length / cellsPerSheet);
 
   function card({ cell, opacity }: SharedCell, number: number) {
@@ -49,14 +61,14 @@ export function storyPage(
     const style = `background: ${asRgb(cell.bgColor)}; opacity: ${opacity}`;
     return `<li class="${cell.isCore ? 'core' : ''}" style="${style}"><small>${number}</small>
 ${picture ? `<figure><img alt="" src="${picture}"></figure>` : ''}
-${text && element('p', text, fitted(text, picture ? cardArea * 0.45 : cardArea, largest))}</li>`;
+${text && element('p', text, fitted(text, picture ? textWidth / columns : textWidth, textHeight, largest))}</li>`;
   }
 
   function sheet(index: number) {
     const first = index * cellsPerSheet;
     const own = cells.slice(first, first + cellsPerSheet);
     const credit = own.some(({ cell }) => libraryPictureId(cell.imageId ?? '')) ? t('print.credit') : '';
-    return `<section>${element('h1', title, fitted(title, 18_000, 20))}
+    return `<section>${element('h1', title, fitted(title, 500, 36, 20))}
 <ol>${own.map((each, at) => card(each, first + at + 1)).join('')}</ol>${element('footer', credit)}</section>`;
   }
 

@@ -36,7 +36,11 @@ export function createTransfers({ state, overlays, exchangeState }: Needs) {
 
     function report(progress: number) {
       if (!isOpen()) throw new Cancelled();
-      const transfer = { step: 'working', title, percent: toPercent(snapToRange(progress, PROGRESS)) } as const;
+      const transfer = {
+        step: 'working',
+        title,
+        percent: toPercent(snapToRange(progress, PROGRESS)),
+      } as const;
       if (!shallow(transfer, exchangeState.getState().transfer)) exchangeState.setState({ transfer });
     }
 

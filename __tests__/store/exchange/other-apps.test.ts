@@ -22,7 +22,7 @@ async function imported(file: unknown) {
 
 it('tells the buttons in the grid’s order, however loosely they are written', async () => {
   const { story } = await imported({
-    name: ' Mixed ',
+    name: ' Mixed\0',
     buttons: [
       {
         id: 2,
@@ -34,7 +34,7 @@ it('tells the buttons in the grid’s order, however loosely they are written', 
       null,
       { id: 'spare', label: 'unplaced' },
       { id: '0', label: 7, hidden: true, background_color: '#ff3', load_board: null },
-      { id: 1, label: '<b>{{title}}</b> &amp;', vocalization: null, background_color: 'url(evil)' },
+      { id: 1, label: '<b>{{title}}</b> &amp;', vocalization: {}, background_color: 'url(evil)' },
     ],
     grid: { order: [[1, null], null, ['gone', 0, '2', 1]] },
   });
