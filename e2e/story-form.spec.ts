@@ -55,7 +55,7 @@ test('a story is pasted, reordered, pictured, recorded and moved in a few taps, 
     await app.touch(await app.centre('story-drag-6'), {
       to,
       during: () =>
-        expect(app.get('lifted-row'))
+        expect(page.getByTestId('lifted-row'))
           .toBeInViewport()
           .then(() => page.waitForTimeout(100)),
     });
@@ -97,7 +97,10 @@ test('a story is pasted, reordered, pictured, recorded and moved in a few taps, 
   await app.expectSpoken(['The dentist']);
 });
 
-test('a paste overwrites nothing and is one step, and buttons move and remove rows', async ({ app }) => {
+test('a paste overwrites nothing and is one step, and buttons move and remove rows', async ({
+  app,
+  page,
+}) => {
   const [first = '', second = '', third = '', ...rest] = LABELS;
   await app.launch([makeStory('arrows')]);
   await openStoryForm(app);
@@ -109,6 +112,10 @@ test('a paste overwrites nothing and is one step, and buttons move and remove ro
   await expectRows(app, [second, third, first, ...rest]);
   await app.tap('row-remove');
   await expectRows(app, [second, third, ...rest, '']);
+  await app.get('story-label-8').fill('Bye');
+  await page.keyboard.press('Shift+Enter');
+  await page.keyboard.type('for now');
+  await expectRows(app, [second, third, ...rest, 'Bye', 'for now']);
 });
 
 test('a row that is held at the edge of a small screen scrolls the list', async ({ app, page }) => {

@@ -89,6 +89,7 @@ export const editorText = {
   },
   cellEditor: {
     saveAndNext: 'Save and next',
+    sidePageSaved: 'Saved. This cell now links to the new page.',
     newSidePage: 'The cell will link to this page. Save keeps both, and Back returns to the cell.',
     label: 'Label',
     spoken: 'Spoken text',

@@ -62,7 +62,8 @@ export function createDraftLifetime(needs: Needs) {
       drafts: [...drafts.filter(({ id }) => id !== draft.id), draft],
       openId: draft.id,
     }));
-    if (kept) overlays.notify(t('draft.resumed'));
+    if (kept && holdsWork(kept)) overlays.notify(t('draft.resumed'));
+    // An unlock can lead straight to a form, and the offer of a kept draft must not open a second one.
     if (state.getState().question) overlays.closeTop();
     return draft.id;
   }

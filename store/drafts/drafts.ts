@@ -70,6 +70,7 @@ export function createDrafts(needs: Needs) {
         draftFrom(id, form, { base: saved, story: saved, trail: now.trail.slice(0, -1) }),
       );
       releaseFiles(id);
+      overlays.notify(t('cellEditor.sidePageSaved'));
     });
 
   const askBeforeLeaving = (draft: Draft, onConfirm: () => void, onDiscard: () => void) =>
@@ -130,7 +131,7 @@ export function createDrafts(needs: Needs) {
     putAside,
     leave,
     current: shelf.open,
-    hasAny: () => shelf.store.getState().drafts.length > 0,
+    hasAny: () => shelf.store.getState().drafts.some(holdsWork),
     change: (edit: DraftEdit) => shelf.change(shelf.openId(), edit),
     set,
     /** Typing on in the same field is one step. */

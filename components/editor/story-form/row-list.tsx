@@ -1,6 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 
 import { Hint } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
@@ -12,7 +11,7 @@ import { useApp } from '@/hooks/use-app';
 import { useDraft } from '@/hooks/use-draft';
 import { useMetrics } from '@/hooks/use-metrics';
 import { t } from '@/locales';
-import type { Draft } from '@/types/draft';
+import type { Story } from '@/types/story';
 
 import { formFocus, useFormFocus } from '../form-focus';
 import { FormHead } from './form-head';
@@ -21,6 +20,16 @@ import { insertAndFocus } from './row-actions';
 import { createRowDrag } from './row-drag';
 import { StoryRow } from './story-row';
 
+/** Gives the same array until the order changes. On a long story this is much quicker than `useShallow`. */
+function createRowIds() {
+  let ids: string[] = [];
+  return ({ line }: Story) => {
+    if (line.length !== ids.length || line.some(({ id }, index) => id !== ids[index]))
+      ids = line.map(({ id }) => id);
+    return ids;
+  };
+}
+
 /**
  * Draws only the rows near the screen, so a story of any length stays quick. It is no FlashList, which would
  * hand a field that is being typed in to another row.
@@ -28,7 +37,8 @@ import { StoryRow } from './story-row';
 export function RowList({ storyId }: { storyId: string }) {
   const app = useApp();
   const { target } = useMetrics();
-  const cellIds = useDraft(useShallow(({ now }: Draft) => now.story.line.map(({ id }) => id))) ?? [];
+  const [rowIds] = useState(createRowIds);
+  const cellIds = useDraft(({ now }) => rowIds(now.story)) ?? [];
   const wantedId = useFormFocus(({ field, isWanted }) => (isWanted ? field?.itemId : undefined));
   const list = useRef<FlatList<string>>(null);
   const [drag] = useState(() => createRowDrag(app, target));

@@ -17,7 +17,7 @@ import { splitText } from '@/rules/words/split-text';
 
 import { DraftField } from '../draft-field';
 import { chooseField, useFormFocus } from '../form-focus';
-import { goesOnFrom } from './row-actions';
+import { goesOnFrom, insertAndFocus } from './row-actions';
 import { RowDetails } from './row-details';
 import type { RowDrag } from './row-drag';
 
@@ -38,6 +38,11 @@ export const StoryRow = memo(function StoryRow({ cellId, position, drag }: Props
   const color = isChosen ? 'ink' : 'text';
 
   function spreadPaste(typed: string, previous: string): boolean {
+    // A line break that is typed at the end starts a new row, as one that is pasted does.
+    if (typed === `${previous}\n`) {
+      insertAndFocus(drafts, position);
+      return true;
+    }
     const splitting = splitText(typed, previous);
     if (splitting.kind === 'split')
       drafts.change((story, context) => pasteRows(story, cellId, splitting.labels, context));
