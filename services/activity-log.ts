@@ -139,7 +139,16 @@ export function createActivityLog(store: Store, oldest = () => 0) {
     /** The events of one day, or of all, in the order in which they happened. */
     read: (day: string | null) => inTurn(async () => eventsIn(await partsOf(day))),
 
-    /** The same, latest first and a few parts at a time. Each stretch leads to the one before it. */
+    /** Only the parts that name a story, each with the part that leads up to it. The rest is not parsed. */
+    readAround: (storyId: string) =>
+      inTurn(async () => {
+        const keys = await allParts();
+        const values = await store.get(keys);
+        const namesIt = values.map((value) => value?.includes(storyId));
+        return keys.flatMap((key, at) => (namesIt[at] || namesIt[at + 1] ? eventsOf(key, values[at]) : []));
+      }),
+
+    /** One day or all, latest first and a few parts at a time. Each stretch leads to the one before it. */
     readBack: (day: string | null) => inTurn(async () => stretchEnding(await partsOf(day))),
 
     purge: () => inTurn(purge),

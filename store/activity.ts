@@ -24,6 +24,7 @@ export function createActivity({ state, services, overlays }: Needs) {
     outline: log.outline,
     readBack: log.readBack,
     read: log.read,
+    readAround: log.readAround,
     clear: log.clear,
     purge: log.purge,
 

@@ -20,7 +20,7 @@ export function ProgressScreen({ route }: ScreenProps<'Progress'>) {
   const { storyId } = route.params;
   const title = useAppState((state) => state.stories[storyId]?.title) || t('progress.untitled');
   const log = useAsync(storyId, async (id) => ({
-    days: progressOf(await activity.read(null), id),
+    days: progressOf(await activity.readAround(id), id),
     hasGaps: (await activity.outline()).hasGaps,
   }));
   return (
