@@ -27,7 +27,7 @@ const numberOf = (key: string | undefined) => Number(key?.split('/')[1] ?? 0);
 const gapAt = ({ timestamp, utcOffset }: Moment): ActivityEvent => ({ timestamp, utcOffset, type: 'gap' });
 
 /** `oldest` gives the time before which no event may be seen, whether or not it has been purged yet. */
-export function createActivityLog(store: Store, oldest = () => 0) {
+export function createActivityLog(store: Store, oldest: () => number) {
   const inTurn = createQueue();
   let open: { key: string; events: ActivityEvent[]; size: number } | undefined;
   /** Whether an event was lost after the last one written. Unknown until the store has been asked. */
@@ -118,9 +118,9 @@ export function createActivityLog(store: Store, oldest = () => 0) {
 
   return {
     /** Never rejects: an event that cannot be written leaves a gap, which the log then admits to. */
-    append: (event: ActivityEvent | (Omit<ActivityEvent, 'type'> & { kind: string })) =>
+    append: (event: ActivityEvent) =>
       inTurn(() =>
-        append({ type: 'cell', ...event }).catch(async () => {
+        append(event).catch(async () => {
           endsInGap = true;
           await store.remove([WHOLE]).catch(() => undefined);
         }),

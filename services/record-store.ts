@@ -142,5 +142,3 @@ export async function openRecordStore(store: MainStore, openingSpare?: Promise<S
     },
   };
 }
-
-export type RecordStore = Awaited<ReturnType<typeof openRecordStore>>;

@@ -14,7 +14,7 @@ const indexSchema = v.array(v.string());
 const isStoryKey = (key: string) => key.startsWith(RECORD_PREFIX + storyRecordName(''));
 
 /** What the store must take from the spare copy. */
-export interface Repair {
+interface Repair {
   revision: number;
   versions: Version[];
   /** Keys of records that a later change than the store knows of removed. */

@@ -47,7 +47,10 @@ describe('data stored in format 2', () => {
 
   it('keeps its learned words, and those that an import still owed', async () => {
     const { app, clock } = await openSample();
-    await clock.advance(5000);
+    await clock.advance(50_000);
+    await app.lock.unlock('2468');
+    await app.exchange.backUp();
+    await settled();
     expect(new Set(await app.words.all())).toEqual(
       new Set([
         { word: 'friend', count: 3, lastUsed: '2027-01-03T10:00:00.000Z' },
