@@ -56,7 +56,7 @@ test.beforeEach(({ context }) => context.addInitScript(axe.source));
 
 for (const [name, tour] of Object.entries(TOURS)) {
   test(`${name}: no serious fault and no small target`, async ({ app, page }) => {
-    await app.launch(tourStories(), { tracking: true });
+    await app.launch(tourStories(), { tracking: true, talkBar: true });
     await tour(app, (place) => inspect(page, place));
   });
 }
@@ -81,9 +81,21 @@ test('the camera, recording and sharing: no serious fault and no small target', 
 
   // The dialog stays for as long as the part that takes the picture is on its way.
   await page.route('**/*.js', () => undefined);
-  await app.tap('share');
-  await app.get('cancel').waitFor();
+  await app.tap('share', 'share-picture');
+  await page.getByRole('progressbar').waitFor();
   await inspect(page, 'Sharing');
+
+  await app.tap('cancel', 'home', 'slot-4', 'record-all');
+  await app.get('level-meter').waitFor();
+  await inspect(page, 'Record all');
+});
+
+test('the first launch: no serious fault and no small target', async ({ app, page }) => {
+  await app.launch();
+  await inspect(page, 'First launch');
+  await app.tap('try-swipe');
+  await app.get('cell-1').waitFor();
+  await inspect(page, 'Sample');
 });
 
 test('a second tab: no serious fault and no small target', async ({ app, context }) => {
@@ -100,7 +112,8 @@ test('the crash screen: no serious fault and no small target, and it leads back'
   // No field can be drawn, so the form crashes, and then the Library with its search field.
   const mend = await page.evaluateHandle(() => {
     const create = document.createElement.bind(document);
-    document.createElement = (tag: string) => create(tag === 'input' ? 'no such tag' : tag);
+    document.createElement = (tag: string) =>
+      create(['input', 'textarea'].includes(tag) ? 'no such tag' : tag);
     return () => void (document.createElement = create);
   });
   await app.tap('set-arrows', 'slot-4');
@@ -108,6 +121,6 @@ test('the crash screen: no serious fault and no small target, and it leads back'
   await inspect(page, 'Crash');
 
   await mend.evaluate((restore) => restore());
-  await page.getByRole('button', { name: 'Back to the Library' }).click();
+  await page.keyboard.press('Space');
   await expect(app.get('set-arrows')).toBeVisible();
 });

@@ -1,7 +1,12 @@
+import { expect } from '@playwright/test';
+
+import { digitsIn } from '@/__tests__/support/number-words';
+import { board, bytesOf } from '@/__tests__/support/open-boards';
 import { makeStory } from '@/__tests__/support/stories';
 import { STYLES, type Story } from '@/types/story';
 
 import type { Driver } from './driver';
+import { chooseFile } from './files';
 
 /** Called at each screen, sheet and dialog, once it is on show. */
 export type Visit = (place: string) => Promise<void>;
@@ -22,10 +27,14 @@ export const tourStories = (): Story[] =>
     makeStory(style, { slotIndex: 2, title: 'The beach', visibility: 'hidden' }),
   ]);
 
+/** Each step waits for `shows`, which the place before must not have, or else for a heading that names the place. */
 function walker(app: Driver, visit: Visit) {
-  return async (place: string, taps: string[], shows: string) => {
-    await app.tap(...taps);
-    await app.get(shows).first().waitFor();
+  return async (place: string, taps: string[], shows?: string) => {
+    const sign = shows ? app.get(shows) : app.page.getByRole('heading', { name: place, exact: true });
+    await app.tap(...taps.slice(0, -1));
+    if (taps.length > 0) await expect(sign).toHaveCount(0);
+    await app.tap(...taps.slice(-1));
+    await sign.first().waitFor();
     await visit(place);
   };
 }
@@ -43,7 +52,9 @@ async function communicator(app: Driver, visit: Visit) {
   }
   await app.holdUntil('lock', 'key-1');
   await visit('Code dialog');
-  await go('Forgotten code', ['forgot-code'], 'confirm');
+  await go('Number in words', ['forgot-code'], 'number-words');
+  await app.enterCode(digitsIn(await app.get('number-words').innerText()));
+  await go('Forgotten code', [], 'confirm');
 }
 
 async function storyEditing(app: Driver, visit: Visit) {
@@ -52,6 +63,7 @@ async function storyEditing(app: Driver, visit: Visit) {
   await visit('Library in edit mode');
   await go('Home Grid in edit mode', ['set-arrows'], 'slot-25');
   await go('Story form', ['slot-4'], 'story-title');
+  await go('Sound of the title', ['title-sound'], 'story-spoken');
   await go('Picture sources', ['story-picture-0'], 'source-camera');
   await app.tap('done', 'back');
   await app.holdUntil('slot-2', 'slot-rename');
@@ -72,13 +84,31 @@ async function storyEditing(app: Driver, visit: Visit) {
 async function pageEditing(app: Driver, visit: Visit) {
   const go = walker(app, visit);
   await app.unlock();
-  await go('Empty Restore bin', ['set-swipe', 'open-bin'], 'back');
+  await go('Restore bin', ['set-swipe', 'open-bin']);
   await go('Swipe player in edit mode', ['back', 'slot-1'], 'strip-1');
   await go('Page Manager', ['open-pages'], 'page-1');
   await go('Cell order', ['reorder-cells'], 'done');
   await go('Notice', ['done', 'delete-page'], 'notice');
-  await go('Restore bin', ['open-bin'], 'restore');
+  await go('Restore bin with a page', ['open-bin'], 'restore');
   await go('Delete forever', ['delete-forever'], 'confirm');
+}
+
+async function teachingAndFiles(app: Driver, visit: Visit) {
+  const go = walker(app, visit);
+  await app.tap('set-arrows', 'slot-1', 'cell-1');
+  await app.unlock();
+  await go('Teaching plan', ['open-plan']);
+  await go('Player under a plan', ['plan-start'], 'step-next');
+  await go('Running plan', ['open-plan'], 'plan-end');
+  await go('Progress', ['done', 'open-progress'], 'progress-table');
+  await go('Share', ['back', 'share'], 'share-file');
+  await app.page.keyboard.press('Escape');
+  await app.tap('home');
+  await app.holdUntil('slot-1', 'slot-move');
+  await go('Move', ['slot-move'], 'move-slot-25');
+  await app.tap('done', 'back');
+  await chooseFile(app, bytesOf(board(['Hello'])));
+  await go('Import', [], 'import-found');
 }
 
 async function settings(app: Driver, visit: Visit) {
@@ -86,16 +116,17 @@ async function settings(app: Driver, visit: Visit) {
   await app.unlock();
   await go('Settings', ['open-settings'], 'tracking');
   await go('Scan Setup', ['open-scan-setup'], 'scanning');
-  await go('Learned words', ['back', 'open-words'], 'back');
+  await go('Learned words', ['back', 'open-words']);
   await go('Activity Log', ['back', 'open-log'], 'log-event');
-  await go('Credits', ['back', 'open-credits'], 'back');
+  await go('Credits', ['back', 'open-credits']);
   await go('Changing the code', ['back', 'change-code'], 'key-1');
 }
 
-/** Together these pass every screen. Each starts at the locked Library, with `tourStories` and tracking on. */
+/** Together these pass every screen. Each starts at the locked Library, with `tourStories`, tracking and the talk bar. */
 export const TOURS = {
   'the communicator’s screens': communicator,
   'story editing': storyEditing,
   'page editing': pageEditing,
+  'teaching and files': teachingAndFiles,
   settings,
 };
