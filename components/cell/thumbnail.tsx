@@ -31,7 +31,7 @@ export function Thumbnail({ width, height, tag, icon, chosen, children, ...touch
         centered
         size="caption"
         color={chosen ? 'ink' : 'text'}
-        style={[styles.tag, icon, chosen && styles.chosenTag]}
+        style={[styles.tag, chosen && styles.chosenTag]}
       >
         {tag}
         {icon && <Icon name={icon} size={TEXT_SIZE.caption} color={chosen ? 'ink' : 'text'} />}
