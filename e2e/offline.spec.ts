@@ -179,7 +179,7 @@ test.describe('over plain http', () => {
     app,
     site,
   }) => {
-    site.withheld = /sliding-pages|editor-tools/;
+    site.withheld = /carousel|editor-tools/;
     await app.launch(oneOfEachStyle());
     await tellFirstAndLastCell(app, 'swipe');
     await openSettings(app);

@@ -21,6 +21,14 @@
         /* A sideways swipe must not become the browser's Back, which leaves the app. */
         touch-action: pan-y pinch-zoom;
       }
+      /* Shown while the scripts load. It also has the browser find the app's font before a screen needs it. */
+      #splash {
+        margin: auto;
+        color: #fff;
+        font-size: 34px;
+        font-weight: 700;
+        font-family: ui-rounded, 'SF Pro Rounded', Roboto, 'Segoe UI', 'Noto Sans', Arial, sans-serif;
+      }
       /* A slow or drifting press must not become a scroll, a zoom or a text selection. */
       [data-steady] {
         touch-action: none !important;
@@ -35,6 +43,6 @@
   </head>
   <body>
     <noscript>Story Voice needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root"><p id="splash">Story Voice</p></div>
   </body>
 </html>

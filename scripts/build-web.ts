@@ -4,6 +4,7 @@ import { execFileSync } from 'node:child_process';
 
 import { addCompileHints } from './web/compile-hints';
 import { addServiceWorker } from './web/service-worker';
+import { splitEntry } from './web/split-entry';
 
 execFileSync(
   process.execPath,
@@ -13,5 +14,6 @@ execFileSync(
     stdio: 'inherit',
   },
 );
+splitEntry('dist');
 addCompileHints('dist');
 addServiceWorker('dist');
