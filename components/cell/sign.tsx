@@ -1,5 +1,5 @@
 import { Icon, type IconName } from '@/components/ui/icon';
-import { SPACE, type COLORS } from '@/constants/theme';
+import type { COLORS } from '@/constants/theme';
 import { fitLabel, measureLabel } from '@/rules/layout/label-fit';
 import type { Size } from '@/types/geometry';
 
@@ -17,7 +17,7 @@ interface Props {
 /** An icon over words, for a control that can be magnified. */
 export function Sign({ label, within, textSize, icon }: Props) {
   const iconSize = Math.floor(Math.min(icon?.size ?? 0, within.width / 2, within.height * 0.45));
-  const box = { width: within.width * 0.94, height: within.height - iconSize - SPACE.s };
+  const box = { width: within.width * 0.9, height: within.height * 0.86 - iconSize };
   return (
     <>
       {icon && <Icon {...icon} size={iconSize} />}

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { editorTools } from '@/components/lazy-parts';
@@ -47,7 +47,12 @@ function useStage(style: Style, editing: boolean, hasTalkBar: boolean) {
   const below = hasTalkBar ? talkBarHeight(metrics) : editing && !landscape ? panel.height : 0;
   const width = body.width - (editing && landscape ? panel.width : 0);
   const height = headerHeight + body.height - below;
-  return stageLayout({ width, height, style, hasArrows, hasFooter, landscape, target, gutter, headerHeight });
+  // The carousel stays only for as long as the stage is the same object.
+  return useMemo(
+    () =>
+      stageLayout({ width, height, style, hasArrows, hasFooter, landscape, target, gutter, headerHeight }),
+    [width, height, style, hasArrows, hasFooter, landscape, target, gutter, headerHeight],
+  );
 }
 
 /** Whether a magnified card covers the screen, and the way for a card to say so. */

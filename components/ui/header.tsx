@@ -52,7 +52,7 @@ export function Header({ title, titleHidden, leading, actions, draft }: HeaderPr
         <Fill
           style={[
             styles.words,
-            leading === null ? styles.indented : !(isCrowded && editing) && styles.spaced,
+            leading === null ? styles.indented : !(isCrowded && actions) && styles.spaced,
             titleHidden && styles.unseen,
           ]}
         >

@@ -41,13 +41,15 @@ export function gridLayout(area: Size): RowPlaces[] {
 export function magnifyRow(row: Rect, count: number, area: Size, factor: number): RowPlaces {
   const gap = gapIn(area);
   const usualWidth = shareOf(area.width, GRID_SIDE, gap);
+  // A tall slot has height to spare: it is its width that keeps a title small.
+  const neededHeight = Math.min(row.height, usualWidth * 1.2);
   const { columns, lines, width, height } = countTo(count)
     .map((fewer) => {
       const columns = count - fewer;
       const lines = Math.ceil(count / columns);
       const width = Math.min(usualWidth * factor, shareOf(area.width, columns, gap));
       const height = Math.min(row.height * factor, shareOf(area.height, lines, gap));
-      return { columns, lines, width, height, gain: Math.min(width / usualWidth, height / row.height) };
+      return { columns, lines, width, height, gain: Math.min(width / usualWidth, height / neededHeight) };
     })
     // Fewer lines are easier to take in, so one more must be worth it.
     .reduce((best, way) => (way.gain > best.gain * 1.1 ? way : best));

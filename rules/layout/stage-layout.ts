@@ -49,8 +49,8 @@ export function stageLayout(needs: StageNeeds): StageLayout {
 
   const footer = !hasFooter ? null : landscape && height < SHORT_SCREEN ? 'in-header' : 'below';
   const footerHeight = footer === 'below' ? target + gutter : 0;
-  const arrowWidth = Math.round(clamp(width * 0.12, target, WIDEST_ARROW));
   const columnCount = style === 'swipe' && width >= WIDE_SCREEN ? WIDE_COLUMNS : 1;
+  const arrowWidth = Math.round(clamp(width * (columnCount > 1 ? 0.08 : 0.12), target, WIDEST_ARROW));
   const hasPeeks = style === 'swipe' && columnCount === 1 && !hasArrows;
   const pageLeft = hasPeeks ? Math.round(Math.max((width * (1 - NARROW_COLUMN)) / 2, target - RING_ROOM)) : 0;
   const margin = hasArrows ? gutter + arrowWidth + gutter : hasPeeks ? pageLeft + RING_ROOM : gutter;

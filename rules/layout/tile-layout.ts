@@ -77,10 +77,14 @@ export function magnifyTile(usual: TileLayout, grown: Size, factor: number): Til
   );
   const gain = clamp(Math.max(upright, lying), 1, factor);
   if (gain === 1) return usual;
+  // The name goes on into whatever room the thumbnail cannot use.
+  const taken = side * gain + TILE_PADDING;
+  const left = upright > lying ? { width, height: height - taken } : { width: width - taken, height };
+  const nameGain = clamp(Math.min(left.width / words.width, left.height / words.height), gain, factor);
   return {
     upright: upright > lying,
     described: false,
     side: Math.floor(side * gain),
-    nameSize: Math.floor(nameSize * gain),
+    nameSize: Math.floor(nameSize * nameGain),
   };
 }
