@@ -5,6 +5,7 @@ const MEDIA_TYPES = new Map([
   ['png', 'image/png'],
   ['jpg', 'image/jpeg'],
   ['jpeg', 'image/jpeg'],
+  ['svg', 'image/svg+xml'],
   ['m4a', 'audio/mp4'],
   ['aac', 'audio/aac'],
   ['mp3', 'audio/mpeg'],

@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { photos } from '@/services/device/photos/photos';
 import { UnreadablePhoto } from '@/services/interfaces/photos';
@@ -43,6 +44,19 @@ it('asks a phone for several photos in the order picked', async () => {
     .mockResolvedValue({ canceled: true, assets: null });
   expect([await photos.pickSeveral(), await photos.pickSeveral()]).toEqual([['b', 'a'], []]);
   expect(picker.mock.lastCall).toMatchObject([{ allowsMultipleSelection: true, orderedSelection: true }]);
+});
+
+it('keeps an SVG as it is on Android, which cannot redraw one', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const drawing = '<svg xmlns="http://www.w3.org/2000/svg"/>';
+  const { uri, ...photo } = await photos
+    .prepare(temporaryFile(drawing).uri, 'none')
+    .finally(platform.restore);
+  await settled();
+  expect([photo, await new File(uri).text()]).toEqual([
+    { extension: 'svg', width: 400, height: 300 },
+    drawing,
+  ]);
 });
 
 it.each([
