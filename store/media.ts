@@ -79,6 +79,10 @@ export function createMedia({ state, services }: Core) {
   return {
     locate,
     loadPicture,
+    /** Looks again for pictures whose files have been brought back. */
+    reloadPictures(names: string[]) {
+      for (const name of names) if (requested.delete(name)) loadPicture(name);
+    },
     reportBrokenPicture: (imageId: string) => publish(imageId, null),
 
     /** Gives the photo's image id. Rejects when `uri` is no picture. */

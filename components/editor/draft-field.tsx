@@ -34,10 +34,10 @@ export function DraftField({ itemId, name, intercept, ...rest }: Props) {
   }, [isWanted]);
 
   function type(typed: string) {
-    if (!intercept?.(typed, text)) drafts.type(field, typed);
     const focus = formFocus.getState();
     if (isField(focus, field) && focus.caret < text.length) formFocus.setState({ isCaretMoved: false });
     else chooseField(field);
+    if (!intercept?.(typed, text)) drafts.type(field, typed);
   }
 
   return (

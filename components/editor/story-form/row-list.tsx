@@ -70,7 +70,8 @@ export function RowList({ storyId }: { storyId: string }) {
         ref={list}
         data={cellIds}
         keyExtractor={(id) => id}
-        initialNumToRender={CELLS_PER_STORY}
+        // These are drawn the moment that they are added, and later ones a little after.
+        initialNumToRender={2 * CELLS_PER_STORY}
         windowSize={9}
         // Android would take the keyboard from a field that scrolls out of sight.
         removeClippedSubviews={false}

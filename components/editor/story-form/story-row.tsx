@@ -39,7 +39,7 @@ export const StoryRow = memo(function StoryRow({ cellId, position, drag }: Props
 
   function spreadPaste(typed: string, previous: string): boolean {
     // A line break that is typed at the end starts a new row, as one that is pasted does.
-    if (typed === `${previous}\n`) {
+    if (previous !== '' && typed === `${previous}\n`) {
       insertAndFocus(drafts, position);
       return true;
     }
