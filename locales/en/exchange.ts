@@ -122,6 +122,7 @@ export const exchangeText = {
     restored_zero: 'The backup is restored. Its stories were already here.',
     restored_one: 'Restored 1 story.',
     restored_other: 'Restored {{count}} stories.',
+    withoutWords: '{{text}} The learned words could not be saved yet. Free some space, and import it again.',
     refused: '{{cause}} Nothing was changed.',
     faults: {
       unreadable: 'The file could not be opened. Save it to this device, and try again.',

@@ -1,5 +1,5 @@
 import { t } from '@/locales';
-import { everyCell, findCellIn, isBlank, liveCells } from '@/rules/story/story';
+import { everyCell, findCell, findCellIn, isBlank, liveCells } from '@/rules/story/story';
 import type { Content } from '@/types/content';
 import { OMISSIONS, type ImportOffer, type LeftOut, type Parcel } from '@/types/exchange';
 import type { Story } from '@/types/story';
@@ -38,14 +38,17 @@ const placeOf = ({ title, style, slotIndex }: Story) => ({
   slot: slotIndex + 1,
 });
 
-function aboutStory(story: Story, { content, arrived: [placed], identical, differing }: Merge): string[] {
+function aboutStory(story: Story, { among, arrived: [placed], identical, differing }: Merge): string[] {
   const cells = liveCells(placed ?? story).filter((cell) => !isBlank(cell));
   const isSeated = placed && !placed.deletedAt;
-  const deadLinks = cells.filter(({ linkCellId }) => linkCellId && !findCellIn(content.stories, linkCellId));
+  const deadLinks = cells.filter(
+    ({ linkCellId }) =>
+      linkCellId && !findCell(placed ?? story, linkCellId) && !findCellIn(among, linkCellId),
+  );
   return [
     ...findings({
       hidden: cells.filter(({ visibility }) => visibility === 'hidden').length,
-      deadLinks: isSeated ? deadLinks.length : 0,
+      deadLinks: deadLinks.length,
     }),
     ...(story.visibility === 'hidden' ? [t('importing.hiddenStory')] : []),
     ...(identical.length > 0 ? [t('importing.alreadyHere')] : []),

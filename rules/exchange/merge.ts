@@ -1,17 +1,18 @@
 import { everyCell } from '@/rules/story/story';
-import { freeSlots, withSettings } from '@/rules/story/story-edits';
+import { freeSlots, patched } from '@/rules/story/story-edits';
 import type { Content, EditContext } from '@/types/content';
 import type { Parcel } from '@/types/exchange';
 import type { Settings } from '@/types/settings';
-import { STYLES, type Stories, type Story } from '@/types/story';
+import { STYLES, type ImageAsset, type Stories, type Story } from '@/types/story';
 
 import { withoutBin } from './parcels';
 import { withIds, withSortedPages } from './story-mapping';
 import { findTwins } from './twins';
 
 export interface Merge {
-  content: Content;
-  /** The stories that were added, or brought back from the bin, as they now are. */
+  /** The stories that this was worked out for. */
+  among: Stories;
+  /** The stories to add, or to bring back from the bin, as they will be. */
   arrived: Story[];
   /** The stories here that are the same as the file's. A backup skips those. */
   identical: Story[];
@@ -88,32 +89,34 @@ function withAll<Item extends { id: string }>(record: Readonly<Record<string, It
     : record;
 }
 
-/** Adds what a file holds. Nothing that is here is deleted or changed, but that a twin may leave the bin. */
-export function merge(before: Content, parcel: Parcel, takesSettings: boolean, context: EditContext): Merge {
-  const here = Object.values(before.stories);
+export const withArrivals = (content: Content, arrived: Story[], images: ImageAsset[]) =>
+  patched(content, {
+    stories: withAll(content.stories, arrived),
+    images: withAll(
+      content.images,
+      images.filter(({ id }) => !content.images[id]),
+    ),
+  });
+
+/** What becomes of a file's stories. None that is here is deleted or changed, but that a twin may leave the bin. */
+export function merge(stories: Stories, parcel: Parcel, context: EditContext): Merge {
+  const here = Object.values(stories);
   const isBackup = parcel.kind === 'backup';
   const allTwins = [...findTwins(isBackup ? here : here.map(withoutBin), parcel.stories)];
   const revived = allTwins.flatMap(([story, twin]) =>
-    twin.deletedAt && !story.deletedAt ? [{ ...twin, ...before.stories[twin.id], deletedAt: null }] : [],
+    twin.deletedAt && !story.deletedAt ? [{ ...twin, ...stories[twin.id], deletedAt: null }] : [],
   );
   // One story that is asked for again is added as a copy.
   const twins = new Map(allTwins.filter(([, twin]) => isBackup || twin.deletedAt));
   const wanted = [...revived, ...identified(parcel.stories, twins, here, context)];
-  const seated = seatedAll(before.stories, wanted, context);
+  const seated = seatedAll(stories, wanted, context);
   // A twin that finds no slot stays in the bin as it is.
   const arrived = seated.filter((story, index) => index >= revived.length || !story.deletedAt);
 
-  const stories = withAll(before.stories, arrived);
-  const images = withAll(
-    before.images,
-    parcel.images.filter(({ id }) => !before.images[id]),
-  );
-  const added =
-    stories === before.stories && images === before.images ? before : { ...before, stories, images };
   const paired = new Set(allTwins.map(([story]) => story));
   const stayedInBin = seated.length - arrived.length;
   return {
-    content: takesSettings ? withSettings(added, differingSettings(before.settings, parcel)) : added,
+    among: stories,
     arrived,
     identical: allTwins.flatMap(([, twin]) => (arrived.some(({ id }) => id === twin.id) ? [] : twin)),
     differing: parcel.stories.filter((story) => !paired.has(story) && here.some(({ id }) => id === story.id))

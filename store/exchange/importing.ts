@@ -1,12 +1,11 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import { t } from '@/locales';
 import { openArchive } from '@/rules/exchange/archive';
 import { FileProblem } from '@/rules/exchange/file-problem';
 import { offerFor, outcomeOf } from '@/rules/exchange/import-wording';
-import { merge, type Merge } from '@/rules/exchange/merge';
+import { differingSettings, merge, withArrivals, type Merge } from '@/rules/exchange/merge';
 import { isOwn } from '@/rules/exchange/own-boards';
 import { causeOf } from '@/rules/storage/failure';
+import { withSettings } from '@/rules/story/story-edits';
 import type { EditContext } from '@/types/content';
 import type { Notice } from '@/types/overlay';
 
@@ -38,38 +37,54 @@ function unreadable(error: unknown): never {
 export function createImporting(needs: ImportNeeds) {
   const { state, services, tools, saving, edits, transfer, backups, incomingWords } = needs;
 
-  /** The files go first, where no story names them yet. The one commit of the records is what imports. */
-  async function add({ parcel, newFiles, saveFiles }: Arrival, takesSettings: boolean, job: Job) {
-    let merged: Merge | undefined;
-    let isSaved = false;
-    try {
-      await saving.expectFiles(newFiles);
-      await saveFiles(job);
-      const before = contentOf(state.getState());
-      const planned = merge(before, parcel, takesSettings, editContext());
-      if (parcel.words?.length)
-        await incomingWords.note({ stats: parcel.words, storyId: newStoryId(planned) });
-      const saved = await edits.change('import', (content, context) => {
-        job.report(1);
-        const isAsPlanned = shallow(content, before) && planned.content !== before;
-        merged = isAsPlanned ? planned : merge(content, parcel, takesSettings, context);
-        return merged;
-      });
-      isSaved = saved !== null;
-      return isSaved ? merged : undefined;
-    } finally {
-      if (!isSaved) await saving.dropFiles(newFiles);
-      await incomingWords.settle(isSaved);
-    }
-  }
-
-  const newStoryId = ({ arrived }: Merge) => arrived.find(({ id }) => !state.getState().stories[id])?.id;
-
   const editContext = (): EditContext => ({
     now: new Date(services.clock.now()).toISOString(),
     newId: services.device.newId,
     reservedSlots: state.getState().unreadableSlots,
   });
+
+  /** The files go first, where no story names them yet. The one commit of the records is what imports. */
+  async function save(
+    { parcel, newFiles, saveFiles }: Arrival,
+    merged: Merge,
+    takesSettings: boolean,
+    job: Job,
+  ) {
+    await saving.expectFiles(newFiles);
+    await saveFiles(job);
+    const storyId = merged.arrived.find(({ id }) => !merged.among[id])?.id;
+    if (parcel.words?.length) await incomingWords.note({ stats: parcel.words, storyId });
+    return edits.change('import', (content, context) => {
+      job.report(1);
+      // An edit that was still being saved may have taken a slot since the question.
+      const { arrived } = content.stories === merged.among ? merged : merge(content.stories, parcel, context);
+      const settings = takesSettings ? differingSettings(content.settings, parcel) : {};
+      return { content: withSettings(withArrivals(content, arrived, parcel.images), settings) };
+    });
+  }
+
+  async function offer(arrival: Arrival, job: Job): Promise<Notice | null> {
+    const { parcel, leftOut, newFiles } = arrival;
+    const before = contentOf(state.getState());
+    const merged = merge(before.stories, parcel, editContext());
+    const takesSettings = await job.ask(offerFor(before, parcel, merged, leftOut), t('importing.adding'));
+
+    let saved = null;
+    try {
+      saved = await save(arrival, merged, takesSettings, job);
+    } finally {
+      if (!saved) await Promise.all([saving.dropFiles(newFiles), incomingWords.settle()]);
+    }
+    if (!saved) return null;
+
+    const hasWords = await incomingWords.settle(true);
+    if (parcel.kind === 'backup')
+      await backups.remember({ ...parcel, stories: [...merged.arrived, ...merged.identical] }, 'restored');
+    const text = outcomeOf(parcel, merged);
+    return hasWords
+      ? { text, tone: 'info' }
+      : { text: t('importing.withoutWords', { text }), tone: 'problem' };
+  }
 
   async function importFrom(uri: string, job: Job): Promise<Notice | null> {
     const file = await tools.open(uri).catch(unreadable);
@@ -82,15 +97,7 @@ export function createImporting(needs: ImportNeeds) {
       const arrival = isOwn(archive)
         ? await ownArrival(needs, archive, job)
         : await foreignArrival(needs, archive, { job, context: editContext(), temporary });
-      const { parcel, leftOut } = arrival;
-      const before = contentOf(state.getState());
-      const offer = offerFor(before, parcel, merge(before, parcel, false, editContext()), leftOut);
-
-      const merged = await add(arrival, await job.ask(offer, t('importing.adding')), job);
-      if (!merged) return null;
-      if (parcel.kind === 'backup')
-        await backups.remember({ ...parcel, stories: [...merged.arrived, ...merged.identical] }, 'restored');
-      return { text: outcomeOf(parcel, merged), tone: 'info' };
+      return await offer(arrival, job);
     } finally {
       file.close();
       temporary.forEach((temporaryUri) => services.media.discard(temporaryUri));

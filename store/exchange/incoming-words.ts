@@ -18,16 +18,17 @@ export function createIncomingWords({ state, services: { store }, words }: Needs
 
   async function settle(isOwed: boolean) {
     const note = unseal((await store.get([KEY]))[0], noteSchema);
-    if (note.status !== 'read') return;
+    if (note.status !== 'read') return true;
     const { stats, storyId = '' } = note.data;
-    if ((isOwed || state.getState().stories[storyId]) && !(await words.merge(stats))) return;
-    await store.remove([KEY]);
+    if ((isOwed || state.getState().stories[storyId]) && !(await words.merge(stats))) return false;
+    await store.remove([KEY]).catch(() => undefined);
+    return true;
   }
 
   return {
     note: (note: v.InferOutput<typeof noteSchema>) => inTurn(() => store.set(KEY, seal(note))),
-    /** Never rejects: what cannot be saved now is tried again after the next launch. */
-    settle: (isOwed = false) => inTurn(() => settle(isOwed)).catch(() => undefined),
+    /** False when the words could not be saved, which is then tried again after the next launch. */
+    settle: (isOwed = false) => inTurn(() => settle(isOwed)).catch(() => false),
   };
 }
 

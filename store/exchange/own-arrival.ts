@@ -1,5 +1,5 @@
 import type { Archive } from '@/rules/exchange/archive';
-import { inBatches } from '@/rules/exchange/batches';
+import { inBatches, readingAhead } from '@/rules/exchange/batches';
 import { lookalikesOf, nameHere } from '@/rules/exchange/media-names';
 import { isMediaName, mediaTypeOf } from '@/rules/exchange/media-types';
 import { readOwn, type OwnMedia } from '@/rules/exchange/own-boards';
@@ -44,6 +44,12 @@ export async function ownArrival(needs: Needs, archive: Archive, job: Job): Prom
     saved.has(name) ? [] : { name, size, read },
   );
 
+  async function readBatch(batch: typeof fresh) {
+    const files = [];
+    for (const { name, read } of batch) files.push({ name, type: mediaTypeOf(name), bytes: await read() });
+    return files;
+  }
+
   return {
     parcel: {
       ...parcel,
@@ -55,15 +61,10 @@ export async function ownArrival(needs: Needs, archive: Archive, job: Job): Prom
     },
     leftOut: {},
     newFiles: fresh.map(({ name }) => name),
-    async saveFiles({ report }) {
-      const batches = inBatches(fresh, needs.tools.batchBytes);
-      for (const [index, batch] of batches.entries()) {
-        const files = [];
-        for (const { name, read } of batch)
-          files.push({ name, type: mediaTypeOf(name), bytes: await read() });
-        report(index / batches.length);
-        await savedFiles.write(files);
-      }
-    },
+    saveFiles: ({ report }) =>
+      readingAhead(inBatches(fresh, needs.tools.batchBytes), readBatch, (files, progress) => {
+        report(progress);
+        return savedFiles.write(files);
+      }),
   };
 }

@@ -1,5 +1,5 @@
 import { t } from '@/locales';
-import { inBatches } from '@/rules/exchange/batches';
+import { inBatches, readingAhead } from '@/rules/exchange/batches';
 import { fileNameFor } from '@/rules/exchange/file-name';
 import { FileProblem } from '@/rules/exchange/file-problem';
 import { outgoingMedia, type OutgoingMedia } from '@/rules/exchange/outgoing-media';
@@ -54,15 +54,16 @@ export function createSending(needs: Needs & { transfer: Transfer; backups: Back
 
     const written: OutgoingMedia[] = [];
     const originals = new Map<string, number>();
-    for (const batch of inBatches([...wanted.values()], tools.batchBytes)) {
-      job.report(written.length / wanted.size);
-      for (const { media, bytes, originalCrc } of await readBatch(batch)) {
+    const batches = inBatches([...wanted.values()], tools.batchBytes);
+    await readingAhead(batches, readBatch, async (files, progress) => {
+      job.report(progress);
+      for (const { media, bytes, originalCrc } of files) {
         if (!bytes) continue;
         await zip.add(media.path, bytes);
         written.push(media);
         if (originalCrc !== undefined) originals.set(media.name, originalCrc);
       }
-    }
+    });
     await zip.addJson('manifest.json', manifestOf(parcel, boards, written, originals));
     await zip.end();
     job.report(1);

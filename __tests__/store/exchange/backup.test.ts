@@ -179,6 +179,22 @@ it('says when a photo is gone, and backs up the rest', async () => {
   expect([storiesOn(fresh), fresh.state().images]).toEqual([[zoo], {}]);
 });
 
+it('lets no unreadable file keep the others out', async () => {
+  const test = await deviceWith([
+    makeStory('arrows', { coverImageId: 'bad.webp', cells: { 1: { imageId: 'good.webp' } } }),
+  ]);
+  const { read } = test.services.media;
+  test.exchange.tools.batchBytes = Infinity;
+  test.services.media.read = (names) =>
+    names.includes('bad.webp') ? Promise.reject(new Error('I/O')) : read(names);
+  const fresh = await deviceWith();
+  await importInto(fresh, await backupOf(test));
+  expect([test.notice(), [...fresh.disk.media.keys()]]).toEqual([
+    expect.stringContaining('lacks 1 item'),
+    ['good.webp'],
+  ]);
+});
+
 it('knows when there is work that no backup holds', async () => {
   async function needsBackup({ app }: TestApp) {
     await app.exchange.checkBackup();
