@@ -27,11 +27,9 @@ jest.mock('@/data/picture-files', () => ({ pictureFile: () => 1 }));
 // The first test loads every screen, which takes a while with a cold cache.
 jest.setTimeout(180_000);
 
-const TOUCH = { nativeEvent: { pageX: 10, pageY: 10 } };
-
 /** Waits for its target, since a page is out of reach until it has slid in. */
 async function press(testID: string) {
-  fireEvent.press(await screen.findByTestId(testID, {}, { timeout: 10_000 }), TOUCH);
+  fireEvent.press(await screen.findByTestId(testID, {}, { timeout: 10_000 }));
   await act(settled);
 }
 
@@ -51,9 +49,8 @@ beforeEach(() => {
 afterEach(() => complaints.mockRestore());
 
 it.each(STYLES)('on a phone, an editor types and dims a story in %s, which is then told', async (style) => {
-  const { wait, sound, disk } = await renderApp();
-  fireEvent(screen.getByTestId('lock'), 'pressIn', TOUCH);
-  await wait(1000);
+  const { sound, disk } = await renderApp();
+  fireEvent(screen.getByTestId('lock'), 'accessibilityAction');
   for (const digit of '24682468') await press(`key-${digit}`);
   expect(screen.getByTestId('editing')).toBeOnTheScreen();
 
@@ -66,13 +63,11 @@ it.each(STYLES)('on a phone, an editor types and dims a story in %s, which is th
   await press('save');
   await press('make-dimmed');
   await press('lock');
-  await wait(400);
 
   expect(screen.queryByTestId('editing')).toBeNull();
   expect(within(screen.getByTestId('cell-1')).getByTestId('cell-face')).toHaveStyle({ opacity: 0.4 });
   await press('cell-1');
   await act(sound.finish);
-  await wait(400);
   if (style === 'arrows') await press('next');
   await press('cell-2');
   expect(sound.said()).toEqual(['We went out', 'It was sunny']);
