@@ -1,0 +1,106 @@
+import type { Locator } from '@playwright/test';
+
+import { makeStory } from '@/__tests__/support/stories';
+import { stroke } from '@/__tests__/support/unsteady-hand';
+import { STYLES, type Style } from '@/types/story';
+
+import type { Driver } from './support/driver';
+import { explore } from './support/explorer';
+import { Hand } from './support/hand';
+import { storedUnder } from './support/local-storage';
+import { expect, test } from './support/test';
+
+const MAY_REPEAT = /^key-|erase|-(less|more)$|earlier|later/i;
+const GAPS_MS = [100, 200, 300];
+
+test.use({ permissions: ['camera', 'microphone'] });
+test.setTimeout(600_000);
+
+const storyIn = (style: Style) =>
+  makeStory(style, {
+    title: `In ${style}`,
+    cells: { 1: { imageId: 'library:1f31e' } },
+    more: [{ label: 'One more thing' }],
+    sides: { aside: [{ label: 'By the way' }] },
+  });
+
+/** Runs in the page. Null while something is under way. */
+function describeScreen() {
+  const onShow = (selector: string) =>
+    [...document.querySelectorAll<HTMLInputElement>(selector)].filter(
+      (it) => !it.closest('[aria-hidden="true"]'),
+    );
+  if (onShow('[role="progressbar"], [aria-busy="true"], [data-testid="speaking"]').length > 0) return null;
+  const controls = onShow('h1, button, input, textarea, [aria-checked]').map((it) =>
+    [it.dataset.testid ?? it.ariaLabel ?? it.textContent, it.ariaChecked, it.ariaDisabled, it.value].join(
+      ' ',
+    ),
+  );
+  // A list may still be filling with more of the same.
+  return { controls: [...new Set(controls)], said: window.sound.spoken.length };
+}
+
+async function doubleTapEverything(app: Driver, enter: () => Promise<void>, skips = MAY_REPEAT) {
+  const { page } = app;
+  const session = await page.context().newCDPSession(page);
+  const hand = await Hand.over(page);
+  let handedOver = 0;
+  let taps = 0;
+  page.on('download', () => (handedOver += 1));
+  page.on('filechooser', (chooser) => {
+    handedOver += 1;
+    void chooser.element().dispatchEvent('cancel');
+  });
+
+  async function stateAtRest() {
+    for (let last = ''; ;) {
+      const stored = await storedUnder(page, 'revision');
+      await app.settle();
+      const state = { screen: await page.evaluate(describeScreen), stored, handedOver };
+      if (state.screen && JSON.stringify(state) === last) return state;
+      last = JSON.stringify(state);
+    }
+  }
+
+  // The second tap is stamped as a quick one, but is sent once the first has done all that it does. So it
+  // lands on whatever has appeared there, and what one tap gives is known without a second run.
+  async function visit(control: Locator, name: string) {
+    const point = await control.evaluate((element) => {
+      element.scrollIntoView({ block: 'nearest' });
+      const { x, y, width, height } = element.getBoundingClientRect();
+      return { x: x + width / 2, y: y + height / 2 };
+    });
+    await hand.play(stroke(point));
+    const afterOne = await stateAtRest();
+    await hand.playOn(stroke(point, { afterMs: GAPS_MS[(taps += 1) % GAPS_MS.length] }));
+    expect.soft(await stateAtRest(), name).toEqual(afterOne);
+    if (process.env.TRACE) console.log(Math.round(performance.now() / 100) / 10, name);
+  }
+
+  async function start() {
+    const { origin } = new URL(page.url());
+    await page.goto('about:blank');
+    await session.send('Storage.clearDataForOrigin', { origin, storageTypes: 'indexeddb,local_storage' });
+    await page.goto('/');
+    await app.get('set-arrows').waitFor();
+    await enter();
+  }
+
+  return (await explore(app, { start, skips, visit, rest: stateAtRest })).join('\n');
+}
+
+test('a double tap on any of the communicator’s controls does what one tap does', async ({ app }) => {
+  await app.launch(STYLES.map(storyIn), { talkBar: true, swiping: false });
+  const tapped = await doubleTapEverything(app, async () => undefined);
+  for (const control of ['set-swipe', 'slot-N', 'cell-N', 'next', 'say-again', 'home', 'back'])
+    expect(tapped).toContain(`› ${control}`);
+});
+
+test('a double tap on any of the editor’s controls does what one tap does', async ({ app }) => {
+  await app.launch([storyIn('arrows')], { tracking: true });
+  // The editor's screens are the same in every style.
+  const skips = new RegExp(`${MAY_REPEAT.source}|set-(pages|swipe)`, 'i');
+  const tapped = await doubleTapEverything(app, () => app.unlock(), skips);
+  for (const control of ['save', 'undo', 'open-visibility', 'share', 'restore', 'suggestion', 'swiping'])
+    expect(tapped).toContain(`› ${control}`);
+});
