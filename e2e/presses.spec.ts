@@ -156,6 +156,20 @@ test('a slider lets a scroll through, and keys and screen readers work toggles a
   await expect(app.get('tracking')).toBeChecked();
 });
 
+test('a bounce from Back does not open the keyboard on the search field', async ({ app, page }) => {
+  await app.launch([makeStory('arrows')]);
+  const { x, y } = await app.box('search');
+  await app.tap('set-arrows');
+  const hand = await Hand.over(page);
+  await hand.play(stroke({ x: x + 20, y: y - 20 }));
+  await app.get('search').waitFor();
+  await hand.playOn(stroke({ x: x + 20, y: y + 15 }, { afterMs: 150 }));
+  await app.settle();
+  await expect(app.get('search')).not.toBeFocused();
+  await app.tap('search');
+  await expect(app.get('search')).toBeFocused();
+});
+
 test('Tab stays inside a dialog', async ({ app, page }) => {
   await app.launch([]);
   await app.holdUntil('lock', 'key-1');

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { lineageOf } from '@/components/ui/presses/press-target';
+import { lineageOf, type PressView } from '@/components/ui/presses/press-target';
 
 import { sketchedBounds } from './sketched-layout';
 
 type Drawn = typeof screen.UNSAFE_root;
 
 /** The element that React Native gives for a view, which Jest's own stand-in lacks. */
-export interface NativeView {
+export interface NativeView extends PressView {
   readonly parentElement: NativeView | null;
   readonly drawn: Drawn;
   readonly tag: number;

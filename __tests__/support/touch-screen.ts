@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -7,7 +7,6 @@ import { isOver } from '@/rules/presses/gestures';
 import type { Point } from '@/types/presses';
 
 import { isMounted, mountedViews, viewOf, type NativeView } from './native-views';
-import { sketchedBounds } from './sketched-layout';
 import type { RawTouch } from './unsteady-hand';
 
 const HANDLERS = {
@@ -20,11 +19,10 @@ const HANDLERS = {
 type Report = Omit<RawTouch, 'type'> & { type: keyof typeof HANDLERS };
 
 function viewAt(point: Point) {
-  mountedViews();
-  const touched = screen
-    .queryAllByTestId(/./)
-    .filter(({ props }) => isOver(point, sketchedBounds(props.testID)));
-  return viewOf(touched.at(-1) ?? screen.getAllByRole('heading')[0] ?? screen.root);
+  const touched = mountedViews().filter(
+    (view) => isOver(point, view.getBoundingClientRect()) && !isHiddenFromAccessibility(view.drawn),
+  );
+  return touched.at(-1) ?? viewOf(screen.getAllByRole('heading')[0] ?? screen.root);
 }
 
 /**

@@ -82,12 +82,7 @@ export function StepSlider({ label, range, value, disabled, format, onPreview, o
           onPress={() => void commit(shown - range.step)}
         />
         {/* Screen readers and keyboards get the two buttons. */}
-        <View
-          aria-hidden
-          testID={`${name}-slider`}
-          style={[styles.track, disabled && styles.inactive]}
-          {...track}
-        >
+        <View testID={`${name}-slider`} style={[styles.track, disabled && styles.inactive]} {...track}>
           {/* It only draws: left to itself it would take a scroll or a bounce for a new value. */}
           <View {...unreachableProps(true)}>
             <Slider

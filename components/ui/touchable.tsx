@@ -17,8 +17,6 @@ export interface TouchableProps
   steady?: boolean;
   /** For a story's cell: a press that began on it and was no swipe is a tap, wherever it ends. */
   keepsPress?: boolean;
-  /** The same as `keepsPress`. */
-  swipeable?: boolean;
   /** Quick presses of it, or of its like, all count: − and +, Earlier and Later, or the keys of a keypad. */
   repeatable?: boolean | 'keypad';
   /** It shows a press in its own way. */
@@ -36,7 +34,6 @@ export function Touchable({
   onPressChange,
   hold,
   steady,
-  swipeable,
   keepsPress,
   repeatable,
   ownPressEffect,
@@ -46,7 +43,7 @@ export function Touchable({
   const [dimmed, setDimmed] = useState(false);
   const target = usePressTarget({
     kind: 'control',
-    slack: keepsPress || swipeable ? Infinity : steady ? PRESS.slack : PRESS.stillness,
+    slack: keepsPress ? Infinity : steady ? PRESS.slack : PRESS.stillness,
     repeats: repeatable,
     holdMs: hold?.ms,
     isSwitch: !!aim,

@@ -9,87 +9,95 @@ const CONTROLS =
 const LATE = [/hidden/, /save|confirm/, /undo/, /redo/, /delete|clear/, /done|cancel|home|back/, /^lock/];
 const MOST_STEPS = 12;
 
-/** Runs in the page. A place is a screen or a dialog, and controls that differ only by number are one family. */
+/** Runs in the page. Controls that differ only by a number are one family. */
 function describePage(controls: Element[]) {
-  const plain = (text?: string | null) => (text ?? '').replace(/\d+/g, 'N');
+  const plain = (text?: string | null) => (text ?? '').replace(/\d[\d.]*/g, 'N');
   const onShow = (selector: string) =>
     [...document.querySelectorAll(selector)].find((element) => !element.closest('[aria-hidden="true"]'));
-  const mode = document.querySelector('[data-testid="editing"]') ? 'editing' : 'locked';
-  const depth = document.querySelectorAll('[data-testid="lock"]').length;
   const dialog = onShow('[role="dialog"]')?.getAttribute('aria-label');
   return {
-    place: `${mode} ${depth} ${dialog ? 'dialog' : 'screen'}: ${plain(dialog ?? onShow('h1')?.textContent)}`,
+    editing: !!document.querySelector('[data-testid="editing"]'),
+    // Each screen on the stack has a lock.
+    depth: document.querySelectorAll('[data-testid="lock"]').length,
+    screen: dialog ? `[${plain(dialog)}]` : plain(onShow('h1')?.textContent).replace('Side page', 'Cell'),
     families: controls.map((control) =>
       plain(control.getAttribute('data-testid') ?? control.getAttribute('aria-label') ?? control.textContent),
     ),
   };
 }
 
-interface Plan {
-  /** Opens the app afresh, at the first place. */
+export interface Expedition {
+  /** Opens the app afresh, with the same stories. */
   start(): Promise<void>;
   skips: RegExp;
+  /** The families that lead somewhere else when held. */
+  holds: RegExp;
   /** Must press the control, and wait for what that does. */
   visit(control: Locator, name: string): Promise<void>;
-  rest(): Promise<unknown>;
+  /** The same for a control that only lies on the way. */
+  pass(control: Locator, isHeld: boolean): Promise<unknown>;
+}
+
+/** A screen at one depth of the stack: the controls that it had when last seen, and where they have led. */
+interface Place {
+  names: string[];
+  ways: Map<string, string>;
+}
+
+/** The control to press next, on the shortest way to one that has not been visited. */
+function nextFrom(here: string, places: Map<string, Place>, visited: Set<string>): string | undefined {
+  const firstSteps = new Map<string, string | undefined>([[here, undefined]]);
+  for (const [place, firstStep] of firstSteps) {
+    const { ways, names = [] } = places.get(place) ?? {};
+    const fresh = names.find((name) => !visited.has(name));
+    if (fresh) return firstStep ?? fresh;
+    for (const [name, to] of ways ?? [])
+      if (names.includes(name) && !firstSteps.has(to)) firstSteps.set(to, firstStep ?? name);
+  }
 }
 
 /**
- * Finds every place by pressing what it sees, and visits the first and the last control of each family there.
- * Gives the names of those that it visited.
+ * Finds every screen and dialog by pressing what it sees, and visits the first and the last control of each
+ * family there. Gives the names of those that it visited.
  */
-export async function explore(app: Driver, { start, skips, visit, rest }: Plan): Promise<string[]> {
+export async function explore(app: Driver, { start, skips, holds, visit, pass }: Expedition) {
   const visited = new Set<string>();
-  /** For each place, where its controls lead, and which it had when last seen. */
-  const places = new Map<string, { ways: Map<string, string>; names: string[] }>();
+  const places = new Map<string, Place>();
   const all = app.page.locator(CONTROLS);
   const lateness = (family: string) => LATE.findIndex((pattern) => pattern.test(family));
 
   async function look() {
-    const { place, families } = await all.evaluateAll(describePage);
-    const controls = new Map<string, Locator>();
+    const { editing, depth, screen, families } = await all.evaluateAll(describePage);
+    const controls = new Map<string, { index: number; isHeld?: boolean }>();
     for (const family of [...new Set(families)].sort((a, b) => lateness(a) - lateness(b))) {
       if (skips.test(family)) continue;
       const [first, last] = [families.indexOf(family), families.lastIndexOf(family)];
-      controls.set(`${place} › ${family}`, all.nth(first));
-      if (last !== first) controls.set(`${place} › last ${family}`, all.nth(last));
+      controls.set(`${screen} › ${family}`, { index: first });
+      if (last !== first) controls.set(`${screen} › last ${family}`, { index: last });
+      if (holds.test(family)) controls.set(`${screen} › held ${family}`, { index: first, isHeld: true });
     }
+    const place = `${editing} ${depth} ${screen}`;
     const ways = places.get(place)?.ways ?? new Map<string, string>();
     places.set(place, { ways, names: [...controls.keys()] });
-    return { place, controls, ways };
+    return { editing, place, controls, ways };
   }
 
-  /** The control to press next, on the shortest way to one that has not been visited. */
-  function nextFrom(here: string): string | undefined {
-    const firstSteps = new Map<string, string | undefined>([[here, undefined]]);
-    for (const [place, firstStep] of firstSteps) {
-      const { ways, names = [] } = places.get(place) ?? {};
-      const fresh = names.find((name) => !visited.has(name));
-      if (fresh) return firstStep ?? fresh;
-      for (const [name, to] of ways ?? [])
-        if (names.includes(name) && !firstSteps.has(to)) firstSteps.set(to, firstStep ?? name);
-    }
-  }
-
-  // A round ends at a dead end, and the next begins afresh, until one finds nothing new.
+  // A round ends at a dead end or at the lock, and the next begins afresh, until one finds nothing new.
   for (let found = -1; found < visited.size;) {
     found = visited.size;
     await start();
     let here = await look();
-    const [mode = ''] = here.place.split(' ');
-    for (let steps = 0; steps < MOST_STEPS && here.place.startsWith(mode); steps += 1) {
-      const name = nextFrom(here.place) ?? '';
-      const control = here.controls.get(name);
-      if (!control) break;
-      if (visited.has(name)) await app.tap(control).then(rest);
-      else {
-        await visit(control, name);
-        visited.add(name);
-        steps = 0;
-      }
-      const { ways } = here;
-      here = await look();
-      if (here.place.startsWith(mode)) ways.set(name, here.place);
+    for (let steps = 0; steps < MOST_STEPS; steps += 1) {
+      const name = nextFrom(here.place, places, visited) ?? '';
+      const { index, isHeld = false } = here.controls.get(name) ?? {};
+      if (index === undefined) break;
+      if (!visited.has(name)) steps = 0;
+      await (isHeld || visited.has(name) ? pass(all.nth(index), isHeld) : visit(all.nth(index), name));
+      visited.add(name);
+      const next = await look();
+      if (next.editing !== here.editing) break;
+      here.ways.set(name, next.place);
+      here = next;
     }
   }
   return [...visited];

@@ -1,4 +1,5 @@
 import {
+  Keyboard,
   Platform,
   type GestureResponderEvent,
   type NativeSyntheticEvent,
@@ -71,14 +72,20 @@ export function createPressInput(tracker: PressTracker): PressInput {
     // Answering true keeps the touch from an Android scroll view.
     handle: { ...responder, onStartShouldSetResponderCapture: always, onResponderGrant: always },
   };
+  let bouncedOn: unknown = null;
   const surfaceProps = {
     collapsable: false,
-    // A lone finger that no target responds to has only stopped a scroll or put the keyboard away.
-    onTouchStart: (event: GestureResponderEvent) => event.nativeEvent.touches.length > 1 && land(event),
+    onTouchStart(event: GestureResponderEvent) {
+      const { nativeEvent: touch, target } = event;
+      bouncedOn = tracker.wouldBounce(touch.timestamp, pointOf(touch)) ? target : null;
+      // A lone finger that no target responds to has only stopped a scroll or put the keyboard away.
+      if (touch.touches.length > 1) land(event);
+    },
     onTouchMove: move,
     onTouchEnd: lift,
     onTouchCancel: cancel,
-    // These two bubble up as well: from any text field, and from TalkBack or a keyboard on Android.
+    // These bubble up as well: from any text field, and from TalkBack or a keyboard on Android.
+    onFocus: ({ target }: NativeSyntheticEvent<unknown>) => target === bouncedOn && Keyboard.dismiss(),
     onChange: tracker.typed,
     onClick: click,
   };

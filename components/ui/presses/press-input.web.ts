@@ -33,7 +33,7 @@ function listen(tracker: PressTracker) {
     type: Type,
     hear: (event: DocumentEventMap[Type]) => void,
   ) => document.addEventListener(type, hear, { capture: true, signal });
-  let pointer: { control?: PressView; isFingerOnTarget?: boolean; liftedAt?: number } = {};
+  let pointer: { control?: PressView; isOurFinger?: boolean; liftedAt?: number } = {};
   let lastKey: string | null = null;
 
   on('pointerdown', (event) => {
@@ -41,14 +41,12 @@ function listen(tracker: PressTracker) {
     if (event.button !== 0) return;
     const view = viewOf(event);
     const control = targets.controlAt(view)?.view;
-    pointer = {
-      control,
-      isFingerOnTarget: event.pointerType !== 'mouse' && !!(control ?? targets.areaAt(view)),
-    };
-    lastKey = null;
+    const isOurs =
+      !!(control ?? targets.areaAt(view)) || tracker.wouldBounce(event.timeStamp, pointOf(event));
+    pointer = { control, isOurFinger: isOurs && event.pointerType !== 'mouse' };
     // The browser's late click would land on whatever the press has opened. A touch that ends on a view
     // that has gone does not bubble, so it is heard on the view itself.
-    if (pointer.isFingerOnTarget) view?.addEventListener('touchend', prevent, { once: true });
+    if (pointer.isOurFinger) view?.addEventListener('touchend', prevent, { once: true });
     tracker.down(event.pointerId, event.timeStamp, pointOf(event), view);
   });
   on('pointermove', (event) => tracker.move(event.pointerId, pointOf(event)));
@@ -57,7 +55,7 @@ function listen(tracker: PressTracker) {
     tracker.up(event.pointerId, event.timeStamp, pointOf(event));
   });
   on('pointercancel', (event) => tracker.cancel(event.pointerId));
-  on('contextmenu', (event) => pointer.isFingerOnTarget && prevent(event));
+  on('contextmenu', (event) => pointer.isOurFinger && prevent(event));
 
   on('click', (event) => {
     const control = targets.controlAt(viewOf(event))?.view;

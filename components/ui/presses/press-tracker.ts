@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { isBounce } from '@/rules/presses/bounce';
 import { controlUnder, type Press, type PressId } from '@/rules/presses/press';
 import {
   NO_PRESSES,
@@ -131,6 +132,9 @@ export function createPressTracker(clock: Clock, currentSettings: () => PressSet
     cancel,
     move: (id: PressId, point: Point) => send({ type: 'move', id, point }),
     cancelAll: () => state.down.forEach(({ id }) => cancel(id)),
+    /** For a text field, which the platform would focus whatever the rule said. */
+    wouldBounce: (at: number, point: Point) =>
+      isBounce(state.last, { at, point, control: null }, currentSettings().repeatGuardMs),
     isIdle: () => state.down.length === 0,
     typed: () => send({ type: 'typed' }),
     /** A screen reader's press, which has no place and no length. */
