@@ -90,6 +90,7 @@ async function doubleTapEverything(
     const { point, afterOne } = await pass(control);
     await hand.playOn(stroke(point, { afterMs: GAPS_MS[(taps += 1) % GAPS_MS.length] }));
     expect.soft(await stateAtRest(), name).toEqual(afterOne);
+    expect(await storedUnder(page, 'crashes'), name).toEqual({});
     if (process.env.TRACE) console.log(Math.round(performance.now() / 100) / 10, name);
   }
 
@@ -138,7 +139,7 @@ test('a double tap on any of the editor’s controls does what one tap does', as
       'share',
       'restore',
       'suggestion',
-      'slot-rename',
+      'slot-rename','delete-page',
     ]),
   );
 });

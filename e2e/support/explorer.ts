@@ -5,9 +5,11 @@ import type { Driver } from './driver';
 const CONTROLS =
   ':is(button, [role="button"], [role="radio"], [role="switch"], [role="checkbox"])' +
   ':not([aria-disabled="true"], [aria-hidden="true"], [aria-hidden="true"] *):visible';
+const WAYS_OUT = /(done|cancel|home|back)$/;
 /** These are left until last, in this order, since they take away what there is to find. */
-const LATE = [/hidden/, /save|confirm/, /undo/, /redo/, /delete|clear/, /done|cancel|home|back/, /^lock/];
+const LATE = [/hidden/, /save|confirm/, /undo/, /redo/, /delete|clear/, WAYS_OUT, /^lock/];
 const MOST_STEPS = 12;
+const MOST_EMPTY_ROUNDS = 3;
 
 /** Runs in the page. Controls that differ only by a number are one family. */
 function describePage(controls: Element[]) {
@@ -63,6 +65,8 @@ function nextFrom(here: string, places: Map<string, Place>, visited: Set<string>
 export async function explore(app: Driver, { start, skips, holds, visit, pass }: Expedition) {
   const visited = new Set<string>();
   const places = new Map<string, Place>();
+  /** Where each control led when it was first pressed, before later edits could change that. */
+  const firstWays: { place: Place; name: string; to: string }[] = [];
   const all = app.page.locator(CONTROLS);
   const lateness = (family: string) => LATE.findIndex((pattern) => pattern.test(family));
 
@@ -76,27 +80,34 @@ export async function explore(app: Driver, { start, skips, holds, visit, pass }:
       if (last !== first) controls.set(`${screen} › last ${family}`, { index: last });
       if (holds.test(family)) controls.set(`${screen} › held ${family}`, { index: first, isHeld: true });
     }
-    const place = `${editing} ${depth} ${screen}`;
-    const ways = places.get(place)?.ways ?? new Map<string, string>();
-    places.set(place, { ways, names: [...controls.keys()] });
-    return { editing, place, controls, ways };
+    const id = `${editing} ${depth} ${screen}`;
+    const place: Place = places.get(id) ?? { names: [], ways: new Map() };
+    place.names = [...controls.keys()];
+    places.set(id, place);
+    return { editing, id, place, controls };
   }
 
-  // A round ends at a dead end or at the lock, and the next begins afresh, until one finds nothing new.
-  for (let found = -1; found < visited.size;) {
-    found = visited.size;
+  // A round ends at a dead end or at the lock, and the next begins afresh, until they find nothing new.
+  for (let emptyRounds = 0; emptyRounds <= MOST_EMPTY_ROUNDS; emptyRounds += 1) {
     await start();
+    for (const { place, name, to } of firstWays) {
+      place.names.push(name);
+      place.ways.set(name, to);
+    }
     let here = await look();
     for (let steps = 0; steps < MOST_STEPS; steps += 1) {
-      const name = nextFrom(here.place, places, visited) ?? '';
+      const { place } = here;
+      const untriedWayOut = place.names.find((way) => WAYS_OUT.test(way) && !place.ways.has(way));
+      const name = nextFrom(here.id, places, visited) ?? untriedWayOut ?? '';
       const { index, isHeld = false } = here.controls.get(name) ?? {};
       if (index === undefined) break;
-      if (!visited.has(name)) steps = 0;
+      if (!visited.has(name)) steps = emptyRounds = 0;
       await (isHeld || visited.has(name) ? pass(all.nth(index), isHeld) : visit(all.nth(index), name));
       visited.add(name);
       const next = await look();
       if (next.editing !== here.editing) break;
-      here.ways.set(name, next.place);
+      if (!place.ways.has(name)) firstWays.push({ place, name, to: next.id });
+      place.ways.set(name, next.id);
       here = next;
     }
   }
