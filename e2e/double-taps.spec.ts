@@ -139,7 +139,8 @@ test('a double tap on any of the editor’s controls does what one tap does', as
       'share',
       'restore',
       'suggestion',
-      'slot-rename','delete-page',
+      'slot-rename',
+      'delete-page',
     ]),
   );
 });

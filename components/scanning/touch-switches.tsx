@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { Touchable } from '@/components/ui/touchable';
+import { LAYER } from '@/constants/theme';
 import { useApp, useAppState } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
 import { isScanning } from '@/store/app-state';
@@ -27,7 +28,7 @@ export function TouchSwitches() {
       steady
       ownPressEffect
       aria-label={t('scanSetup.switch', { which })}
-      layer={3}
+      layer={LAYER.control + 1}
       aim={() => keys.aimSwitch(which)}
       style={[styles.zone, place]}
     />

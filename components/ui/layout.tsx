@@ -1,4 +1,4 @@
-import { useDeferredValue, type ComponentPropsWithRef, type ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { COLORS, FORM_WIDTH, RADIUS, SPACE } from '@/constants/theme';
@@ -8,7 +8,7 @@ import { AppText, Hint } from './app-text';
 import { Icon, type IconName } from './icon';
 import { Scroller } from './scroller';
 
-export function Row({ style, ...rest }: ComponentPropsWithRef<typeof View>) {
+export function Row({ style, ...rest }: ViewProps) {
   return <View style={[styles.row, style]} {...rest} />;
 }
 

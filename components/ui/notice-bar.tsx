@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { create } from 'zustand';
 
 import { COLORS, FORM_WIDTH, RADIUS, SPACE } from '@/constants/theme';
@@ -11,10 +11,8 @@ import { AppText } from './app-text';
 import { Icon } from './icon';
 import { Row } from './layout';
 
-/** Where the open sheet's header lies, with its Undo, Redo and Done. */
-export const useSheetHeader = create<{ place: { top: number; bottom: number } | null }>(() => ({
-  place: null,
-}));
+/** Where the open sheet lies. Its Undo, Redo and Done are at its top. */
+export const useSheetLayout = create<{ layout: LayoutRectangle | null }>(() => ({ layout: null }));
 
 /** Lets every touch through, so that it is never in the communicator's way. */
 export function NoticeBar() {
@@ -25,18 +23,17 @@ export function NoticeBar() {
   return notice && <Bar {...notice} />;
 }
 
-/** It lies under the screen's header, or under a sheet's if it does not fit between the two. */
+/** It lies under the screen's header, or at the foot if a tall sheet's header is there. */
 function Bar({ text, tone }: Notice) {
-  const { insets, headerHeight } = useMetrics();
-  const sheetHeader = useSheetHeader((header) => header.place);
+  const { insets, headerHeight, window } = useMetrics();
+  const sheet = useSheetLayout(({ layout }) => layout);
   const [height, setHeight] = useState(headerHeight);
-  const usualTop = insets.top + headerHeight;
-  const top =
-    sheetHeader && usualTop + height > sheetHeader.top ? Math.max(usualTop, sheetHeader.bottom) : usualTop;
+  const top = insets.top + headerHeight;
+  const fits = !sheet || top + height <= Math.min(sheet.y, window.height - sheet.height);
   const isProblem = tone === 'problem';
   return (
     <View
-      style={[styles.place, { top }]}
+      style={[styles.place, fits ? { top } : { bottom: insets.bottom + SPACE.s }]}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       <Row style={[styles.bar, isProblem && styles.problem]}>

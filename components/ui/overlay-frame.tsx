@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { COLORS, FORM_WIDTH, RADIUS, SPACE } from '@/constants/theme';
@@ -9,7 +9,7 @@ import { t } from '@/locales';
 import { AppText } from './app-text';
 import { Button } from './button';
 import { Row } from './layout';
-import { useSheetHeader } from './notice-bar';
+import { useSheetLayout } from './notice-bar';
 import { Scroller } from './scroller';
 import { Touchable } from './touchable';
 
@@ -74,10 +74,7 @@ export function BottomSheet({ title, actions, wide, tall, asks, children }: Shee
   const { overlays } = useApp();
   const { insets } = useMetrics();
   const width = useSheetWidth(wide) + 2 * SPACE.m;
-  const header = useRef<View>(null);
-  const reportHeader = () =>
-    useSheetHeader.setState({ place: header.current?.getBoundingClientRect() ?? null });
-  useEffect(() => () => useSheetHeader.setState({ place: null }), []);
+  useEffect(() => () => useSheetLayout.setState({ layout: null }), []);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.bottom}>
       <Backdrop onPress={overlays.closeSheet} />
@@ -85,14 +82,14 @@ export function BottomSheet({ title, actions, wide, tall, asks, children }: Shee
         role="dialog"
         aria-modal
         aria-label={title}
-        onLayout={reportHeader}
+        onLayout={({ nativeEvent: { layout } }) => useSheetLayout.setState({ layout })}
         style={[
           styles.sheet,
           { width, marginTop: insets.top + SPACE.s, paddingBottom: insets.bottom },
           tall && styles.tall,
         ]}
       >
-        <Row ref={header} style={styles.sheetHeader}>
+        <Row style={styles.sheetHeader}>
           <AppText role="heading" bold compact size="lead" numberOfLines={2} style={styles.title}>
             {title}
           </AppText>
