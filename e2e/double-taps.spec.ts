@@ -91,7 +91,6 @@ async function doubleTapEverything(
     await hand.playOn(stroke(point, { afterMs: GAPS_MS[(taps += 1) % GAPS_MS.length] }));
     expect.soft(await stateAtRest(), name).toEqual(afterOne);
     expect(await storedUnder(page, 'crashes'), name).toEqual({});
-    if (process.env.TRACE) console.log(Math.round(performance.now() / 100) / 10, name);
   }
 
   async function start() {
