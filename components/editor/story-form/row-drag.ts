@@ -73,8 +73,9 @@ export function createRowDrag({ drafts, services }: App, handleHeight: number) {
 
     /** For a row that was moved by the buttons. */
     keepInSight(cellId: string) {
-      const [row, view] = [rows.get(cellId)?.getBoundingClientRect(), frame?.getBoundingClientRect()];
-      if (!row || !view) return;
+      const own = rows.get(cellId);
+      if (!own || !frame) return;
+      const [row, view] = [own.getBoundingClientRect(), frame.getBoundingClientRect()];
       const beyond = row.top - clamp(row.top, view.top, view.bottom - row.height);
       if (beyond !== 0) scrollBy(beyond);
     },
