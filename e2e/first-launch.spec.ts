@@ -14,6 +14,11 @@ test('Make the first story lies at the top, and leads through the code straight 
   await app.tap('try-pages', 'home', 'first-story');
   await app.enterCode();
   await app.enterCode();
+  await app.get('story-title').waitFor();
+  await app.tap('back');
+  await app.lock();
+  await app.unlock();
+  await app.tap('first-story');
   await app.get('story-title').fill('Our trip');
   await app.get('story-label-1').fill('Guess what');
   await app.tap('save', 'home', 'back');

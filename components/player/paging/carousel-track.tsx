@@ -1,7 +1,7 @@
 import { memo, useImperativeHandle, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
-import { Carousel } from 'react-native-reanimated-carousel';
+import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
 
 import { PAGING } from '@/constants/paging';
 import { countTo } from '@/rules/numbers';
@@ -11,6 +11,11 @@ import type { TrackProps } from './track';
 
 const easing = Easing.bezier(...PAGING.easing);
 const renderItem = ({ item }: { item: number }) => <Page index={item} />;
+
+// The press rule alone tells a swipe from a tap. `scrollEnabled` reaches the carousel's own gesture only when
+// the carousel is drawn again, so that gesture also asks for more travel than any screen allows.
+const BEYOND_ANY_SCREEN = 100_000;
+const disarm = (gesture: CarouselPanGesture) => void gesture.minDistance(BEYOND_ANY_SCREEN);
 
 /** A turn does not draw the carousel again: it only moves its offset. */
 export function CarouselTrack({ index, ...rest }: TrackProps) {
@@ -37,8 +42,8 @@ const FollowingCarousel = memo(function FollowingCarousel({ ref, stage, count, i
   return (
     <GestureHandlerRootView>
       <Carousel
-        // The press rule alone tells a swipe from a tap.
         scrollEnabled={false}
+        onConfigurePanGesture={disarm}
         scrollOffsetValue={offset}
         data={countTo(count)}
         defaultIndex={index}
