@@ -103,7 +103,6 @@ h1 { font-size: 1.6em }
 h2 { padding-top: 1em; font-size: 1.15em; break-after: avoid }
 table { width: 100%; table-layout: fixed; border-spacing: 0; font-size: inherit }
 th, td { padding: 0 0.5em 0 0; text-align: left; box-shadow: inset 0 -0.5pt ${PRINT_COLORS.rule} }
-th:first-child { width: 50% }
 td { overflow: hidden; white-space: nowrap; text-overflow: ellipsis }`;
   const head = [element('h1', title), ...notes.map((note) => element('p', note))].join('');
   return page(title, paper, styles, `${head}<main>${tables.map(table).join('')}</main>`);

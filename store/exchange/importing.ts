@@ -35,7 +35,7 @@ function unreadable(error: unknown): never {
 
 /** Gives a function that reads a file, asks the editor, and adds what it holds: all or nothing, as one undo step. */
 export function createImporting(needs: ImportNeeds) {
-  const { state, services, tools, saving, edits, transfer, backups, incomingWords } = needs;
+  const { state, services, tools, media, saving, edits, transfer, backups, incomingWords } = needs;
 
   const editContext = (): EditContext => ({
     now: new Date(services.clock.now()).toISOString(),
@@ -77,6 +77,7 @@ export function createImporting(needs: ImportNeeds) {
     }
     if (!saved) return null;
 
+    media.reloadPictures(newFiles);
     const hasWords = await incomingWords.settle(true);
     if (parcel.kind === 'backup')
       await backups.remember({ ...parcel, stories: [...merged.arrived, ...merged.identical] }, 'restored');

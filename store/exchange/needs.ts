@@ -5,6 +5,7 @@ import type { ImportOffer } from '@/types/exchange';
 
 import type { Core } from '../app-state';
 import type { Edits } from '../edits';
+import type { Media } from '../media';
 import type { Overlays } from '../overlays';
 import type { Saving } from '../saving';
 import type { createWords } from '../words';
@@ -21,6 +22,7 @@ export interface ExchangeState {
 
 export interface ExchangeNeeds extends Core {
   overlays: Overlays;
+  media: Media;
   saving: Saving;
   edits: Edits;
   words: Pick<ReturnType<typeof createWords>, 'all' | 'merge'>;

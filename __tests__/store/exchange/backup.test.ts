@@ -108,7 +108,13 @@ describe('on a device with stories', () => {
     const backup = await backupOf(test);
     await test.app.edits.deleteStory(zoo.id);
     test.disk.media.clear();
+    test.app.media.loadPicture('lion.webp');
+    await test.clock.advance(0);
     await importInto(test, backup);
+    await test.clock.advance(0);
+    expect(test.state().pictures['lion.webp']).toMatchObject({
+      source: expect.stringContaining('lion.webp'),
+    });
     expect(storiesOn(test).map(({ deletedAt }) => deletedAt)).toEqual([null, null]);
     expect([...test.disk.media]).toEqual([['lion.webp', 'bytes of lion.webp']]);
   });
