@@ -24,8 +24,8 @@ export function createFakeExchange() {
 
   const tools: FileTools = {
     batchBytes: 40,
-    pick: async () => picked,
-    async open(uri) {
+    pick: async () => (picked ? { uri: picked } : null),
+    async open({ uri }) {
       const source = outside.get(uri);
       if (!source) throw new Error('No such file');
       unfinished.add(uri);

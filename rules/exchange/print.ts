@@ -88,17 +88,15 @@ footer { padding-top: 10pt; font-size: 8pt; text-align: center; color: ${PRINT_C
   return page(title, paper, styles, countTo(sheetCount).map(sheet).join(''));
 }
 
-/** One page, however many rows it has: the type shrinks, and then the tables run in columns. */
+/** One page, however many rows it has: the type shrinks to fit. */
 export function reportPage({ title, notes, tables }: Report, paper: Paper): string {
   const lines = tables.reduce((count, { rows }) => count + rows.length + 5, 0);
-  const columns = Math.max(1, Math.ceil(Math.sqrt(lines / 60)));
-  const size = Math.min(12, SHEET_HEIGHT / (1.5 * (lines / columns + 2 * notes.length + 5)));
+  const size = Math.min(12, SHEET_HEIGHT / (1.5 * (lines + 2 * notes.length + 5)));
   const row = (tag: string, texts: string[]) =>
     `<tr>${texts.map((text) => element(tag, text)).join('')}</tr>`;
-  const table = ({ heading, columns: names, rows }: Report['tables'][number]) =>
-    `${element('h2', heading)}<table>${row('th', names)}${rows.map((texts) => row('td', texts)).join('')}</table>`;
+  const table = ({ heading, columns, rows }: Report['tables'][number]) =>
+    `${element('h2', heading)}<table>${row('th', columns)}${rows.map((texts) => row('td', texts)).join('')}</table>`;
   const styles = `body { font-size: ${size.toFixed(2)}pt; line-height: 1.5 }
-main { columns: ${columns} }
 h1 { font-size: 1.6em }
 h2 { padding-top: 1em; font-size: 1.15em; break-after: avoid }
 table { width: 100%; table-layout: fixed; border-spacing: 0; font-size: inherit }

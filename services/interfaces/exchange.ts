@@ -6,6 +6,12 @@ export interface Sharing {
 }
 
 /** A file that was picked, or handed over by another app. */
+export interface ChosenFile {
+  uri: string;
+  /** In a browser, the file itself. Fetching its address would copy all of it. */
+  file?: Blob;
+}
+
 export interface IncomingFile extends ByteSource {
   /** Deletes any copy that was made to read it. Never throws. */
   close(): void;
@@ -22,8 +28,8 @@ export interface OutgoingFile {
 /** What story files, backups and printing need of the device. */
 export interface FileTools {
   /** Opens the device's file picker. Null when it is closed without a choice. */
-  pick(): Promise<string | null>;
-  open(uri: string): Promise<IncomingFile>;
+  pick(): Promise<ChosenFile | null>;
+  open(chosen: ChosenFile): Promise<IncomingFile>;
   create(fileName: string): Promise<OutgoingFile>;
   /** How much of a file's media to hold in memory at a time. */
   batchBytes: number;

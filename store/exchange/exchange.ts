@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { t } from '@/locales';
+import type { ChosenFile } from '@/services/interfaces/exchange';
 import type { PrintLayout, Report } from '@/types/exchange';
 import type { Story } from '@/types/story';
 
@@ -15,7 +16,7 @@ export function createExchange(needs: ExchangeNeeds) {
   const { state, services, overlays } = needs;
   const exchangeState = createStore<ExchangeState>(() => ({ transfer: null, needsBackup: false }));
   let work: FileWork | undefined;
-  let waitingUri: string | null = null;
+  let waiting: ChosenFile | null = null;
 
   async function load() {
     const [{ createFileWork }, tools] = await Promise.all([import('./file-work'), services.loadFileTools()]);
@@ -33,16 +34,16 @@ export function createExchange(needs: ExchangeNeeds) {
   }
 
   async function importWaiting() {
-    const uri = waitingUri;
-    if (uri === null || !isFreeToImport(state.getState())) return;
-    waitingUri = null;
-    await asEditor(({ importFile }) => importFile(uri), t('importing.faults.unreadable'));
+    const chosen = waiting;
+    if (chosen === null || !isFreeToImport(state.getState())) return;
+    waiting = null;
+    await asEditor(({ importFile }) => importFile(chosen), t('importing.faults.unreadable'));
   }
 
   // A picked file may have to wait too, since the app locks itself after a while behind the picker.
-  function receive(uri: string | null) {
-    waitingUri = uri;
-    if (uri !== null && !state.getState().editing) overlays.notify(t('importing.unlockFirst'));
+  function receive(chosen: ChosenFile | null) {
+    waiting = chosen;
+    if (chosen !== null && !state.getState().editing) overlays.notify(t('importing.unlockFirst'));
     return importWaiting();
   }
 
@@ -51,7 +52,7 @@ export function createExchange(needs: ExchangeNeeds) {
 
     /** Takes the files that other apps hand over, each after an unlock. */
     listen() {
-      services.onFileOpened((uri) => void receive(uri));
+      services.onFileOpened((uri) => void receive({ uri }));
       watch(state, isFreeToImport, () => void importWaiting());
     },
 

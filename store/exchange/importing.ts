@@ -6,6 +6,7 @@ import { differingSettings, merge, withArrivals, type Merge } from '@/rules/exch
 import { isOwn } from '@/rules/exchange/own-boards';
 import { causeOf } from '@/rules/storage/failure';
 import { withSettings } from '@/rules/story/story-edits';
+import type { ChosenFile } from '@/services/interfaces/exchange';
 import type { EditContext } from '@/types/content';
 import type { Notice } from '@/types/overlay';
 
@@ -87,8 +88,8 @@ export function createImporting(needs: ImportNeeds) {
       : { text: t('importing.withoutWords', { text }), tone: 'problem' };
   }
 
-  async function importFrom(uri: string, job: Job): Promise<Notice | null> {
-    const file = await tools.open(uri).catch(unreadable);
+  async function importFrom(chosen: ChosenFile, job: Job): Promise<Notice | null> {
+    const file = await tools.open(chosen).catch(unreadable);
     const temporary = new Map<string, string>();
     try {
       const archive = await openArchive({
@@ -105,5 +106,5 @@ export function createImporting(needs: ImportNeeds) {
     }
   }
 
-  return (uri: string) => transfer(t('importing.reading'), (job) => importFrom(uri, job), explain);
+  return (chosen: ChosenFile) => transfer(t('importing.reading'), (job) => importFrom(chosen, job), explain);
 }

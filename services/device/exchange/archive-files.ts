@@ -27,7 +27,7 @@ function closeAndDelete(handle: FileHandle | undefined, file: File | undefined) 
 export const archiveFiles: Pick<FileTools, 'batchBytes' | 'open' | 'create'> = {
   batchBytes: 512 * 1024,
 
-  async open(uri) {
+  async open({ uri }) {
     const original = new File(uri);
     if (!original.exists) throw new Error('The file is not there.');
     // On Android another app's file may be a stream, which cannot be read in parts.

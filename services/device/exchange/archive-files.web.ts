@@ -8,8 +8,8 @@ const BATCH_BYTES = 8 * 1024 * 1024;
 export const archiveFiles: Pick<FileTools, 'batchBytes' | 'open' | 'create'> = {
   batchBytes: BATCH_BYTES,
 
-  async open(uri) {
-    const file = await (await fetch(uri)).blob();
+  async open({ uri, file }) {
+    if (!file) throw new Error('The picker gave no file.');
     // Each read is a round trip to another process, so one read serves the many small ones that follow it.
     let held = { start: 0, bytes: new Uint8Array() };
     return {

@@ -11,8 +11,8 @@ export const fileTools: FileTools = {
 
   async pick() {
     const { getDocumentAsync } = await import('expo-document-picker');
-    // No system knows a type for .obz. The file is copied later, once its size is known to be within the limit.
+    // No system knows a type for .obz. No copy is made before the file's size is known.
     const { assets } = await getDocumentAsync({ type: '*/*', base64: false, copyToCacheDirectory: false });
-    return assets?.[0]?.uri ?? null;
+    return assets?.[0] ?? null;
   },
 };

@@ -56,7 +56,7 @@ it('backs up to the share sheet, restores from iOS’s inbox, and leaves no copy
 it('never deletes a file that is the user’s own', async () => {
   const file = new File(Paths.document, 'mine.obz');
   file.write('PK');
-  const opened = await fileTools.open(file.uri);
+  const opened = await fileTools.open({ uri: file.uri });
   expect([...(await opened.read(1, 10))]).toEqual([75]);
   opened.close();
   expect(file.exists).toBe(true);
