@@ -20,5 +20,17 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-/** For code outside components, and for the parts that screens repeat: `useTranslation` is slow to mount. */
-export const t = i18n.getFixedT('en');
+const sentences = new Map<unknown, unknown>();
+
+/**
+ * For code outside components, and for the parts that screens repeat: `useTranslation` is slow to mount. A sentence
+ * with nothing to fill in is looked up only once.
+ */
+export const t = new Proxy(i18n.getFixedT('en'), {
+  apply(translate, self, given: unknown[]) {
+    const lookUp = (): unknown => Reflect.apply(translate, self, given);
+    if (given.length > 1) return lookUp();
+    if (!sentences.has(given[0])) sentences.set(given[0], lookUp());
+    return sentences.get(given[0]);
+  },
+});
