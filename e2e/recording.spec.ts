@@ -176,6 +176,7 @@ test('Record all says that the microphone is off, and can ask again', async ({ a
   await openStoryForm(app);
   await app.tap('record-all');
   await expect(app.get('microphone-denied')).toBeVisible();
+  await expect(app.page.getByText('Cell 1 has no recording.')).toBeVisible();
   await context.grantPermissions(['microphone']);
   await app.tap('microphone-ask');
   await expect(app.get('level-meter')).toBeVisible();
