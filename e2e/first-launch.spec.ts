@@ -48,5 +48,5 @@ test('each style can be tried on a sample, locked or not, that is never stored, 
   await expect(app.get('cell-2')).toHaveText('We went to the beach');
   await expect(app.get('edit-cell')).toHaveCount(0);
   await app.tap('home', 'open-settings', 'open-log');
-  await expect(page.getByText('Nothing logged')).toBeVisible();
+  await expect(app.get('log-event')).toHaveText([/Edit mode on/]);
 });

@@ -61,7 +61,6 @@ export function CardButton({
 
   const place = magnify(rect, room.limit, growth?.factor ?? 1);
   const radius = cardRadius(place);
-  // Magnified, its ring needs a strip of ground to stand out from the cards beneath.
   const isRinged = scanned || pressed || !!status;
   return (
     <Touchable
@@ -80,6 +79,7 @@ export function CardButton({
       ]}
       {...touch}
     >
+      {/* A strip of ground sets the ring off from the cards that lie beneath a magnified one. */}
       {growth && isRinged && <Ring color="ground" radius={radius} width={RING_ROOM} />}
       <CardLayers
         item={item}

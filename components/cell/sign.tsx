@@ -9,7 +9,7 @@ interface Props {
   label: string;
   /** The control that it fills. */
   within: Size;
-  /** These two are the sizes wanted, and are kept to as far as they fit. */
+  /** This and the icon's size are kept to as far as they fit. */
   textSize: number;
   icon?: { name: IconName; size: number; color?: keyof typeof COLORS };
 }

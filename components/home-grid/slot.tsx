@@ -2,17 +2,19 @@ import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { CardButton } from '@/components/cell/card-button';
+import { FittedText } from '@/components/cell/card-label';
 import { describe } from '@/components/cell/describe';
 import { AppText, fontFamily } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { maskNotes } from '@/components/visibility/mask-notes';
-import { COLORS, RADIUS, WEIGHT } from '@/constants/theme';
+import { COLORS, RADIUS } from '@/constants/theme';
 import { TIMING } from '@/constants/timing';
 import { useApp, useEditing, useMaskSettings } from '@/hooks/use-app';
 import { useRoutes } from '@/hooks/use-routes';
 import { useStorageReview } from '@/hooks/use-storage-health';
 import { t } from '@/locales';
+import { fitLine } from '@/rules/layout/label-fit';
 import type { Room } from '@/rules/layout/magnify';
 import { clamp } from '@/rules/numbers';
 import { scanId } from '@/rules/scanning/scan-targets';
@@ -60,14 +62,11 @@ export const StorySlot = memo(function StorySlot({ story, rect, room, inLargeRow
       onPress={() => void player.open(story)}
     >
       {lines.map((line) => (
-        <Text
+        <FittedText
           key={line}
-          allowFontScaling={false}
-          numberOfLines={1}
-          style={[styles.note, line === notes?.warning && styles.warning, { fontSize, lineHeight }]}
-        >
-          {line}
-        </Text>
+          fit={fitLine(line, { width, height: lineHeight }, fontSize)}
+          style={[styles.note, line === notes?.warning && styles.warning]}
+        />
       ))}
     </CardButton>
   );
@@ -110,12 +109,7 @@ export function DamagedSlot({ slotIndex, rect }: { slotIndex: number; rect: Rect
 }
 
 const styles = StyleSheet.create({
-  note: {
-    fontFamily,
-    fontWeight: WEIGHT.bold,
-    textAlign: 'center',
-    color: COLORS.text,
-  },
+  note: { alignSelf: 'center' },
   warning: { borderRadius: RADIUS.thumbnail, color: COLORS.ink, backgroundColor: COLORS.warning },
   empty: {
     position: 'absolute',

@@ -25,8 +25,10 @@ export interface HeaderProps {
   draft?: DraftHistory;
 }
 
-/** Below the first of these widths the buttons close up, and below the second five of them fill the row. */
-const [TIGHT, CROWDED] = [500, 360];
+/** Below this width the buttons close up. */
+const TIGHT = 500;
+/** Below this width five buttons all but fill the row. */
+const CROWDED = 360;
 const DOT_SIZE = 16;
 
 /** Touches pass between its buttons, to a card that has grown under it. */

@@ -125,3 +125,11 @@ export const labelSize = ({ width, lines, lineHeight }: LabelFit): Size => ({
   width,
   height: lines * lineHeight,
 });
+
+/** One bold line at a given size, squeezed if it is too long. */
+export function fitLine(text: string, { width, height }: Size, fontSize: number): LabelFit {
+  const needed = width / (widthOf(text.trim(), true) * fontSize);
+  const whole = needed >= LABEL.narrowest;
+  const squeeze = clamp(needed, LABEL.narrowest, 1);
+  return { text, fontSize, lineHeight: height, lines: 1, width, squeeze, whole, wordsWhole: whole };
+}

@@ -22,7 +22,7 @@ type Sides = { previous: Rect; next: Rect };
 export interface StageLayout extends Size {
   /** The page in view. Its neighbours lie against its sides. */
   page: Rect;
-  /** These two are measured from the page's corner, and all else from the stage's. */
+  /** `columns` and `room` are measured from the page's corner, and all else from the stage's. */
   columns: Rect[];
   room: Room;
   arrows: Sides | null;
