@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
 
-import { makeStory } from '@/__tests__/support/stories';
+import { editContext, makeStory } from '@/__tests__/support/stories';
 import { stroke } from '@/__tests__/support/unsteady-hand';
 import { TIMING } from '@/constants/timing';
 import { STYLES, type Style } from '@/types/story';
@@ -11,7 +11,7 @@ import { Hand } from './support/hand';
 import { storedUnder } from './support/local-storage';
 import { expect, test } from './support/test';
 
-const MAY_REPEAT = /^key-|erase|-(less|more)$|earlier|later/i;
+const MAY_REPEAT = /› key-|erase|-(less|more)$|earlier|later/i;
 const GAPS_MS = [100, 200, 300];
 
 test.use({ permissions: ['camera', 'microphone'] });
@@ -123,23 +123,28 @@ test('a double tap on any of the communicator’s controls does what one tap doe
   );
 });
 
-test('a double tap on any of the editor’s controls does what one tap does', async ({ app }) => {
-  const binned = makeStory('arrows', { slotIndex: 1, deletedAt: '2027-01-06T12:00:00.000Z' });
-  await app.launch([storyIn('arrows'), binned], { tracking: true });
-  // The editor's screens are the same in every style.
-  const skips = new RegExp(`${MAY_REPEAT.source}|(set|try)-(pages|swipe)`, 'i');
-  const tapped = await doubleTapEverything(app, { skips, holds: /^slot-N$/ }, () => app.unlock());
-  expect(tapped).toEqual(
-    expect.arrayContaining([
-      'save',
-      'undo',
-      'open-visibility',
-      'record-stop',
-      'share',
-      'restore',
-      'suggestion',
-      'slot-rename',
-      'delete-page',
-    ]),
-  );
-});
+/** The editor's screens in three parts, which run side by side. Each leaves out what another covers. */
+const EDITOR_PARTS = [
+  { part: 'Settings', skips: /› set-/, finds: ['swiping', 'scanning', 'export-lam', 'undo'] },
+  {
+    part: 'the Home Grid, its forms and the bin',
+    skips: /open-settings|^(In arrows|\[Visibility\]|\[Teaching plan\]) › (?!home|done)/,
+    holds: /^slot-N$/,
+    finds: ['save', 'record-next', 'restore', 'delete-forever', 'slot-rename'],
+  },
+  {
+    part: 'the player and its tools',
+    skips: /open-settings|^(New story|Restore bin) › (?!back)/,
+    finds: ['save', 'undo', 'open-visibility', 'record-stop', 'share', 'suggestion', 'delete-page'],
+  },
+];
+
+for (const { part, skips, holds, finds } of EDITOR_PARTS)
+  test(`a double tap on any control of ${part} does what one tap does`, async ({ app }) => {
+    const binned = [1, 2].map((slotIndex) => makeStory('arrows', { slotIndex, deletedAt: editContext.now }));
+    await app.launch([storyIn('arrows'), ...binned], { tracking: true });
+    // The editor's screens are the same in every style.
+    const allSkips = new RegExp(`${MAY_REPEAT.source}|${skips.source}|(set|try)-(pages|swipe)`, 'i');
+    const tapped = await doubleTapEverything(app, { skips: allSkips, holds }, () => app.unlock());
+    expect(tapped).toEqual(expect.arrayContaining(finds));
+  });

@@ -31,9 +31,10 @@ function describePage(controls: Element[]) {
 export interface Expedition {
   /** Opens the app afresh, with the same stories. */
   start(): Promise<void>;
+  /** Matched against a control's name, such as "Settings › back", or "[Rename] › save" in a dialog. */
   skips: RegExp;
   /** The families that lead somewhere else when held. */
-  holds: RegExp;
+  holds?: RegExp;
   /** Must press the control, and wait for what that does. */
   visit(control: Locator, name: string): Promise<void>;
   /** The same for a control that only lies on the way. */
@@ -74,11 +75,11 @@ export async function explore(app: Driver, { start, skips, holds, visit, pass }:
     const { editing, depth, screen, families } = await all.evaluateAll(describePage);
     const controls = new Map<string, { index: number; isHeld?: boolean }>();
     for (const family of [...new Set(families)].sort((a, b) => lateness(a) - lateness(b))) {
-      if (skips.test(family)) continue;
+      if (skips.test(`${screen} › ${family}`)) continue;
       const [first, last] = [families.indexOf(family), families.lastIndexOf(family)];
       controls.set(`${screen} › ${family}`, { index: first });
       if (last !== first) controls.set(`${screen} › last ${family}`, { index: last });
-      if (holds.test(family)) controls.set(`${screen} › held ${family}`, { index: first, isHeld: true });
+      if (holds?.test(family)) controls.set(`${screen} › held ${family}`, { index: first, isHeld: true });
     }
     const id = `${editing} ${depth} ${screen}`;
     const place: Place = places.get(id) ?? { names: [], ways: new Map() };
