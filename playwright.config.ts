@@ -8,7 +8,8 @@ const build = process.env.E2E_BUILD ?? 'dist';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: '75%',
+  // A test spends much of its time waiting for frames.
+  workers: '100%',
   forbidOnly: !!process.env.CI,
   timeout: 120_000,
   expect: { timeout: 10_000 },
