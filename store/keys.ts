@@ -28,22 +28,37 @@ export function createKeys({ state, services, overlays, scanner, player }: Needs
   let learner: ((key: string) => void) | null = null;
   /** What became of the key that is down, so that its repeats go the same way. */
   let held: { key: string; taken: boolean } | null = null;
+  /** The keys whose press has acted and which have not come up since. */
+  const actingKeys = new Map<string, 'A' | 'B'>();
 
   const lastEndedAt: Record<'A' | 'B', number | null> = { A: null, B: null };
 
-  /** Called as a switch's press begins. What it gives back is called when that press acts. */
+  /** Called as a switch's press begins. What it gives back carries the press out, and tells whether it acted. */
   function aimSwitch(which: 'A' | 'B') {
     const press = scanner.aim(which);
     return ({ beganAt, endedAt }: PressTimes) => {
       const { switchCount, repeatGuardMs } = state.getState().settings;
       const selects = switchCount === 1 || which === 'B';
-      if (isSwitchBounce({ beganAt, lastEndedAt: lastEndedAt[which], selects }, repeatGuardMs)) return;
-      if (overlays.closeTop() || press()) lastEndedAt[which] = endedAt;
+      if (isSwitchBounce({ beganAt, lastEndedAt: lastEndedAt[which], selects }, repeatGuardMs)) return false;
+      const hasActed = overlays.closeTop() || press();
+      if (hasActed) lastEndedAt[which] = endedAt;
+      return hasActed;
     };
   }
 
   /** Some switches never send a key-up, so a key acts as it goes down. */
-  const pressSwitch = (which: 'A' | 'B') => aimSwitch(which)({ beganAt: clock.now(), endedAt: clock.now() });
+  function pressSwitch(which: 'A' | 'B', key: string) {
+    if (aimSwitch(which)({ beganAt: clock.now(), endedAt: clock.now() })) actingKeys.set(key, which);
+  }
+
+  /** A switch that has been held bounces as it is let go, so the repeat time starts again. */
+  function releaseKey(key: string) {
+    const which = actingKeys.get(key);
+    if (!which) return;
+    actingKeys.delete(key);
+    lastEndedAt[which] = clock.now();
+    scanner.noteRelease();
+  }
 
   function learn(name: string) {
     burstTimer.stop();
@@ -74,7 +89,7 @@ export function createKeys({ state, services, overlays, scanner, player }: Needs
     }
     if (isScanning(now) && now.settings.scanInput === 'bluetooth') {
       const keys = now.settings.switchKeys.slice(0, now.settings.switchCount);
-      if (keys.includes(name)) pressSwitch(name === keys[0] ? 'A' : 'B');
+      if (keys.includes(name)) pressSwitch(name === keys[0] ? 'A' : 'B', press.key);
       if (keys.some((key) => key === name || key.startsWith(`${name}+`))) return true;
     }
     if (press.key === 'Escape' && overlays.closeTop()) return true;
@@ -91,7 +106,7 @@ export function createKeys({ state, services, overlays, scanner, player }: Needs
         if (press.repeat) return held?.key === press.key && held.taken;
         held = { key: press.key, taken: route(press) };
         return held.taken;
-      });
+      }, releaseKey);
     },
     /** Hands every key to `onKey` until the returned function is called. */
     learnSwitch(onKey: (key: string) => void) {

@@ -66,7 +66,11 @@ export function createScanner(needs: Needs) {
     const now = state.getState();
     const view = now.screen.name === 'Player' ? player.currentView() : null;
     const position = view?.place.position ?? 0;
-    const current = (session = { scan: startScan(''), position: now.player?.place.position, toldUpTo: position });
+    const current = (session = {
+      scan: startScan(''),
+      position: now.player?.place.position,
+      toldUpTo: position,
+    });
     const first = view && respondingFrom(view, maskedStoriesOf(now).maskSettings, position);
     if (first) turnTo(current, first);
     highlight(current, roundOf(current).resume, held);
@@ -141,7 +145,8 @@ export function createScanner(needs: Needs) {
     },
     (now, before) => {
       // A lead-in and a link both end with a message.
-      if (now.place !== null) return begin(!!before.leadingIn || (now.jumps ?? 0) > (before.jumps ?? Infinity));
+      if (now.place !== null)
+        return begin(!!before.leadingIn || (now.jumps ?? 0) > (before.jumps ?? Infinity));
       if (!session) return;
       session = null;
       pace.end();
@@ -161,6 +166,7 @@ export function createScanner(needs: Needs) {
   );
 
   return {
+    noteRelease: pace.noteSelection,
     /** Notes what a press begins on. Gives the way to carry it out, which tells whether it did anything. */
     aim(which: 'A' | 'B'): () => boolean {
       const { player: playing, screen, settings } = state.getState();

@@ -19,7 +19,7 @@ import { BackHandler, DeviceEventEmitter } from 'react-native';
 import { emptyFileSystem } from '../support/file-system';
 import { disk, ExpoSecureStore } from './native/disk';
 import { build } from './native/install';
-import { keyboard, sendKey, type Key } from './native/keys';
+import { keyboard, sendKey, sendKeyUp, type Key } from './native/keys';
 import { reportAppState } from './native/system';
 
 const TWO_SWITCHES = {
@@ -69,6 +69,16 @@ describe('switch keys', () => {
     await happen(() => sendKey('Digit1', true));
     expect(heard()).toEqual(['The park', 'I saw a dog']);
   });
+
+  it.each(['ios', 'android'] as const)(
+    'on %s select once when they bounce on being let go',
+    async (phone) => {
+      await launchWithStory(phone, TWO_SWITCHES);
+      await pressKeys('Enter', 'Enter');
+      await happen(() => [sendKeyUp('Enter'), sendKey('Enter')], 1500);
+      expect(heard()).toEqual(['The park']);
+    },
+  );
 
   it('are said to be missing from a build that lacks their module, at launch and in Scan Setup', async () => {
     build.ExpoKeyEvent = null;

@@ -90,6 +90,7 @@ export async function launch(platform = Platform.OS) {
   jest.clearAllTimers();
   jest.setSystemTime(now);
   ExpoKeyEvent.removeAllListeners('onKeyPress');
+  ExpoKeyEvent.removeAllListeners('onKeyRelease');
   for (const memory of [system.stateListeners, disk.unwrittenRows, audio.players]) memory.clear();
   Object.assign(speech, { queue: [], startUp: null, isShutDown: false });
   keyboard.views = 0;

@@ -187,6 +187,20 @@ describe('a bouncing switch', () => {
     },
   );
 
+  it.each([
+    [GUARD - 1, ['We went out']],
+    [GUARD, ['We went out', 'It was sunny']],
+  ])('held through a message and pressed %i ms after it is let go says %j', async (gap, said) => {
+    const test = await inPlayer('arrows');
+    await test.pressKey(A);
+    await test.clock.advance(2000);
+    await test.sound.finish();
+    test.releaseKey(A);
+    await test.clock.advance(gap);
+    await test.pressKey(A);
+    expect(test.sound.said()).toEqual(said);
+  });
+
   it('leaves a whole step after the repeat time in which to choose', async () => {
     const test = await scanning('arrows', { repeatGuardMs: 2000 });
     await test.pressKey(A);

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import type { Services } from '@/services/interfaces/services';
-import type { KeyPress } from '@/services/interfaces/switches';
+import type { SwitchInput } from '@/services/interfaces/switches';
 
 import { createFakeExchange } from './fake-exchange';
 import { createFakePhotos } from './fake-photos';
@@ -17,7 +17,7 @@ export function createFakeDevice(disk: Disk, now?: number) {
   const clock = createManualClock(now);
   const storage = createFakeStorage(disk);
   const sound = createFakeSound();
-  const keyListeners = new Set<(press: KeyPress) => boolean>();
+  const keyListeners = new Set<Parameters<SwitchInput['listen']>>();
   const photos = createFakePhotos();
   const exchange = createFakeExchange();
   const screen = { keptAwake: false };
@@ -30,7 +30,7 @@ export function createFakeDevice(disk: Disk, now?: number) {
     ...photos.services,
     ...exchange.services,
     switchInput: {
-      listen(listener) {
+      listen(...listener) {
         keyListeners.add(listener);
         return () => void keyListeners.delete(listener);
       },
@@ -47,9 +47,11 @@ export function createFakeDevice(disk: Disk, now?: number) {
   };
 
   async function pressKey(key: string, repeat = false) {
-    for (const listener of keyListeners) listener({ key, repeat, onControl: false });
+    for (const [onPress] of keyListeners) onPress({ key, repeat, onControl: false });
     await settled();
   }
+
+  const releaseKey = (key: string) => keyListeners.forEach(([, onRelease]) => onRelease?.(key));
 
   return {
     services,
@@ -63,5 +65,6 @@ export function createFakeDevice(disk: Disk, now?: number) {
     haptics,
     screen,
     pressKey,
+    releaseKey,
   };
 }

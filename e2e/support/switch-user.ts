@@ -8,14 +8,10 @@ import { expect } from './test';
 export const STEP_MS = 1500;
 /** Long enough for the stand-in voice to say anything too. The next step is timed from its end. */
 const REPEAT_MS = DEFAULT_SETTINGS.repeatGuardMs;
-const FRAMES_MS = 50;
 const KEYS = { A: 'Space', B: 'Enter' };
 
 /** Works the app by switch, on a clock that moves only when it is told to. */
 export class SwitchUser {
-  /** The time given to the carousel, which comes out of the present step. */
-  private drawingMs = 0;
-
   private constructor(
     private readonly app: Driver,
     private readonly settings: Partial<Settings>,
@@ -34,7 +30,6 @@ export class SwitchUser {
 
   async press(which: 'A' | 'B' = 'A') {
     const { page } = this.app;
-    this.drawingMs = 0;
     if (this.settings.scanInput !== 'touch') return page.keyboard.press(KEYS[which]);
     const { width = 0, height = 0 } = page.viewportSize() ?? {};
     await timeNextPress(page, STEP_MS);
@@ -48,22 +43,13 @@ export class SwitchUser {
   }
 
   async isOn(testID: string | null) {
-    const highlighted = async () => {
-      // The carousel needs frames to bring a page into view.
-      if (testID && !(await this.app.highlighted())) {
-        this.drawingMs += FRAMES_MS;
-        await this.wait(FRAMES_MS);
-      }
-      return this.app.highlighted();
-    };
-    await expect.poll(highlighted, { intervals: [20, 100, 500] }).toBe(testID);
+    await expect.poll(() => this.app.highlighted(), { intervals: [20, 100, 500] }).toBe(testID);
   }
 
   /** The highlight must step to each of these in turn. */
   async stepThrough(...testIDs: string[]) {
     for (const testID of testIDs) {
-      await (this.settings.switchCount === 2 ? this.press('A') : this.wait(STEP_MS - this.drawingMs));
-      this.drawingMs = 0;
+      await (this.settings.switchCount === 2 ? this.press('A') : this.wait(STEP_MS));
       await this.isOn(testID);
     }
   }

@@ -11,8 +11,11 @@ export interface KeyPress {
 export interface SwitchInput {
   /** Why no key can be heard: Expo Go lacks the native half, and so does a build that went wrong. */
   problem?(): 'expo-go' | 'missing' | null;
-  /** Reports key-downs, except of modifiers. A listener returns true to keep the key from the page. */
-  listen(listener: (press: KeyPress) => boolean): () => void;
+  /**
+   * Reports key-downs, except of modifiers. `onPress` returns true to keep the key from the page.
+   * Some switches never send the key-up that `onRelease` hears.
+   */
+  listen(onPress: (press: KeyPress) => boolean, onRelease?: (key: string) => void): () => void;
   /** Takes the keyboard's focus back from a field or button. */
   reclaimFocus(): void;
 }

@@ -18,7 +18,10 @@ export type Key = keyof typeof KEY_CODES;
 /** Keys are heard through a hidden view, and only while that view has the focus. */
 export const keyboard = deviceState(() => ({ views: 0, hasFocus: false }));
 
-const events = new EventEmitter<{ onKeyPress(event: { key: string; repeat: boolean }): void }>();
+const events = new EventEmitter<
+  Record<'onKeyPress' | 'onKeyRelease', (event: { key: string; repeat: boolean }) => void>
+>();
+const codeOf = (key: Key) => String(KEY_CODES[key][isAndroid() ? 0 : 1]);
 
 export const ExpoKeyEvent = Object.assign(events, {
   startListening() {
@@ -35,5 +38,9 @@ export const ExpoKeyEvent = Object.assign(events, {
 export function sendKey(key: Key, repeat = false) {
   if (!keyboard.hasFocus) return;
   if (isAndroid() && key === 'ArrowRight') keyboard.hasFocus = false;
-  events.emit('onKeyPress', { key: String(KEY_CODES[key][isAndroid() ? 0 : 1]), repeat });
+  events.emit('onKeyPress', { key: codeOf(key), repeat });
+}
+
+export function sendKeyUp(key: Key) {
+  if (keyboard.hasFocus) events.emit('onKeyRelease', { key: codeOf(key), repeat: false });
 }

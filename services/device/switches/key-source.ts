@@ -13,7 +13,10 @@ const FOCUS_CHECK_MS = 300;
 interface KeyEventModule {
   startListening(): void;
   stopListening(): void;
-  addListener(event: 'onKeyPress', listener: (event: KeyPressEvent) => void): { remove(): void };
+  addListener(
+    event: 'onKeyPress' | 'onKeyRelease',
+    listener: (event: KeyPressEvent) => void,
+  ): { remove(): void };
 }
 
 let openModule: KeyEventModule | null = null;
@@ -33,13 +36,13 @@ function takeFocus() {
 export const keySource: KeySource = {
   problem: () => (findModule() ? null : isRunningInExpoGo() ? 'expo-go' : 'missing'),
 
-  open(report) {
+  open(report, reportRelease) {
     const keyEvents = findModule();
     if (!keyEvents) return () => {};
     openModule = keyEvents;
     const namer = loadKeyNamer();
 
-    const subscription = keyEvents.addListener('onKeyPress', async (event) => {
+    const presses = keyEvents.addListener('onKeyPress', async (event) => {
       const key = (await namer)(event.key);
       if (!key) return;
       const isAndroid = Platform.OS === 'android';
@@ -47,6 +50,10 @@ export const keySource: KeySource = {
       const isTaken = report({ key, repeat: isAndroid && event.repeat === true, onControl: false });
       // Android goes on to move the focus to a button, after which no key would be heard.
       if (isAndroid && (key.startsWith('Arrow') || (key === 'Tab' && isTaken))) takeFocus();
+    });
+    const releases = keyEvents.addListener('onKeyRelease', async (event) => {
+      const key = (await namer)(event.key);
+      if (key) reportRelease(key);
     });
     const focusCheck = setInterval(() => {
       if (owesFocus || isTyping()) takeFocus();
@@ -57,7 +64,8 @@ export const keySource: KeySource = {
     return () => {
       stopWatchingApp();
       clearInterval(focusCheck);
-      subscription.remove();
+      presses.remove();
+      releases.remove();
       keyEvents.stopListening();
       openModule = null;
     };

@@ -22,7 +22,9 @@ function onKeyUp(event: KeyboardEvent) {
 }
 
 export const keySource: KeySource = {
-  open(report) {
+  open(report, reportRelease) {
+    const onRelease = ({ code }: KeyboardEvent) => reportRelease(code);
+
     function onKeyDown(event: KeyboardEvent) {
       // On-screen keyboards and autofill send key-downs without a code.
       if (event.code && report({ key: event.code, repeat: event.repeat, onControl: isOnControl(event) })) {
@@ -37,7 +39,11 @@ export const keySource: KeySource = {
     window.addEventListener('keydown', onKeyDown, true);
     // Never removed, because a press can close the last listener before its key comes up.
     window.addEventListener('keyup', onKeyUp, true);
-    return () => window.removeEventListener('keydown', onKeyDown, true);
+    window.addEventListener('keyup', onRelease, true);
+    return () => {
+      window.removeEventListener('keydown', onKeyDown, true);
+      window.removeEventListener('keyup', onRelease, true);
+    };
   },
 
   reclaimFocus() {

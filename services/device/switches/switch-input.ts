@@ -4,12 +4,12 @@ const MODIFIER = /^(Shift|Control|Alt|Meta|OS)(Left|Right)$|^(Caps|Num|Scroll)Lo
 
 export interface KeySource extends Omit<SwitchInput, 'listen'> {
   /** `report` answers whether the key was taken. Returns a way to stop. */
-  open(report: (press: KeyPress) => boolean): () => void;
+  open(report: (press: KeyPress) => boolean, reportRelease: (key: string) => void): () => void;
 }
 
 /** Shares one subscription to the keyboard among any number of listeners. */
 export function createSwitchInput(source: KeySource): SwitchInput {
-  const listeners = new Set<{ hear: (press: KeyPress) => boolean }>();
+  const listeners = new Set<{ hear: (press: KeyPress) => boolean; onRelease?: (key: string) => void }>();
   let close: (() => void) | undefined;
 
   function report(press: KeyPress) {
@@ -18,14 +18,16 @@ export function createSwitchInput(source: KeySource): SwitchInput {
     return [...listeners].map((listener) => listeners.has(listener) && listener.hear(press)).includes(true);
   }
 
+  const reportRelease = (key: string) => listeners.forEach(({ onRelease }) => onRelease?.(key));
+
   return {
     problem: source.problem,
     reclaimFocus: source.reclaimFocus,
 
-    listen(hear) {
-      const listener = { hear };
+    listen(hear, onRelease) {
+      const listener = { hear, onRelease };
       listeners.add(listener);
-      close ??= source.open(report);
+      close ??= source.open(report, reportRelease);
       return () => {
         listeners.delete(listener);
         if (listeners.size > 0) return;
