@@ -1,13 +1,12 @@
 import { deletePage, dropBinnedPage, restorePage } from '@/rules/story/bin';
 import { forgetSteps, stepBetween, withStep, type StepAction } from '@/rules/story/history';
 import { mediaInStories, mediaOf } from '@/rules/story/media';
-import { addPage, addSidePage, joinLine, moveCell, movePage } from '@/rules/story/page-edits';
+import { joinLine, moveCell, movePage } from '@/rules/story/page-edits';
 import { Refusal } from '@/rules/story/refusal';
 import { blankStory, everyCell, liveStory } from '@/rules/story/story';
 import {
   copyOfStory,
   moveStory,
-  patchCells,
   patched,
   seated,
   storyIn,
@@ -19,7 +18,7 @@ import {
 import { followPlan } from '@/rules/visibility/plans';
 import type { Content, EditContext } from '@/types/content';
 import type { Settings } from '@/types/settings';
-import type { Cell, SlotAddress, Story } from '@/types/story';
+import type { SlotAddress, Story } from '@/types/story';
 
 import type { Core } from './app-state';
 import type { Saving } from './saving';
@@ -137,13 +136,6 @@ export function createEdits({ state, services, saving: { save } }: Needs) {
         (content) => ({ ...content, stories: without(content.stories, storyId) }),
         (story) => story.id === storyId,
       ),
-
-    saveCell: (storyId: string, cellId: string, patch: Partial<Cell>) =>
-      editStory('editCell', storyId, (story) => patchCells(story, [cellId], patch)),
-    addPage: (storyId: string, cell: Cell) =>
-      editStory('addPage', storyId, (story, context) => addPage(story, [cell], context)),
-    addSidePage: (storyId: string, cell: Cell) =>
-      editStory('addPage', storyId, (story, context) => addSidePage(story, [cell], context)),
 
     // A live page is named by any of its cells, and a binned one by its own id.
     movePage: (storyId: string, cellId: string, direction: 1 | -1) =>

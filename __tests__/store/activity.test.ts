@@ -1,5 +1,6 @@
 import { countTo } from '@/rules/numbers';
 
+import { saveCell } from '../support/cell-edits';
 import { NO_ROOM } from '../support/fake-storage';
 import { settled } from '../support/manual-clock';
 import { makeStory } from '../support/stories';
@@ -166,7 +167,7 @@ it('keeps a cell as it was when said, and never gives the app’s own speech as 
   const cell = cellAt(story, 1);
   const test = await launchWith([story], { tracking: true });
   test.app.activity.record({ type: 'cell', story, cell }, 'app');
-  await test.app.edits.saveCell(story.id, cell.id, { label: 'Changed', visibility: 'shown' });
+  await saveCell(test.app.edits, story.id, cell.id, { label: 'Changed', visibility: 'shown' });
   expect(await test.app.activity.read(null)).toMatchObject([
     { actor: 'app', storyId: story.id, cellId: cell.id, visibility: 'dimmed', step: 2 },
   ]);

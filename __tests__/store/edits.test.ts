@@ -5,6 +5,7 @@ import { linePages } from '@/rules/story/pages';
 import { liveCells } from '@/rules/story/story';
 import type { Style } from '@/types/story';
 
+import { saveCell, saveNewPage } from '../support/cell-edits';
 import { LABELS, makeCell, makeStory, type StoryPlan } from '../support/stories';
 import { cellAt, launchWith, present, relaunch, type TestApp } from '../support/test-app';
 
@@ -46,7 +47,8 @@ describe('a deleted base page', () => {
       ...test,
       original: story,
       restore: () => test.app.edits.restorePage('park', binnedId(test)),
-      fillItsPlace: () => test.app.edits.saveCell('park', cellAt(test.story('park'), 3).id, { label: 'New' }),
+      fillItsPlace: () =>
+        saveCell(test.app.edits, 'park', cellAt(test.story('park'), 3).id, { label: 'New' }),
     };
   }
 
@@ -102,14 +104,14 @@ describe('a new extra page', () => {
     ['swipe', 8],
   ] as const)('in %s has %i cells, and no link leads to it', async (style, cellCount) => {
     const test = await launchWith([park(style)]);
-    const story = present(await test.app.edits.addPage('park', makeCell({ label: 'More' })));
+    const story = present(await saveNewPage(test.app.edits, 'park', makeCell({ label: 'More' })));
     expect(linePages(story).at(-1)).toMatchObject({ kind: 'extra', cells: { length: cellCount } });
     expect(story.line.filter(({ linkCellId }) => linkCellId)).toEqual([]);
   });
 
   it('is refused while it is blank', async () => {
     const test = await launchWith([park('arrows')]);
-    expect(await test.app.edits.addPage('park', makeCell())).toBeNull();
+    expect(await saveNewPage(test.app.edits, 'park', makeCell())).toBeNull();
     expect([labels(test), test.notice()]).toEqual([LABELS, expect.stringMatching(/^A new page needs words/)]);
   });
 
@@ -134,7 +136,7 @@ describe('a duplicate', () => {
     const { edits, media } = test.app;
     const imageId = await media.attachPhoto('draft', 'file:///tmp/photo', 'user');
     const audio = media.attachRecording('draft', { uri: 'file:///tmp/a', extension: 'm4a', durationMs: 900 });
-    await edits.saveCell('park', cellAt(test.story('park'), 3).id, { imageId, audio });
+    await saveCell(edits, 'park', cellAt(test.story('park'), 3).id, { imageId, audio });
     const copy = present(await edits.duplicateStory('park'));
     return { ...test, zoo, copy, imageId, audio };
   }
@@ -188,9 +190,9 @@ describe('Delete forever', () => {
     const { edits, media } = test.app;
     const cellId = cellAt(test.story('park'), 1).id;
     const imageId = await media.attachPhoto('draft', 'file:///tmp/photo', 'user');
-    await edits.saveCell('park', cellId, { imageId });
+    await saveCell(edits, 'park', cellId, { imageId });
     expect(await edits.deleteImage(imageId)).toBeNull();
-    await edits.saveCell('park', cellId, { imageId: null });
+    await saveCell(edits, 'park', cellId, { imageId: null });
     expect(await edits.deleteImage(imageId)).not.toBeNull();
     expect([test.disk.media.size, test.state().images, test.state().history.undo]).toEqual([0, {}, []]);
   });
@@ -198,7 +200,7 @@ describe('Delete forever', () => {
 
 it('Undo brings back the previous label and says what it undid', async () => {
   const test = await launchWith([park('pages')]);
-  await test.app.edits.saveCell('park', cellAt(test.story('park'), 1).id, { label: 'We stayed in' });
+  await saveCell(test.app.edits, 'park', cellAt(test.story('park'), 1).id, { label: 'We stayed in' });
   await test.app.history.undo();
   expect([labels(test), test.notice()]).toEqual([LABELS, 'Undid a cell edit in “The park”.']);
 });
@@ -206,6 +208,6 @@ it('Undo brings back the previous label and says what it undid', async () => {
 it('edits made at once each build on the one before', async () => {
   const story = park('swipe');
   const test = await launchWith([story]);
-  await Promise.all(story.line.map(({ id }) => test.app.edits.saveCell('park', id, { label: id })));
+  await Promise.all(story.line.map(({ id }) => saveCell(test.app.edits, 'park', id, { label: id })));
   expect(labels(await relaunch(test))).toEqual(story.line.map(({ id }) => id));
 });

@@ -5,6 +5,7 @@ import { liveCells } from '@/rules/story/story';
 import type { Content } from '@/types/content';
 import { STYLES, type Mask } from '@/types/story';
 
+import { saveCell } from '../support/cell-edits';
 import { anyMask, pick } from '../support/random-edits';
 import { makeStory } from '../support/stories';
 import { cellAt, launchWith, present, relaunch, type TestApp } from '../support/test-app';
@@ -159,7 +160,7 @@ describe('Show everything for now', () => {
       (t) => t.app.masks.maskSlot('park', { visibility: 'hidden' }),
       true,
     ],
-    ['outlasts a new label', (t) => t.app.edits.saveCell('park', firstCell(t), { label: 'Hi' }), true],
+    ['outlasts a new label', (t) => saveCell(t.app.edits, 'park', firstCell(t), { label: 'Hi' }), true],
   ])('%s', async (_name, change, stillOn) => {
     const test = await showingEverything();
     await change(test);

@@ -1,6 +1,7 @@
 import { stepInSight } from '@/store/history';
 import type { CurrentScreen } from '@/types/navigation';
 
+import { saveCell } from '../support/cell-edits';
 import { makeStory } from '../support/stories';
 import { cellAt, launchWith, present, relaunch, type TestApp } from '../support/test-app';
 
@@ -29,7 +30,7 @@ const ANYWHERE = ['library', 'grid', 'bin'];
 const IN_STORY = [...ANYWHERE, 'player', 'pages', 'form'];
 
 it.each<[string, (test: TestApp) => Promise<unknown>, string[]]>([
-  ['a cell edit', ({ app }) => app.edits.saveCell('park', FIRST, { label: 'New' }), [...IN_STORY, 'cell']],
+  ['a cell edit', ({ app }) => saveCell(app.edits, 'park', FIRST, { label: 'New' }), [...IN_STORY, 'cell']],
   ['a reorder', ({ app }) => app.edits.movePage('park', FIRST, 1), IN_STORY],
   ['a swap of two stories', ({ app }) => app.edits.moveStory('park', ZOO), ANYWHERE],
   ['a setting', ({ app }) => app.edits.changeSettings({ voice: 'male' }), [...ANYWHERE, 'settings']],
@@ -92,7 +93,7 @@ it('the first picture saved in a cell that is not hidden becomes the cover, and 
     [3, { visibility: 'hidden' }],
   ] as const) {
     covers.push(
-      (await test.app.edits.saveCell('park', cellAt(test.story('park'), position).id, change))?.coverImageId,
+      (await saveCell(test.app.edits, 'park', cellAt(test.story('park'), position).id, change))?.coverImageId,
     );
   }
   expect(covers).toEqual([null, 'library:dog', 'library:dog', 'library:dog']);

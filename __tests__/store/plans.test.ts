@@ -1,6 +1,7 @@
 import { newCellAt } from '@/rules/story/page-edits';
 import type { PlanKind } from '@/types/story';
 
+import { saveCell, saveNewPage } from '../support/cell-edits';
 import { masksOf } from '../support/masks';
 import { makeStory } from '../support/stories';
 import { cellAt, launchWith, present, relaunch } from '../support/test-app';
@@ -44,7 +45,7 @@ it.each([
   ['fade', 'SSSSSSS74'],
 ] as const)('a new cell joins %s', async (kind, expected) => {
   const test = await atStep2(kind);
-  await test.edits.addPage('park', { ...newCellAt(test.story('park').line, 8, 'new'), label: 'More' });
+  await saveNewPage(test.edits, 'park', { ...newCellAt(test.story('park').line, 8, 'new'), label: 'More' });
   expect(test.now()).toBe(expected);
   await test.masks.endPlan('park');
   expect(test.now()).toBe('SSSSSSSSS');
@@ -60,7 +61,7 @@ it('the masks follow the line through a reorder and a deletion', async () => {
 
 it('a plan survives an edit, a move, a duplicate and a relaunch', async () => {
   const test = await atStep2('grow');
-  await test.edits.saveCell('park', test.idAt(5), { label: 'Other words' });
+  await saveCell(test.edits, 'park', test.idAt(5), { label: 'Other words' });
   await test.edits.moveStory('park', { style: 'swipe', slotIndex: 3 });
   const copy = present(await test.edits.duplicateStory('park'));
   const later = await relaunch(test);

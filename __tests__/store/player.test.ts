@@ -3,6 +3,7 @@ import { maskedStoriesOf } from '@/store/app-state';
 import type { Settings } from '@/types/settings';
 import { STYLES, type Cell, type Story, type Style } from '@/types/story';
 
+import { saveCell } from '../support/cell-edits';
 import { settled } from '../support/manual-clock';
 import { LABELS, makeStory, type StoryPlan } from '../support/stories';
 import { cellAt, launchWith, present } from '../support/test-app';
@@ -15,12 +16,7 @@ const linkFrom = (position: number, extra: Partial<Cell> = {}): StoryPlan => ({
   sides: { more: [{ label: 'More', ...extra }] },
 });
 
-async function playing(
-  style: Style,
-  plan?: StoryPlan,
-  settings?: Partial<Settings>,
-  others: Story[] = [],
-) {
+async function playing(style: Style, plan?: StoryPlan, settings?: Partial<Settings>, others: Story[] = []) {
   const story = makeStory(style, { id: 'park', ...plan });
   const test = await launchWith([story, ...others], { tracking: true, ...settings });
   const { player, activity } = test.app;
@@ -251,7 +247,11 @@ it('plays a sample without storing or logging it, and leaves it for the Library'
   expect(test.app.player.currentView()?.cell?.label).toBe('It was sunny');
   test.app.player.goHome();
   expect(test.sound.said()).toEqual(['The park', 'We went out']);
-  expect([test.state().screen.name, test.state().stories, await test.app.activity.read(null)]).toEqual(['Library', {}, []]);
+  expect([test.state().screen.name, test.state().stories, await test.app.activity.read(null)]).toEqual([
+    'Library',
+    {},
+    [],
+  ]);
 });
 
 it.each([
@@ -261,7 +261,7 @@ it.each([
   const test = await playing('arrows', { cells: { 1: HIDDEN } });
   await test.unlock();
   test.app.player.show('park', cellAt(test.story('park'), 4).id);
-  await test.app.edits.saveCell('park', cellAt(test.story('park'), 4).id, change);
+  await saveCell(test.app.edits, 'park', cellAt(test.story('park'), 4).id, change);
   test.app.lock.leaveEditMode();
   expect([test.label(), test.sound.said()]).toEqual([label, []]);
 });

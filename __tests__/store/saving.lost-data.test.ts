@@ -2,6 +2,7 @@ import { seal } from '@/rules/storage/envelope';
 import { HEALTHY_STORAGE } from '@/store/storage-health';
 import { DEFAULT_SETTINGS } from '@/types/settings';
 
+import { saveCell } from '../support/cell-edits';
 import { NO_ROOM, copyOf, cutOffsOf, keyOf, type Disk } from '../support/fake-storage';
 import { settled } from '../support/manual-clock';
 import { makeStory } from '../support/stories';
@@ -24,7 +25,7 @@ async function usedDevice() {
     extension: 'm4a',
     durationMs: 900,
   });
-  await edits.saveCell('park', cellAt(test.story('park'), 1).id, { imageId, audio });
+  await saveCell(edits, 'park', cellAt(test.story('park'), 1).id, { imageId, audio });
   await settled();
   return { ...test, imageId, files: new Map(test.disk.media) };
 }

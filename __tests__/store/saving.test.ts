@@ -2,6 +2,7 @@ import { countTo } from '@/rules/numbers';
 import { FORMAT } from '@/rules/storage/envelope';
 import type { Story } from '@/types/story';
 
+import { saveCell } from '../support/cell-edits';
 import { FULL_DEVICE, NO_ROOM, copyOf, keyOf } from '../support/fake-storage';
 import { settled } from '../support/manual-clock';
 import { makeStory } from '../support/stories';
@@ -34,7 +35,7 @@ describe('a save that fails', () => {
   it('on a full device changes nothing, leaves no file, and takes the same draft once there is room', async () => {
     const test = await launchWith([makeStory('arrows', { id: 'park' })]);
     const imageId = await test.app.media.attachPhoto('draft', 'file:///tmp/photo', 'camera');
-    const save = () => test.app.edits.saveCell('park', firstCell(test), { imageId });
+    const save = () => saveCell(test.app.edits, 'park', firstCell(test), { imageId });
     const [content, disk] = [test.content(), copyOf(test.disk)];
     test.storage.setFault({ after: 2, lands: false, then: 'none' });
     expect(await save()).toBeNull();
@@ -58,10 +59,10 @@ describe('a save that fails', () => {
   });
 
   it.each<[string, (test: TestApp) => Promise<unknown>]>([
-    ['an opacity of 1', (test) => test.app.edits.saveCell('park', firstCell(test), { dimOpacity: 1 })],
+    ['an opacity of 1', (test) => saveCell(test.app.edits, 'park', firstCell(test), { dimOpacity: 1 })],
     [
       'a length that is no number',
-      (test) => test.app.edits.saveCell('park', firstCell(test), { audio: { ...audio, durationMs: NaN } }),
+      (test) => saveCell(test.app.edits, 'park', firstCell(test), { audio: { ...audio, durationMs: NaN } }),
     ],
     ['a rate out of range', (test) => test.app.edits.changeSettings({ rate: 9 })],
     ['a title of megabytes', (test) => test.app.edits.renameStory('park', 'x'.repeat(2_000_000))],
@@ -76,7 +77,7 @@ describe('a save that fails', () => {
 describe('a file', () => {
   it('that an edit let go of is deleted at the next launch, and not while undo can want it', async () => {
     const test = await launchWithRecording();
-    await test.app.edits.saveCell('park', firstCell(test), { audio: null });
+    await saveCell(test.app.edits, 'park', firstCell(test), { audio: null });
     await test.clock.advance(60_000);
     expect(filesOf(test)).toEqual(['old.m4a']);
     const later = await relaunch(test);
@@ -90,7 +91,7 @@ describe('a file', () => {
       ['park', ['old.m4a']],
       ['copy', []],
     ] as const) {
-      await test.app.edits.saveCell(storyId, firstCell(test, storyId), { audio: null });
+      await saveCell(test.app.edits, storyId, firstCell(test, storyId), { audio: null });
       test = await relaunch(test);
       expect(filesOf(test)).toEqual(files);
     }
@@ -98,7 +99,7 @@ describe('a file', () => {
 
   it('that an undo took back stays, even if its story is then lost', async () => {
     const test = await launchWithRecording();
-    await test.app.edits.saveCell('park', firstCell(test), { audio: null });
+    await saveCell(test.app.edits, 'park', firstCell(test), { audio: null });
     await test.app.history.undo();
     await settled();
     for (const key of test.disk.store.keys()) if (key.includes('park')) test.disk.store.delete(key);
@@ -110,7 +111,7 @@ describe('a file', () => {
     const test = await launchWithRecording();
     await test.app.saving.expectFiles(['used.m4a', 'unused.png']);
     for (const name of ['used.m4a', 'unused.png']) test.disk.media.set(name, 'imported');
-    await test.app.edits.saveCell('park', 'more', { audio: { ...audio, localUri: 'used.m4a' } });
+    await saveCell(test.app.edits, 'park', 'more', { audio: { ...audio, localUri: 'used.m4a' } });
     const later = await relaunch(test);
     expect([filesOf(later), later.state().images]).toEqual([['old.m4a', 'used.m4a'], {}]);
     await test.app.saving.dropFiles(['used.m4a', 'unused.png']);
@@ -204,7 +205,7 @@ it('no value nears 1 MB in a story of thousands of the longest cells, and an edi
     makeStory('swipe', { id: 'park', more: countTo(3000).map(() => longest), sides }),
   ]);
   const keys = new Set(test.disk.store.keys());
-  await test.app.edits.saveCell('park', cellAt(test.story('park'), 2000).id, { label: 'Changed' });
+  await saveCell(test.app.edits, 'park', cellAt(test.story('park'), 2000).id, { label: 'Changed' });
   await settled();
   const sizes = [...test.disk.store.values()].map((value) => Buffer.byteLength(value));
   expect(Math.max(...sizes)).toBeLessThan(300_000);

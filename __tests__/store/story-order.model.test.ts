@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 
+import { insertRow, pasteRows } from '@/rules/drafts/rows';
 import { screensOf } from '@/rules/player/player-view';
-import { insertCell } from '@/rules/story/page-edits';
 import { linePages } from '@/rules/story/pages';
 import { cellsOf } from '@/rules/story/story';
 import { STYLES, type Style } from '@/types/story';
 
+import { saveCell, saveNewPage } from '../support/cell-edits';
 import { bySwitch } from '../support/scanning';
 import { LABELS, makeCell, makeStory } from '../support/stories';
 import { launchWith, present, type TestApp } from '../support/test-app';
@@ -43,28 +44,27 @@ const pageStart = (model: Model, pick: number) => (pick % model.list.length) & -
 const EDITS: Record<string, Edit> = {
   add({ app }, model, _pick, label) {
     append(model, [{ label, mask: 'shown' }]);
-    return app.edits.addPage('park', makeCell({ label }));
+    return saveNewPage(app.edits, 'park', makeCell({ label }));
   },
   insert({ app }, { list }, pick, label) {
     const index = pick % list.length;
     const blank = list.findIndex((entry, at) => at >= index && !entry.label);
     if (blank >= 0) list.splice(blank, 1);
     list.splice(index, 0, { label, mask: 'shown' });
-    const cell = makeCell({ label });
-    return app.edits.editStory('editStory', 'park', (story) => ({
-      ...story,
-      line: insertCell(story.line, index, cell),
-    }));
+    return app.edits.editStory('editStory', 'park', (story, context) => {
+      const withRow = insertRow(story, index, context);
+      return pasteRows(withRow, present(withRow.line[index]).id, [label], context);
+    });
   },
   fill(test, { list }, pick, label) {
     present(list[pick % list.length]).label = label;
-    return test.app.edits.saveCell('park', idAt(test, pick % list.length), { label });
+    return saveCell(test.app.edits, 'park', idAt(test, pick % list.length), { label });
   },
   mask(test, { list }, pick) {
     const entry = present(list[pick % list.length]);
     const others = (Object.keys(MASKS) as Entry['mask'][]).filter((mask) => mask !== entry.mask);
     entry.mask = present(others[Math.floor(pick / 7) % others.length]);
-    return test.app.edits.saveCell('park', idAt(test, pick % list.length), MASKS[entry.mask]);
+    return saveCell(test.app.edits, 'park', idAt(test, pick % list.length), MASKS[entry.mask]);
   },
   moveEarlier(test, model, pick) {
     const start = pageStart(model, pick);

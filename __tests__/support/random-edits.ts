@@ -4,6 +4,7 @@ import { binOf } from '@/rules/story/bin';
 import { liveCells, liveStories } from '@/rules/story/story';
 import { STYLES, VISIBILITIES, type Mask, type Story } from '@/types/story';
 
+import { saveCell, saveNewPage, saveSidePage } from './cell-edits';
 import { LABELS, makeCell } from './stories';
 import { present, type TestApp } from './test-app';
 
@@ -68,22 +69,22 @@ export const EDITS = {
   move: plain((edits, target) => edits.moveStory(target.id, slotFor(target))),
   duplicate: plain((edits, { id }) => edits.duplicateStory(id)),
   deleteStory: plain((edits, { id }) => edits.deleteStory(id)),
-  type: plain((edits, { id, cellId, text, mask }) => edits.saveCell(id, cellId, { label: text, ...mask })),
+  type: plain((edits, { id, cellId, text, mask }) => saveCell(edits, id, cellId, { label: text, ...mask })),
   deletePage: plain((edits, { id, cellId }) => edits.deletePage(id, cellId)),
   reorder: plain((edits, { id, cellId, first }) => edits.movePage(id, cellId, first % 2 ? 1 : -1)),
   addPage: ofStory(({ app: { edits } }, { id, first }) => {
     const cell = makeCell({ label: 'More' });
-    return () => (first % 2 ? edits.addPage(id, cell) : edits.addSidePage(id, cell));
+    return () => (first % 2 ? saveNewPage(edits, id, cell) : saveSidePage(edits, id, cell));
   }),
   addMedia: ofStory(async (test, { id, cellId }) => {
     const recording = { uri: 'file:///tmp/recording', extension: 'm4a', durationMs: 900 };
     const audio = test.app.media.attachRecording('draft', recording);
     const imageId = await takePhoto(test);
-    return () => test.app.edits.saveCell(id, cellId, { imageId, audio });
+    return () => saveCell(test.app.edits, id, cellId, { imageId, audio });
   }),
   removeMedia: ofStory(({ app }, { id, story }) => {
     const cell = liveCells(story).find(({ audio }) => audio);
-    return cell && (() => app.edits.saveCell(id, cell.id, { imageId: null, audio: null }));
+    return cell && (() => saveCell(app.edits, id, cell.id, { imageId: null, audio: null }));
   }),
   restore({ app: { edits }, state }, { first }) {
     const item = pick(binOf(state().stories), first);

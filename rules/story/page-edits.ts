@@ -64,12 +64,6 @@ export function joinLine(story: Story, cellId: string, context: EditContext): St
   return page.kind === 'side' ? addPage(withoutSidePage(story, page), page.cells, context) : story;
 }
 
-/** Pushes the later cells along as far as the next blank place, or onto a new page. */
-export function insertCell(line: Cell[], index: number, cell: Cell): Cell[] {
-  const blankAt = line.findIndex((each, at) => at >= index && isBlank(each));
-  return spliced(blankAt < 0 ? line : spliced(line, blankAt, 1, []), index, 0, [cell]);
-}
-
 /** Closes the gap that a cell leaves, and keeps the line at eight places or more. */
 export function removeCell(line: Cell[], cellId: string, context: EditContext): Cell[] {
   const rest = line.filter(({ id }) => id !== cellId);

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { countTo } from '@/rules/numbers';
 import { liveStories } from '@/rules/story/story';
 
+import { saveCell } from '../../support/cell-edits';
 import {
   backupOf,
   deviceHolding,
@@ -66,7 +67,7 @@ describe('on a device with stories', () => {
     const { park, zoo } = linkedStories();
     const test = await deviceWith([park, zoo]);
     const backup = await backupOf(test);
-    await test.app.edits.saveCell(park.id, cellAt(park, 2).id, { label: 'It rained' });
+    await saveCell(test.app.edits, park.id, cellAt(park, 2).id, { label: 'It rained' });
 
     const offer = await importInto(test, backup);
     expect(offer?.found).toEqual([
@@ -97,7 +98,7 @@ describe('on a device with stories', () => {
     const { park, zoo } = linkedStories();
     const test = await deviceWith([park, zoo]);
     const backup = await backupOf(test);
-    await test.app.edits.saveCell(park.id, cellAt(park, 1).id, { linkCellId: cellAt(zoo, 4).id });
+    await saveCell(test.app.edits, park.id, cellAt(park, 1).id, { linkCellId: cellAt(zoo, 4).id });
     await importInto(test, backup);
     expect(addedTo(test, park, zoo).map(({ title }) => title)).toEqual(['The park']);
   });
