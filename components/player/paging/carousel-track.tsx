@@ -12,6 +12,9 @@ import type { TrackProps } from './track';
 const easing = Easing.bezier(...PAGING.easing);
 const renderItem = ({ item }: { item: number }) => <Page index={item} />;
 
+/** Its pages are costly to mount in mid-slide. This keeps all three screens of a tablet's eight cells. */
+const LEAST_REACH = 2;
+
 // The press rule alone tells a swipe from a tap. `scrollEnabled` reaches the carousel's own gesture only when
 // the carousel is drawn again, so that gesture also asks for more travel than any screen allows.
 const BEYOND_ANY_SCREEN = 100_000;
@@ -47,7 +50,7 @@ const FollowingCarousel = memo(function FollowingCarousel({ ref, stage, count, i
         scrollOffsetValue={offset}
         data={countTo(count)}
         defaultIndex={index}
-        renderWindowSize={reach + 1}
+        renderWindowSize={Math.max(reach, LEAST_REACH) + 1}
         style={{ width: stage.width, height: stage.height }}
         itemSize={pageWidth}
         itemAnimation={placePage}
