@@ -89,7 +89,7 @@ export async function launch(platform = Platform.OS) {
   const now = Date.now();
   jest.clearAllTimers();
   jest.setSystemTime(now);
-  ExpoKeyEvent.removeAllListeners('onKeyPress');
+  for (const event of ['onKeyPress', 'onKeyRelease'] as const) ExpoKeyEvent.removeAllListeners(event);
   ExpoKeyEvent.removeAllListeners('onKeyRelease');
   for (const memory of [system.stateListeners, disk.unwrittenRows, audio.players]) memory.clear();
   Object.assign(speech, { queue: [], startUp: null, isShutDown: false });

@@ -8,8 +8,8 @@ const mockNative = {
   send: async (_event: { key: string; repeat?: boolean }) => {},
   startListening: jest.fn((): number => mockNative.views++),
   stopListening: () => (mockNative.views = 0),
-  addListener: jest.fn((_name: string, listener: () => Promise<void>) => {
-    mockNative.send = listener;
+  addListener: jest.fn((name: string, listener: () => Promise<void>) => {
+    if (name === 'onKeyPress') mockNative.send = listener;
     return { remove() {} };
   }),
 };
@@ -44,7 +44,7 @@ it('shares one native subscription, and ends it with the last listener', async (
   const [stopFirst, stopSecond] = [listen(), listen()];
   await mockNative.send({ key: 'Space' });
   expect(listener).toHaveBeenCalledTimes(2);
-  expect(mockNative.addListener).toHaveBeenCalledTimes(1);
+  expect(mockNative.addListener.mock.calls.map(([name]) => name)).toEqual(['onKeyPress', 'onKeyRelease']);
   stopFirst();
   expect(mockNative.views).toBe(1);
   stopSecond();
