@@ -30,6 +30,7 @@ export function createVoice({ state, services, overlays, media }: Needs) {
   const endListeners = new Set<(outcome: MessageOutcome) => void>();
   /** Settles the message that is being said. */
   let current: ((outcome: MessageOutcome) => void) | null = null;
+  let hasBegun = false;
 
   function speak(text: string, options: SoundOptions) {
     const { voice, rate } = state.getState().settings;
@@ -92,11 +93,10 @@ export function createVoice({ state, services, overlays, media }: Needs) {
   function say(message: Message, onBegun?: () => void): Promise<MessageOutcome> {
     return new Promise((resolve) => {
       const isCurrent = () => current === resolve;
-      let hasBegun = false;
       function onStart() {
-        if (hasBegun) return;
+        if (hasBegun || !isCurrent()) return;
         hasBegun = true;
-        if (isCurrent()) slowTimer.stop();
+        slowTimer.stop();
         overlays.succeeded(SLOW_NOTICE);
         overlays.succeeded(FAILURE_NOTICE);
         onBegun?.();
@@ -104,6 +104,7 @@ export function createVoice({ state, services, overlays, media }: Needs) {
 
       current?.('stopped');
       current = resolve;
+      hasBegun = false;
       slowTimer.start(VOICE_PATIENCE.notice, () => overlays.warn(t('speech.slow'), SLOW_NOTICE));
       // The engine is called before anything is drawn or logged.
       void sound(message, { volume: 1, onStart }, isCurrent).then((outcome) => {
@@ -147,8 +148,8 @@ export function createVoice({ state, services, overlays, media }: Needs) {
     preview,
     prepare,
     stop: () => silence('stopped'),
-    /** Ends the message as if it had run its course. */
-    skip: () => silence('finished'),
+    /** Ends the message as if it had run its course. One that has not been heard is only stopped, so no line is lost. */
+    skip: () => silence(hasBegun ? 'finished' : 'stopped'),
     /** Told whenever a message has ended and no other has taken its place. Gives a way to stop listening. */
     onMessageEnded(listener: (outcome: MessageOutcome) => void) {
       endListeners.add(listener);

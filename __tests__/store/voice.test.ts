@@ -59,6 +59,14 @@ describe('a slow engine', () => {
     expect(onBegun).not.toHaveBeenCalled();
   });
 
+  it('is not counted as heard when a switch skips it before it starts', async () => {
+    const { voice, clock } = await setUp();
+    const outcome = voice.say({ text: 'I went' });
+    await clock.advance(1500);
+    voice.skip();
+    expect(await outcome).toBe('stopped');
+  });
+
   it('loses its notice when the message is stopped', async () => {
     const { voice, clock, notice } = await setUp();
     void voice.say({ text: 'I went' });
@@ -182,6 +190,7 @@ describe('a preview', () => {
     voice.onMessageEnded(() => void voice.preview('Next'));
     void voice.say({ text: 'One' });
     void voice.say({ text: 'Two' });
+    await engine.report('started');
     await voice.preview('Too early');
     engine.stop.mockClear();
     voice.skip();
