@@ -70,7 +70,6 @@ export function createCodeDialog({ state, services, overlays, editCode, unlock, 
 
     /** `then` runs once edit mode is on, and never if the dialog is closed first. */
     askForCode(then?: () => void) {
-      overlays.clearNotice();
       overlays.openSheet({ kind: 'unlock' });
       onUnlocked = then;
     },

@@ -32,6 +32,7 @@ export function createKeys({ state, services, overlays, scanner, player }: Needs
   const actingKeys = new Map<string, 'A' | 'B'>();
 
   const lastEndedAt: Record<'A' | 'B', number | null> = { A: null, B: null };
+  let lastToAct: 'A' | 'B' | null = null;
 
   /** Called as a switch's press begins. What it gives back carries the press out, and tells whether it acted. */
   function aimSwitch(which: 'A' | 'B') {
@@ -39,10 +40,11 @@ export function createKeys({ state, services, overlays, scanner, player }: Needs
     return ({ beganAt, endedAt }: PressTimes) => {
       const { switchCount, repeatGuardMs } = state.getState().settings;
       const selects = switchCount === 1 || which === 'B';
-      if (isSwitchBounce({ beganAt, lastEndedAt: lastEndedAt[which], selects }, repeatGuardMs)) return false;
-      const hasActed = overlays.closeTop() || press();
-      if (hasActed) lastEndedAt[which] = endedAt;
-      return hasActed;
+      const judged = { beganAt, lastEndedAt: lastEndedAt[which], selects, followsOther: lastToAct !== which };
+      if (isSwitchBounce(judged, repeatGuardMs) || !(overlays.closeTop() || press())) return false;
+      lastEndedAt[which] = endedAt;
+      lastToAct = which;
+      return true;
     };
   }
 

@@ -42,12 +42,13 @@ export function createOverlays({ state, services }: Core) {
     /** Only for someone who has shown that they are an editor. */
     renewTimeLimit,
     closeSheet,
+    // A sheet or a question takes down an older notice, which could lie over its buttons.
     openSheet(sheet: Sheet) {
       if (!state.getState().sheet) renewTimeLimit();
-      state.setState({ sheet });
+      state.setState({ sheet, notice: null });
       keepSheetAwake();
     },
-    ask: (question: Question) => state.setState({ question }),
+    ask: (question: Question) => state.setState({ question, notice: null }),
     /** False when nothing was open. */
     closeTop(): boolean {
       const now = state.getState();

@@ -39,7 +39,16 @@ export function createScanPace({ state, services, voice }: Core & { voice: Voice
     }
   }
 
-  watch(state, (now) => now.messageSince, timer.stop);
+  watch(
+    state,
+    (now) => now.messageSince,
+    (since) => {
+      if (since === null) return;
+      timer.stop();
+      // A preview that was still waiting its turn would only echo the message that was chosen here.
+      if (stop) stop.name = null;
+    },
+  );
   voice.onMessageEnded((outcome) => {
     if (stop) stop.held = outcome === 'finished';
     keepTime();

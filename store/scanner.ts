@@ -22,7 +22,7 @@ interface Session {
   scan: ScanState;
   /** The position that the scan last put the player at. Any other was reached by hand. */
   position: number | undefined;
-  /** The position just after the cell that was last told. */
+  /** The position just after the cell that is being told, or was last. */
   toldUpTo: number;
 }
 
@@ -77,10 +77,12 @@ export function createScanner(needs: Needs) {
   }
 
   async function tell(current: Session, position: number) {
-    const step = await player.tap(position, 'scan');
-    if (session !== current || step?.scanned !== position) return;
+    if (!player.takesTap(position)) return;
+    // Switch A may move on during the message, and the round must not then change under the ring.
     current.toldUpTo = position + 1;
-    if (state.getState().settings.switchCount === 2) return;
+    const wasTold = (await player.tap(position, 'scan'))?.scanned === position;
+    if (!wasTold && current.scan.focus === scanId.cell(position)) current.toldUpTo = position;
+    if (session !== current || !wasTold || state.getState().settings.switchCount === 2) return;
     const { targets, resume } = roundOf(current);
     const next = targets[targets.findIndex(({ id }) => id === scanId.cell(position)) + 1];
     highlight(current, next?.id ?? resume, true);

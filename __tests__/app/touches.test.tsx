@@ -1,12 +1,13 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Dimensions, Platform } from 'react-native';
+import { Dimensions, Keyboard, Platform } from 'react-native';
 
 import { navigator } from '@/app/navigation';
 import { Root } from '@/app/root';
 import { LaterFingers } from '@/components/ui/presses/later-fingers';
 import { LaterFingers as AndroidLaterFingers } from '@/components/ui/presses/later-fingers.android';
+import { lineageOf } from '@/components/ui/presses/press-target';
 import { createApp } from '@/store/create-app';
 import type { Settings } from '@/types/settings';
 import { STYLES, type Style } from '@/types/story';
@@ -107,6 +108,31 @@ describe.each(['ios', 'android'] as const)('on %s', (system) => {
     fireEvent(zone, system === 'ios' ? 'accessibilityTap' : 'click', { target: viewOf(zone), timeStamp: 0 });
     await wait(0);
     expect(state().screen.name).toBe('HomeGrid');
+  });
+
+  it('the bounce of a tap that closed the code dialog is no press of a touch switch', async () => {
+    const { app, play, tap, state } = await start('arrows', { scanning: true, scanInput: 'touch' });
+    act(() => app.lock.askForCode());
+    await tap('cancel');
+    await play(stroke(middle('cancel'), { afterMs: 150 }));
+    expect([state().sheet, state().screen.name]).toEqual([null, 'Library']);
+    await play(stroke(middle('cancel'), { afterMs: 400 }));
+    expect(state().screen.name).toBe('HomeGrid');
+  });
+
+  it('a bounce that lands on a text field puts the keyboard away, and a tap there does not', async () => {
+    const { play, tap } = await start('arrows');
+    await tap('set-arrows', 'back');
+    const dismiss = jest.spyOn(Keyboard, 'dismiss');
+    const dismissals = [];
+    for (const afterMs of [150, 400]) {
+      dismiss.mockClear();
+      await play(stroke({ x: 32, y: 70 }, { afterMs }));
+      const target = viewOf(screen.getByTestId('search'));
+      act(() => lineageOf(target).forEach(({ drawn }) => drawn.props.onFocus?.({ target })));
+      dismissals.push(dismiss.mock.calls.length);
+    }
+    expect(dismissals).toEqual([1, 0]);
   });
 
   it('a scroll that begins on a slider or a toggle changes nothing, and a drag or a tap does', async () => {

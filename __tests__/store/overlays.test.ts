@@ -24,3 +24,13 @@ it('a retry that works takes down its own problem notice, and no other', async (
   app.overlays.succeeded('save');
   expect(notice()).toBe('Page deleted');
 });
+
+it('a sheet or a question takes down an older notice', async () => {
+  const { app, notice } = await launch();
+  app.overlays.warn('Nothing was changed');
+  app.overlays.openSheet({ kind: 'unlock' });
+  expect(notice()).toBeUndefined();
+  app.overlays.warn('Nothing was changed');
+  app.overlays.ask({ title: 'Delete?', detail: '', confirmLabel: 'Delete', onConfirm: jest.fn() });
+  expect(notice()).toBeUndefined();
+});

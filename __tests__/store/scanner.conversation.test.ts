@@ -28,6 +28,14 @@ describe('a story of more than eight cells', () => {
     expect(test.sound.said()).toEqual([...LABELS, 'Ten', 'Eleven']);
   });
 
+  it('comes round to cell 8 again if it failed to speak', async () => {
+    const test = await inPlayer('arrows', {}, { more });
+    await test.watch(7);
+    test.sound.speech.failNext();
+    await test.select();
+    expect(await test.watch(3)).toEqual(['cell-8', 'more', 'home', 'cell-1']);
+  });
+
   it('offers no More when no later cell responds', async () => {
     const test = await inPlayer('arrows', {}, { more: [{ label: 'Nine', ...DISABLED }] });
     expect((await test.watch(8)).slice(-2)).toEqual(['cell-8', 'home']);
@@ -79,6 +87,36 @@ it('moving on with switch A while a linked cell speaks keeps the link', async ()
   for (const key of [B, A]) await test.pressKey(key);
   await test.sound.finish();
   expect([test.focus(), test.app.player.currentView()?.cell?.label]).toEqual(['cell-1', 'Side']);
+});
+
+describe('two switches that are quicker than the voice', () => {
+  it('open a story and say its third cell with no pause', async () => {
+    const test = await scanning('arrows', { switchCount: 2 });
+    await test.select();
+    for (const key of [B, A, A, B]) await test.pressKey(key);
+    expect(test.sound.said()).toEqual(['The park', 'I saw a dog']);
+  });
+
+  it.each([false, true])(
+    'step to the next cell during each message, with the talk bar %s',
+    async (talkBar) => {
+      const test = await inPlayer('pages', { switchCount: 2, talkBar }, { more: [{ label: 'Nine' }] });
+      for (let told = 0; told < 9; told += 1) {
+        await test.select();
+        await test.step();
+        await test.sound.finish();
+      }
+      expect(test.sound.said()).toEqual([...LABELS, 'Nine']);
+    },
+  );
+
+  it('hear no preview of a cell after it has been said', async () => {
+    const test = await inPlayer('arrows', { switchCount: 2, auditoryPreview: true });
+    await test.select();
+    await test.step();
+    await test.tell();
+    expect([test.sound.said(), test.sound.speech.sounding()]).toEqual([LABELS.slice(0, 2), null]);
+  });
 });
 
 describe('by hand, while scanning by key', () => {

@@ -13,6 +13,9 @@ const rect = (left: number, top: number, width: number, height: number): Rect =>
 const PLACES: [RegExp, Rect][] = [
   [/^(home|back)$/, rect(8, 8, 48, 48)],
   [/^lock$/, rect(334, 8, 48, 48)],
+  [/^search$/, rect(12, 64, 366, 48)],
+  [/^touch-switch$/, rect(0, 64, 390, 780)],
+  [/^cancel$/, rect(310, 170, 48, 48)],
   [/^set-arrows$/, rect(12, 120, 366, 225)],
   [/^set-pages$/, rect(12, 360, 366, 225)],
   [/^set-swipe$/, rect(12, 600, 366, 225)],

@@ -27,6 +27,7 @@ export function TouchSwitches() {
       key={index}
       steady
       ownPressEffect
+      testID="touch-switch"
       aria-label={t('scanSetup.switch', { which })}
       layer={LAYER.control + 1}
       aim={() => keys.aimSwitch(which)}

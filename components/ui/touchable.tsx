@@ -44,9 +44,9 @@ export function Touchable({
   const target = usePressTarget({
     kind: 'control',
     slack: keepsPress ? Infinity : steady ? PRESS.slack : PRESS.stillness,
-    repeats: repeatable,
+    // One touch switch after another is guarded as every switch is, and not by where it is touched.
+    repeats: aim ? 'switch' : repeatable,
     holdMs: hold?.ms,
-    isSwitch: !!aim,
     isBackdrop,
     layer,
     disabled,

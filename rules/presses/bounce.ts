@@ -25,10 +25,13 @@ interface SwitchPress {
   lastEndedAt: number | null;
   /** False for Switch A of two, which only moves. */
   selects: boolean;
+  /** The other switch has acted since this one last did. */
+  followsOther: boolean;
 }
 
-/** People step quickly, so a switch that only moves is guarded only when a longer time has been chosen. */
-export function isSwitchBounce({ beganAt, lastEndedAt, selects }: SwitchPress, repeatGuardMs: number) {
-  const isGuarded = selects || repeatGuardMs > PRESS.repeatMs;
+/** People step quickly, so a move, and a choice after one, are guarded only when a longer time has been chosen. */
+export function isSwitchBounce(press: SwitchPress, repeatGuardMs: number) {
+  const { beganAt, lastEndedAt, selects, followsOther } = press;
+  const isGuarded = (selects && !followsOther) || repeatGuardMs > PRESS.repeatMs;
   return isGuarded && lastEndedAt !== null && isWithin(beganAt, lastEndedAt, repeatGuardMs);
 }

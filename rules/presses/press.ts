@@ -18,8 +18,6 @@ export interface PressedControl<View> {
   repeats?: boolean | string;
   /** It has a second action, for a press of this length. */
   holdMs?: number;
-  /** A touch switch, which is guarded as every switch is and not by where it is touched. */
-  isSwitch?: boolean;
 }
 
 export interface DraggedArea<View> {
@@ -58,7 +56,7 @@ export function beginPress<View>(
     ...landing,
     area: area?.kind === 'pages' && !swiping ? null : area,
     from: point,
-    isBounce: !control?.isSwitch && isBounce(last, landing, repeatGuardMs),
+    isBounce: isBounce(last, landing, repeatGuardMs),
     isDragging: false,
     wait: null,
   };

@@ -104,12 +104,15 @@ describe('a bounce', () => {
   });
 
   it.each([
-    [true, 0, false],
-    [true, 350, true],
-    [false, 350, false],
-    [false, 1000, true],
-  ])('of a switch (selects: %s) under a guard of %i ms: %s', (selects, guardMs, expected) => {
-    expect(isSwitchBounce({ beganAt: 1200, lastEndedAt: 1000, selects }, guardMs)).toBe(expected);
+    [{}, 0, false],
+    [{}, 350, true],
+    [{ selects: false }, 350, false],
+    [{ selects: false }, 1000, true],
+    [{ followsOther: true }, 350, false],
+    [{ followsOther: true }, 1000, true],
+  ])('of a switch %j under a guard of %i ms: %s', (changes, guardMs, expected) => {
+    const press = { beganAt: 1200, lastEndedAt: 1000, selects: true, followsOther: false, ...changes };
+    expect(isSwitchBounce(press, guardMs)).toBe(expected);
   });
 });
 
