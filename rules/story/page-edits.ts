@@ -33,9 +33,6 @@ export function newCellAt(line: Cell[], index: number, id: string): Cell {
   return { ...blankCell(id), visibility: before?.visibility === 'hidden' ? 'hidden' : 'shown' };
 }
 
-/** The position that the first cell of an added page will have. */
-export const nextPagePosition = (story: Story) => pageCount(story) * cellsPerPage(story.style) + 1;
-
 /** Puts cells on a new page at the end of the line. */
 export function addPage(story: Story, cells: Cell[], context: EditContext): Story {
   const used = cells.slice(0, cells.findLastIndex((cell) => !isBlank(cell)) + 1);

@@ -12,7 +12,7 @@ export function patched<T extends object>(item: T, patch: Partial<T>): T {
   return keys.some((key) => patch[key] !== item[key]) ? { ...item, ...patch } : item;
 }
 
-export function mapChanged<T>(items: T[], change: (item: T, index: number) => T): T[] {
+function mapChanged<T>(items: T[], change: (item: T, index: number) => T): T[] {
   const next = items.map(change);
   return next.some((item, index) => item !== items[index]) ? next : items;
 }
