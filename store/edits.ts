@@ -114,8 +114,8 @@ export function createEdits({ state, services, saving: { save } }: Needs) {
         const blank = blankStory(slot, context);
         return seated(stories, completed(blank, fill(blank, context), context), context);
       }),
-    renameStory: (storyId: string, title: string) =>
-      editStory('renameStory', storyId, (story) => patched(story, { title })),
+    renameStory: (storyId: string, title: string, sound?: Pick<Story, 'audio' | 'spokenText'>) =>
+      editStory('renameStory', storyId, (story) => patched(story, { title, ...sound })),
     moveStory: (storyId: string, to: SlotAddress) =>
       change('moveStory', (content, context) => ({
         content: moveStory(content, storyId, to, context),

@@ -22,6 +22,8 @@ export const STATE_ICONS: Record<Appearance['state'], IconName> = {
 const FAINT = 0.35;
 /** From this height on, a card that is not drawn has room to name its state under its words. */
 const ROOM_FOR_STATE = 64;
+/** How far the badges on a small card's top edge reach into it. */
+const BADGE_REACH = SPACE.s;
 
 interface Props extends Size {
   saved: Appearance;
@@ -39,15 +41,22 @@ export function EditorMark({ saved, opacity, face, width, height }: Props) {
   return (
     <View style={[styles.outline, shape, state !== 'dimmed' && styles.dashed]}>
       {opacity < FAINT && (
-        <View style={[styles.inside, large && styles.roomy, large && opacity > 0 && styles.atFoot]}>
+        <View
+          style={[
+            styles.inside,
+            large && styles.roomy,
+            !namesState && styles.underBadges,
+            opacity > 0 && styles.atFoot,
+          ]}
+        >
+          {namesState && <Icon name={STATE_ICONS[state]} size={large ? 32 : 14} color="softText" />}
           <Reminder
             face={face}
             width={width}
-            height={height / (namesState || large ? 2 : 1)}
+            height={namesState || large ? height / 2 : height - BADGE_REACH}
             large={large}
             onCard={opacity > 0}
           />
-          {namesState && <Icon name={STATE_ICONS[state]} size={large ? 32 : 14} color="softText" />}
           {namesState && width >= 40 && (
             <Hint compact size={large ? 'lead' : 'caption'} numberOfLines={1}>
               {t(`states.${state}`)}
@@ -134,6 +143,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   roomy: { gap: SPACE.xs, padding: SPACE.s },
+  underBadges: { top: BADGE_REACH },
   atFoot: { justifyContent: 'flex-end' },
   onCard: { overflow: 'hidden', borderRadius: SPACE.s, backgroundColor: COLORS.ground },
   padded: { paddingHorizontal: SPACE.s, paddingVertical: SPACE.xs },
