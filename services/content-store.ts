@@ -1,8 +1,9 @@
+import { countTo } from '@/rules/numbers';
 import { assemble, ofKind } from '@/rules/storage/assembly';
 import { damageOf } from '@/rules/storage/damage';
 import { filesLetGo, filesTouched } from '@/rules/storage/files';
 import { format1PageName } from '@/rules/storage/format-1/records';
-import { nameOf, type StoredRecord } from '@/rules/storage/record-schema';
+import { nameOf } from '@/rules/storage/record-schema';
 import {
   changedIds,
   changedRecords,
@@ -22,7 +23,16 @@ type Needs = Pick<Services, 'store' | 'spareStore' | 'clock'>;
 /** A file system that does not answer must not keep anyone from their stories. */
 const SPARE_WAIT_MS = 2000;
 
-const releaseOf = (file: string): StoredRecord => ({ kind: 'released', file });
+/** An import lists all its files, and on a phone each record costs a row and a file of its own. */
+const FILES_PER_RECORD = 1000;
+
+const releasesOf = (files: string[]) =>
+  countTo(Math.ceil(files.length / FILES_PER_RECORD)).map((part) => ({
+    kind: 'released' as const,
+    part,
+    files: files.slice(part * FILES_PER_RECORD, (part + 1) * FILES_PER_RECORD),
+  }));
+
 const onlyRemoves = (changes: RecordChanges) => changes.size > 0 && ![...changes.values()].some(Boolean);
 
 function openSpareInTime({ spareStore, clock }: Needs): Promise<SpareCopy> | undefined {
@@ -40,7 +50,18 @@ export async function openContentStore(services: Needs) {
   const { storyRecords, altered, incomplete } = assembly;
   const records = [...store.records.values()];
   const noted = new Set(ofKind(records, 'noted').map(({ id }) => id));
-  const released = new Set(ofKind(records, 'released').map(({ file }) => file));
+  let releases = ofKind(records, 'released');
+  const released = () => releases.flatMap(({ files }) => files);
+
+  /** Commits the changes together with the list of released files, as these two change it. */
+  async function commitReleasing(changes: RecordChanges, letGo: string[], takenBack: string[]) {
+    const files = new Set([...released(), ...letGo]);
+    const dropped = takenBack.filter((file) => files.delete(file));
+    if (letGo.length + dropped.length === 0) return store.commit(changes);
+    const next = releasesOf([...files]);
+    await store.commit(new Map([...changes, ...removing(releases.map(nameOf)), ...putting(next)]));
+    releases = next;
+  }
 
   async function commit(before: Content, after: Content) {
     const own = changedRecords(before, after);
@@ -49,22 +70,18 @@ export async function openContentStore(services: Needs) {
       ...altered,
       ...changedIds(before.stories, after.stories).filter((id) => incomplete.has(id)),
     ];
-    const letGo = filesLetGo(before, after);
-    const takenBack = filesTouched(after, before).filter((file) => released.has(file));
-    await store.commit(
+    await commitReleasing(
       new Map([
         ...own,
         ...removing(rewritten.flatMap((id) => [...(storyRecords.get(id)?.keys() ?? [])])),
         ...putting(rewritten.flatMap((id) => after.stories[id] ?? []).flatMap(recordsOf)),
-        ...putting(letGo.map(releaseOf)),
-        ...removing(takenBack.map(releaseOf).map(nameOf)),
       ]),
+      filesLetGo(before, after),
+      filesTouched(after, before),
     );
     if (onlyRemoves(own)) store.pruneSpare();
     altered.clear();
     for (const id of rewritten) incomplete.delete(id);
-    for (const file of letGo) released.add(file);
-    for (const file of takenBack) released.delete(file);
   }
 
   /** What a deletion removes. A story that is still stored as it was read may have its pieces under other names. */
@@ -88,7 +105,7 @@ export async function openContentStore(services: Needs) {
     /** What could not be read, and no editor has seen yet. */
     damage: damageOf(assembly, store.unreadable).filter(({ id }) => !noted.has(id)),
     /** The files that edits had let go of before this launch. */
-    releasedFiles: [...released],
+    releasedFiles: released(),
     isNoted: (id: string) => noted.has(id),
     isNamedByUnreadable: (file: string) => store.unreadable.some(({ value }) => value.includes(file)),
     settle: store.settle,
@@ -102,15 +119,8 @@ export async function openContentStore(services: Needs) {
       return onlyRemoves(changes);
     },
 
-    async release(files: string[]) {
-      await store.commit(putting(files.map(releaseOf)));
-      for (const file of files) released.add(file);
-    },
-
-    async forgetReleased(files: string[]) {
-      await store.commit(removing(files.map(releaseOf).map(nameOf)));
-      for (const file of files) released.delete(file);
-    },
+    release: (files: string[]) => commitReleasing(new Map(), files, []),
+    forgetReleased: (files: string[]) => commitReleasing(new Map(), [], files),
 
     /** Records that an editor has seen these damages and files, and that records were restored. */
     note: (ids: string[]) =>

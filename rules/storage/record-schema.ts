@@ -24,8 +24,8 @@ export const recordSchema = v.variant('kind', [
   v.object({ kind: v.literal('slot'), storyId, slot: slotSchema }),
   imageRecord,
   settingsRecord,
-  /** A file that a committed edit let go of. */
-  v.object({ kind: v.literal('released'), file: v.string() }),
+  /** A part of the list of files that committed edits let go of. */
+  v.object({ kind: v.literal('released'), part: wholeFrom(0), files: v.array(v.string()) }),
   /** Damage, or a file without a story, that an editor has seen. */
   v.object({ kind: v.literal('noted'), id: v.string() }),
   /** Records were brought back, and no editor has seen that yet. */
@@ -54,7 +54,7 @@ export function nameOf(record: StoredRecord): string {
     case 'image':
       return `image-${record.image.id}`;
     case 'released':
-      return `released-${record.file}`;
+      return `released-${record.part}`;
     case 'noted':
       return `noted-${record.id}`;
     default:

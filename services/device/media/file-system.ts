@@ -3,9 +3,14 @@ export const SCRATCH_FOLDER = 'Scratch';
 
 export const loadFileSystem = () => import('expo-file-system');
 
-export async function scratchFile(name: string) {
-  const { Directory, File, Paths } = await loadFileSystem();
+export async function scratchFolder() {
+  const { Directory, Paths } = await loadFileSystem();
   const folder = new Directory(Paths.cache, SCRATCH_FOLDER);
   folder.create({ idempotent: true });
-  return new File(folder, name);
+  return folder;
+}
+
+export async function scratchFile(name: string) {
+  const { File } = await loadFileSystem();
+  return new File(await scratchFolder(), name);
 }

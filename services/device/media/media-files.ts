@@ -2,7 +2,7 @@ import type { File } from 'expo-file-system';
 
 import type { MediaFiles } from '@/services/interfaces/media';
 
-import { loadFileSystem, SCRATCH_FOLDER, scratchFile } from './file-system';
+import { loadFileSystem, SCRATCH_FOLDER, scratchFolder } from './file-system';
 
 /** Where the libraries leave their files. The rest of the cache, such as fonts, may be in use. */
 const TEMPORARY_FOLDERS = [SCRATCH_FOLDER, 'Audio', 'ExpoAudio', 'Camera', 'ImageManipulator', 'ImagePicker'];
@@ -24,36 +24,35 @@ function deleteIfPresent(entry: { exists: boolean; delete(): void }) {
   if (entry.exists) entry.delete();
 }
 
-/** Filled aside and then moved, so that half a file never bears a saved name. */
-async function saveWhole(name: string, fill: (file: File) => unknown) {
-  const file = await scratchFile(name);
-  try {
-    await fill(file);
-    (await mediaFolder()).create({ idempotent: true });
-    await file.move(await savedFile(name), { overwrite: true });
-  } catch (error) {
-    deleteIfPresent(file);
-    throw error;
+/** Each is filled aside and then moved, so that half a file never bears a saved name. */
+async function saveWhole(files: { name: string; fill(file: File): unknown }[]) {
+  const [{ File }, aside, folder] = await Promise.all([loadFileSystem(), scratchFolder(), mediaFolder()]);
+  folder.create({ idempotent: true });
+  for (const { name, fill } of files) {
+    const file = new File(aside, name);
+    try {
+      await fill(file);
+      await file.move(new File(folder, name), { overwrite: true });
+    } catch (error) {
+      deleteIfPresent(file);
+      throw error;
+    }
   }
 }
 
 export const mediaFiles: MediaFiles = {
   async keep(temporaryUri, name) {
     const { File } = await loadFileSystem();
-    await saveWhole(name, (copy) => new File(temporaryUri).copy(copy, { overwrite: true }));
+    await saveWhole([{ name, fill: (copy) => new File(temporaryUri).copy(copy, { overwrite: true }) }]);
   },
 
-  read: (names) =>
-    Promise.all(
-      names.map(async (name) => {
-        const file = await savedFile(name);
-        return file.exists ? file.bytes() : null;
-      }),
-    ),
-
-  async write(files) {
-    for (const { name, bytes } of files) await saveWhole(name, (file) => file.write(bytes));
+  async read(names) {
+    const [{ File }, folder] = await Promise.all([loadFileSystem(), mediaFolder()]);
+    const files = names.map((name) => new File(folder, name));
+    return Promise.all(files.map((file) => (file.exists ? file.bytes() : null)));
   },
+
+  write: (files) => saveWhole(files.map(({ name, bytes }) => ({ name, fill: (file) => file.write(bytes) }))),
 
   async locate(name) {
     const file = await savedFile(name);
