@@ -4,7 +4,7 @@ import { isWithin } from '@/rules/numbers';
 import { findCell } from '@/rules/story/story';
 import { maskCells, masked, masksChanged } from '@/rules/visibility/masking';
 import { endPlan, includeInPlan, startPlan, stepPlan } from '@/rules/visibility/plans';
-import type { Mask, PlanKind } from '@/types/story';
+import type { Mask, PlanKind, Story } from '@/types/story';
 
 import { watch, type Core } from './app-state';
 import type { Edits } from './edits';
@@ -46,6 +46,16 @@ function createShowEverything({ state, services: { clock }, overlays }: Needs) {
   return set;
 }
 
+/** What follows from hiding these cells that the editor cannot see. */
+function hidingNotice(story: Story, cellIds: string[]): string {
+  const cells = cellIds.flatMap((id) => findCell(story, id)?.cell ?? []);
+  const count = cells.filter(({ outsidePlan }) => outsidePlan).length;
+  const holdsCover = cells.some(({ imageId }) => imageId !== null && imageId === story.coverImageId);
+  return [count > 0 && t('plan.passesOver', { count }), holdsCover && t('visibility.stillCover')]
+    .filter(Boolean)
+    .join(' ');
+}
+
 /** The edits that show, dim and hide, by hand or by a teaching plan. */
 export function createMasks(needs: Needs) {
   const { editStory } = needs.edits;
@@ -54,9 +64,8 @@ export function createMasks(needs: Needs) {
 
     async maskCells(storyId: string, cellIds: string[], change: Partial<Mask>) {
       const story = await editStory('visibility', storyId, (before) => maskCells(before, cellIds, change));
-      const holdsCover = (id: string) => story && findCell(story, id)?.cell.imageId === story.coverImageId;
-      if (change.visibility === 'hidden' && story?.coverImageId && cellIds.some(holdsCover))
-        needs.overlays.notify(t('visibility.stillCover'));
+      const notice = story && change.visibility === 'hidden' && hidingNotice(story, cellIds);
+      if (notice) needs.overlays.notify(notice);
       return story;
     },
     maskSlot: (storyId: string, change: Partial<Mask>) =>

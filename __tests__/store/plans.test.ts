@@ -39,6 +39,14 @@ it('a cell hidden by hand stays out of the plan until it is shown, and other cha
   expect(now()).toBe('SSSS7411');
 });
 
+it('no step shows a cell that was hidden by hand while the plan hid it too', async () => {
+  const { masks, idAt, now, notice } = await atStep2('grow');
+  await masks.maskCells('park', [idAt(2), idAt(3)], { visibility: 'hidden' });
+  expect(notice()).toBe('The plan now passes over those 2 cells.');
+  await masks.stepPlan('park', 1);
+  expect(now()).toBe('SHHSSHHH');
+});
+
 it.each([
   ['grow', 'SSHHHHHHH'],
   ['finish', 'xxxxxxxSS'],

@@ -65,6 +65,8 @@ export const visibilityText = {
     previous: 'Previous',
     previousStep: 'Previous step',
     progress: 'Progress',
+    passesOver_one: 'The plan now passes over that cell.',
+    passesOver_other: 'The plan now passes over those {{count}} cells.',
     include_one: 'Include the hidden cell',
     include_other: 'Include {{count}} hidden cells',
     start: 'Start at step 1',

@@ -31,9 +31,15 @@ export function masked<Item extends Mask>(item: Item, change: Partial<Mask>): It
   return set(isCustom ? { ...change, visibility: 'dimmed' } : change);
 }
 
+/** Hidden takes a cell out of a running plan, even one that the plan had hidden, so that no step shows it. */
 export function maskCells(story: Story, cellIds: string[], change: Partial<Mask>): Story {
   const chosen = new Set(cellIds);
-  return mapCells(story, (cell) => (chosen.has(cell.id) ? masked(cell, change) : cell));
+  const taught = new Set(story.plan && change.visibility ? story.line.filter((cell) => !isBlank(cell)) : []);
+  return mapCells(story, (cell) => {
+    if (!chosen.has(cell.id)) return cell;
+    const outsidePlan = taught.has(cell) ? change.visibility === 'hidden' : cell.outsidePlan;
+    return patched(masked(cell, change), { outsidePlan });
+  });
 }
 
 /** The one value that all the items have, or undefined where they differ. */
