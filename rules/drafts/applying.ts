@@ -14,7 +14,7 @@ const upToLast = (line: Cell[], matters: (cell: Cell) => boolean) =>
   line.slice(0, Math.max(CELLS_PER_STORY, line.findLastIndex(matters) + 1));
 
 /** The draft's story with its typing tidied, and without the new places at its end that stayed blank. */
-function tidied({ base, story }: Version): Story {
+export function tidied({ base, story }: Version): Story {
   const tidy = (text: string, saved?: string) => (text === saved ? text : tidyText(text));
   const trimmed = {
     ...story,

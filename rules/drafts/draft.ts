@@ -7,7 +7,7 @@ import type { EditContext } from '@/types/content';
 import type { Draft, FormScreen, Version } from '@/types/draft';
 import type { Stories, Story } from '@/types/story';
 
-import { hasChanges, isEmpty } from './applying';
+import { hasChanges, isEmpty, tidied } from './applying';
 import { merged } from './merge';
 
 /** The same for every opening of a form on the same story, cell or empty slot. */
@@ -62,6 +62,20 @@ export function caughtUp(draft: Draft, stories: Stories): Draft | undefined {
   if (!saved || saved === draft.now.base) return saved && draft;
   const now = rebased(draft.now, saved);
   return now.trail.every((id) => findCell(now.story, id)) ? { ...draft, now } : undefined;
+}
+
+/** What is left of a draft that went on changing while `written`, an earlier state of it, was being saved. */
+export function unsavedRest(draft: Draft, written: Draft, saved: Story): Draft {
+  const { id, form, now, photos, take, pickedWords } = draft;
+  const story = merged(tidied(written.now), now.story, saved);
+  const savedForm =
+    form.name === 'StoryForm' ? { ...form, params: { ...form.params, storyId: saved.id } } : form;
+  return {
+    ...draftFrom(id, savedForm, { ...now, base: saved, story }),
+    photos,
+    take,
+    pickedWords: pickedWords.slice(written.pickedWords.length),
+  };
 }
 
 export function withVersion(draft: Draft, change: Partial<Version>, run: string | null = null): Draft {

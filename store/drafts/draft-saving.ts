@@ -1,6 +1,6 @@
 import { t } from '@/locales';
 import { applied } from '@/rules/drafts/applying';
-import { isEmptyPage, stepActionOf } from '@/rules/drafts/draft';
+import { isBusy, isEmptyPage, stepActionOf, unsavedRest } from '@/rules/drafts/draft';
 import { rewrittenFields, textIn } from '@/rules/drafts/items';
 import { firstProblem } from '@/rules/drafts/text-errors';
 import type { Edits } from '@/store/edits';
@@ -11,7 +11,7 @@ import type { Story } from '@/types/story';
 
 import type { DraftPhotos } from './draft-photos';
 import type { DraftRecording } from './draft-recording';
-import type { DraftShelf } from './draft-shelf';
+import { openDraftOf, type DraftShelf } from './draft-shelf';
 
 const TASK = 'draft';
 
@@ -29,6 +29,11 @@ export function createDraftSaving({ shelf, photos, recording, edits, overlays, w
   /** What follows each draft's save that is under way. A second request replaces it, and saves nothing twice. */
   const sequels = new Map<string, (saved: Story) => void>();
 
+  // A refusal is about the draft as it was then, so it goes when the draft changes or closes.
+  shelf.store.subscribe((now, before) => {
+    if (openDraftOf(now)?.now !== openDraftOf(before)?.now) overlays.succeeded(TASK);
+  });
+
   function checkTexts({ id, now }: Draft): boolean {
     const problem = firstProblem(now);
     if (!problem) return true;
@@ -38,7 +43,6 @@ export function createDraftSaving({ shelf, photos, recording, edits, overlays, w
   }
 
   function isReady(draft: Draft): boolean {
-    overlays.succeeded(TASK);
     if (!isEmptyPage(draft.now)) return checkTexts(draft);
     overlays.warn(t('refusal.blankPage'), TASK);
     return false;
@@ -61,6 +65,20 @@ export function createDraftSaving({ shelf, photos, recording, edits, overlays, w
     void words.learnSaved(textOf(now.base), textOf(now.story), pickedWords);
   }
 
+  /** The form stays open while it is written, so whatever it gains meanwhile is written next. */
+  async function writeAll(draftId: string): Promise<Story | null> {
+    if (shelf.find(draftId)?.take) await recording.stop();
+    while (shelf.find(draftId)?.photos) await photos.settled();
+    const written = shelf.find(draftId);
+    const saved = written && isReady(written) && (await commit(written));
+    if (!saved) return null;
+    learnWords(written);
+    const latest = shelf.find(draftId);
+    if (!latest || (latest.now === written.now && !isBusy(latest))) return saved;
+    shelf.update(draftId, () => unsavedRest(latest, written, saved));
+    return writeAll(draftId);
+  }
+
   return {
     checkTexts,
     isSaving: (draftId: string) => sequels.has(draftId),
@@ -71,13 +89,8 @@ export function createDraftSaving({ shelf, photos, recording, edits, overlays, w
       sequels.set(draftId, sequel);
       if (isUnderWay) return;
       try {
-        if (shelf.find(draftId)?.take) await recording.stop();
-        while (shelf.find(draftId)?.photos) await photos.settled();
-        const draft = shelf.find(draftId);
-        const saved = draft && isReady(draft) && (await commit(draft));
-        if (!saved) return;
-        sequels.get(draftId)?.(saved);
-        learnWords(draft);
+        const saved = await writeAll(draftId);
+        if (saved) sequels.get(draftId)?.(saved);
       } finally {
         sequels.delete(draftId);
       }

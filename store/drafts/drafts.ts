@@ -63,6 +63,12 @@ export function createDrafts(needs: Needs) {
       if (isStillOpen) go(saved);
     });
 
+  /** The player under the Cell Editor follows it, so that the editor returns to where they had got to. */
+  function turnPlayerTo(cellId: string) {
+    const position = (player.currentView()?.cells.findIndex(({ id }) => id === cellId) ?? -1) + 1;
+    if (position > 0) void player.dispatch({ type: 'show', position, by: 'editor' });
+  }
+
   /** Saves the new side page with the link to it, and returns to the cell that holds the link. */
   const saveSidePage = ({ id, form, now }: Draft) =>
     save(id, (saved) => {
@@ -108,13 +114,17 @@ export function createDrafts(needs: Needs) {
     const draft = shelf.open();
     const found = draft?.take && findCell(draft.now.story, draft.take.itemId);
     if (!found || !(await recording.stop()) || shelf.openId() !== draft.id) return;
+    const { id, audio: earlier } = found.cell;
+    const cutShort = findCell((shelf.open() ?? draft).now.story, id)?.cell.audio ?? null;
+    // A question that is closed unanswered must not cost a whole recording.
+    if (earlier) set(id, { audio: earlier });
     overlays.ask({
       title: t('recordAll.keepTitle', { position: found.position }),
       detail: t('recordAll.keepDetail'),
       confirmLabel: t('recordAll.keep'),
       cancelLabel: null,
-      onConfirm: () => undefined,
-      onDiscard: () => travel('undo'),
+      onConfirm: () => set(id, { audio: cutShort }),
+      onDiscard: () => set(id, { audio: earlier }),
     });
   }
   watch(
@@ -176,7 +186,13 @@ export function createDrafts(needs: Needs) {
     /** `go` is given the next cell, or nothing where a new page comes next. */
     async saveAndNext(go: (cellId: string | undefined) => void) {
       const draft = shelf.open();
-      if (draft) await saveAndClose(draft, (saved) => go(cellAfter(saved, draft.now.trail[0] ?? '')?.id));
+      if (!draft) return;
+      await saveAndClose(draft, (saved) => {
+        const [cellId = ''] = draft.now.trail;
+        const nextId = cellAfter(saved, cellId)?.id;
+        turnPlayerTo(nextId ?? cellId);
+        go(nextId);
+      });
     },
   };
 }

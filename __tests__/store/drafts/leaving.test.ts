@@ -177,3 +177,60 @@ it('saves a new story once, however often Save is pressed, and opens it', async 
   expect(titles).toEqual(['The park', 'Greetings']);
   expect([forms.state().screen.name, forms.notice()]).toEqual(['Player', undefined]);
 });
+
+describe('what is typed while Save is writing is saved too', () => {
+  async function saveWhile(forms: Forms, typeOn: () => void) {
+    forms.storage.watchWrites(jest.fn().mockImplementationOnce(typeOn));
+    await forms.drafts.save();
+  }
+
+  it('in a new story, which is added once', async () => {
+    const forms = await launchForms(makeStory('swipe'));
+    forms.openNewStory();
+    forms.typeTitle('Greetings');
+    forms.typeRow(1, 'Hello ');
+    await saveWhile(forms, () => forms.typeRow(1, 'Hello there'));
+    const firstLabels = Object.values(forms.state().stories).map((story) => cellAt(story, 1).label);
+    expect([firstLabels, forms.state().screen.name]).toEqual([['We went out', 'Hello there'], 'Player']);
+  });
+
+  it('on a new page, which keeps the mask that the plan gave it', async () => {
+    const forms = await launchForms(makeStory('arrows'));
+    await forms.app.masks.startPlan(forms.saved().id, 'fade');
+    forms.openNewPage();
+    forms.typeLabel('By');
+    await saveWhile(forms, () => forms.typeLabel('Bye'));
+    expect(forms.saved().line.slice(8)).toMatchObject([{ label: 'Bye', dimOpacity: 0.7 }]);
+  });
+
+  it('or stays in the form if it cannot be', async () => {
+    const forms = await launchForms(makeStory('arrows'));
+    forms.openCell(1);
+    forms.typeLabel('a'.repeat(80));
+    await saveWhile(forms, () => forms.typeLabel('a'.repeat(81)));
+    expect([forms.savedLabels()[0]?.length, cellAt(forms.draft().now.story, 1).label.length]).toEqual([
+      80, 81,
+    ]);
+    expect(forms.notice()).toMatch(/^Too long/);
+  });
+});
+
+it.each([
+  ['changed', (forms: Forms) => forms.typeLabel('B')],
+  ['left', (forms: Forms) => forms.back()],
+])('takes a refusal down once the form is %s', async (_, goOn) => {
+  const forms = await launchForms(makeStory('arrows'));
+  forms.openNewPage();
+  await forms.drafts.save();
+  expect(forms.notice()).toMatch(/^A new page needs/);
+  goOn(forms);
+  expect(forms.notice()).toBeUndefined();
+});
+
+it('Save and next takes the player along', async () => {
+  const forms = await launchForms(makeStory('arrows'));
+  forms.app.player.show(forms.saved().id);
+  forms.openCell(1);
+  await forms.drafts.saveAndNext(() => undefined);
+  expect(forms.app.player.currentView()?.cell?.label).toBe('It was sunny');
+});

@@ -157,6 +157,22 @@ describe('a recording that is under way', () => {
     expect(savedTakes(forms)).toBe(takes);
   });
 
+  it.each([
+    ['confirm', '2-------'],
+    ['discard', '1-------'],
+    ['cancel', '1-------'],
+  ] as const)('replaces a whole one only if the editor says so (%s)', async (choice, takes) => {
+    const forms = await inForm();
+    forms.app.overlays.openSheet({ kind: 'record-all' });
+    await forms.drafts.recording.start(forms.rowId(1));
+    await forms.drafts.recording.next(forms.rowId(1));
+    forms.app.overlays.closeSheet();
+    await settled();
+    await forms.answer(choice);
+    await forms.drafts.save();
+    expect(savedTakes(forms)).toBe(takes);
+  });
+
   it('stays on its cell when Next finds that nothing was recorded', async () => {
     const forms = await inForm();
     await forms.drafts.recording.start(forms.rowId(1));
