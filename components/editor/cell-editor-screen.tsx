@@ -20,7 +20,7 @@ import type { Cell } from '@/types/story';
 import { ColourChoice } from './colour-choice';
 import { DraftField } from './draft-field';
 import { FormFrame } from './form-frame';
-import { SoundNotes } from './item-notes';
+import { ClosedLinkNote, SoundNotes } from './item-notes';
 import { LinkField } from './link-field';
 import { RecordingControls } from './recording-controls';
 import { VisibilityField } from './visibility-field';
@@ -87,6 +87,7 @@ function CellEditor({ found }: { found: FoundCell }) {
             />
           </Section>
           <Section title={t('link.title')}>
+            <ClosedLinkNote cell={cell} />
             <LinkField
               storyId={story.id}
               cellId={cell.linkCellId}

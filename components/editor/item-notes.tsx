@@ -1,11 +1,13 @@
 import { placeName } from '@/components/pages/page-name';
 import { RoundButton } from '@/components/ui/round-button';
-import { useApp, useAppState } from '@/hooks/use-app';
+import { useApp, useAppState, useMaskSettings } from '@/hooks/use-app';
 import { useDraft } from '@/hooks/use-draft';
 import { usePlayback } from '@/hooks/use-playback';
 import { t } from '@/locales';
 import { staleSounds } from '@/rules/drafts/items';
+import { isLinkClosed } from '@/rules/drafts/planned';
 import { findCell, findCellIn } from '@/rules/story/story';
+import { asSaved } from '@/rules/visibility/visibility';
 import type { AudioAsset, Cell, Story } from '@/types/story';
 
 import { Note } from './note';
@@ -63,6 +65,14 @@ function RecordingNote({ itemId, audio }: { itemId: string; audio: AudioAsset })
       />
     </Note>
   );
+}
+
+/** Says when the communicator would not be taken along a link whose page is still there. */
+export function ClosedLinkNote({ cell }: { cell: Cell }) {
+  const stories = useAppState((state) => state.stories);
+  const maskSettings = asSaved(useMaskSettings());
+  const isClosed = useDraft(({ now }) => isLinkClosed(now, cell, stories, maskSettings));
+  return isClosed && <Note isWarning icon="eye-off" text={t('notes.linkClosed')} testID="closed-link-note" />;
 }
 
 export function LinkNote({ cellId }: { cellId: string }) {

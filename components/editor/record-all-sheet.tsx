@@ -20,6 +20,7 @@ import type { AudioAsset } from '@/types/story';
 import { LevelMeter } from './level-meter';
 import { MaskNote } from './mask-notes';
 import { MicrophoneDenied, useMicrophoneDenied } from './microphone-denied';
+import { Note } from './note';
 
 /** Shows each cell in turn and records it. One tap keeps a take and starts the next. */
 export function RecordAllSheet() {
@@ -91,6 +92,9 @@ export function RecordAllSheet() {
           </Form>
         </Fill>
         <View style={[styles.controls, landscape && styles.half]}>
+          {!isWaiting && take?.itemId === cell.id && cell.audio && (
+            <Note isWarning icon="alert-circle" text={t('recordAll.replaces')} testID="replace-note" />
+          )}
           <View style={[styles.status, { minHeight: target }]}>
             {take?.since ? (
               <LevelMeter since={take.since} />

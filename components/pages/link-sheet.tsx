@@ -68,12 +68,15 @@ export function LinkSheet({ story, request }: { story: Story; request: LinkReque
         keyExtractor={({ id }) => id}
         style={styles.stories}
         contentContainerStyle={styles.row}
-        renderItem={({ item: { id, title, style, slotIndex } }) => (
+        renderItem={({ item: { id, title, style, slotIndex, visibility } }) => (
           <Button
             role="radio"
             aria-checked={id === shown?.id}
             tone={id === shown?.id ? 'accent' : 'plain'}
-            label={t('link.story', { title, style: t(`styles.${style}`), slot: slotIndex + 1 })}
+            label={[
+              t('link.story', { title, style: t(`styles.${style}`), slot: slotIndex + 1 }),
+              ...(visibility === 'shown' ? [] : [t(`states.${visibility}`)]),
+            ].join(' · ')}
             testID="link-story"
             onPress={() => setChosenId(id)}
           />

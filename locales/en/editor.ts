@@ -67,7 +67,9 @@ export const editorText = {
     recording: 'Plays a recording',
     oldRecording: 'Still plays the old recording',
     dropRecording: 'Remove the recording',
+    sayTitle: 'Say the title instead',
     link: 'Links to {{place}}',
+    linkClosed: 'The linked page is blank, hidden or in a story that does not open, so there is no jump.',
     linkElsewhere: 'Links to {{place}} of “{{title}}”',
   },
   recordAll: {
@@ -76,6 +78,7 @@ export const editorText = {
     wait: 'One moment…',
     recorded: 'Cell {{position}} has a recording.',
     notRecorded: 'Cell {{position}} has no recording.',
+    replaces: 'This replaces the cell’s recording. Skip keeps the old one.',
     previous: 'Previous',
     listen: 'Listen',
     again: 'Redo',

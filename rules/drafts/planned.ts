@@ -1,7 +1,9 @@
-import { findCell, isBlank } from '@/rules/story/story';
+import { linkTarget } from '@/rules/story/links';
+import { findCell, findCellIn, isBlank } from '@/rules/story/story';
 import { followPlan } from '@/rules/visibility/plans';
+import type { MaskSettings } from '@/rules/visibility/visibility';
 import type { Version } from '@/types/draft';
-import type { Story } from '@/types/story';
+import type { Cell, Stories, Story } from '@/types/story';
 
 const plannedStories = new WeakMap<Version, Story>();
 
@@ -16,4 +18,17 @@ export function joinsPlan(version: Version, cellId: string): boolean {
   const found = version.story.plan && findCell(asPlanned(version), cellId);
   const saved = findCell(version.base, cellId)?.cell;
   return !!found && !found.sidePage && !found.cell.outsidePlan && (!saved || isBlank(saved));
+}
+
+/** Whether a cell of the draft links to a page that exists, but that the communicator cannot be taken to. */
+export function isLinkClosed(
+  version: Version,
+  cell: Cell,
+  saved: Stories,
+  maskSettings: MaskSettings,
+): boolean {
+  if (cell.linkCellId === null) return false;
+  const story = asPlanned(version);
+  const stories = { ...saved, [story.id]: story };
+  return !!findCellIn(stories, cell.linkCellId) && !linkTarget(stories, story, cell, maskSettings);
 }

@@ -1,7 +1,10 @@
 import { editContext, makeCell, makeStory } from '@/__tests__/support/stories';
 import { applied } from '@/rules/drafts/applying';
+import { splitRow } from '@/rules/drafts/pasting';
+import { isLinkClosed } from '@/rules/drafts/planned';
 import { insertRow, moveRow, pasteRows, removeRow } from '@/rules/drafts/rows';
 import { restorePage } from '@/rules/story/bin';
+import { DEFAULT_SETTINGS } from '@/types/settings';
 import type { Story, Style } from '@/types/story';
 
 /** A letter is a label and its cell's id, `.` a blank place, and `#` a picture without words. */
@@ -25,6 +28,15 @@ describe('pasting', () => {
   ])('into A of %s the labels %s gives %s', (before, labels, after) => {
     const story = storyOf(before);
     expect(rowOf(savedFrom(story, pasteRows(story, 'A', [...labels], editContext)))).toBe(after);
+  });
+
+  it.each([
+    ['A dog- One\n- Two', 'A dog', ['A dog', 'One', 'Two']],
+    ['1. One\n2. TwoA dog', 'A dog', ['One', 'Two', 'A dog']],
+    ['A dog ran\nIt sat', 'A dog ', ['A dog ran', 'It sat']],
+    ['A dog!\nIt sat', 'A dog', ['A dog!', 'It sat']],
+  ])('that makes %j of %j runs no two words together', (typed, previous, labels) => {
+    expect(splitRow(typed, previous)).toEqual({ kind: 'split', labels });
   });
 
   it('leaves a cell that has only a recording alone, and hides new cells after a hidden one', () => {
@@ -60,3 +72,19 @@ it.each(['arrows', 'swipe'] as const)(
     expect(rowOf(restorePage(saved, saved.binnedPages[0]?.id ?? '', editContext))).toBe('ABDEFGHC');
   },
 );
+
+it.each([
+  ['shown', false],
+  ['hidden', true],
+  ['blank', true],
+  ['in a hidden story', true],
+  ['deleted', false],
+])('a link to a cell that is %s is closed: %s', (linkCellId, isClosed) => {
+  const story = makeStory('arrows', {
+    cells: { 2: { id: 'shown' }, 3: { id: 'hidden', visibility: 'hidden' }, 4: { id: 'blank', label: '' } },
+  });
+  const other = makeStory('pages', { visibility: 'hidden', cells: { 1: { id: 'in a hidden story' } } });
+  const version = { base: story, story, trail: [] };
+  const maskSettings = { ...DEFAULT_SETTINGS, showEverything: false };
+  expect(isLinkClosed(version, makeCell({ linkCellId }), { [other.id]: other }, maskSettings)).toBe(isClosed);
+});

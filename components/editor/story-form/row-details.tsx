@@ -11,7 +11,7 @@ import type { Cell, Story } from '@/types/story';
 
 import { DraftField } from '../draft-field';
 import { toggleSound, useFormFocus } from '../form-focus';
-import { LinkNote, SoundNotes } from '../item-notes';
+import { ClosedLinkNote, LinkNote, SoundNotes } from '../item-notes';
 import { MaskNote, PlanNote } from '../mask-notes';
 import { Note } from '../note';
 import { RecordingControls } from '../recording-controls';
@@ -23,7 +23,12 @@ export function RowDetails({ item }: { item: Cell | Story }) {
     <>
       <MaskNote itemId={item.id} />
       {item.kind === 'cell' && !isBlank(item) && <PlanNote cellId={item.id} />}
-      {item.kind === 'cell' && item.linkCellId !== null && <LinkNote cellId={item.linkCellId} />}
+      {item.kind === 'cell' && item.linkCellId !== null && (
+        <>
+          <LinkNote cellId={item.linkCellId} />
+          <ClosedLinkNote cell={item} />
+        </>
+      )}
       {isSoundOpen ? (
         <View style={styles.sound}>
           <RecordingControls itemId={item.id} audio={item.audio} />

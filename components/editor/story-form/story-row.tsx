@@ -12,8 +12,8 @@ import { useApp } from '@/hooks/use-app';
 import { useDraftItem } from '@/hooks/use-draft';
 import { useMetrics } from '@/hooks/use-metrics';
 import { t } from '@/locales';
+import { splitRow } from '@/rules/drafts/pasting';
 import { pasteRows } from '@/rules/drafts/rows';
-import { splitText } from '@/rules/words/split-text';
 
 import { DraftField } from '../draft-field';
 import { chooseField, useFormFocus } from '../form-focus';
@@ -43,7 +43,7 @@ export const StoryRow = memo(function StoryRow({ cellId, position, drag }: Props
       insertAndFocus(drafts, position);
       return true;
     }
-    const splitting = splitText(typed, previous);
+    const splitting = splitRow(typed, previous);
     if (splitting.kind === 'split')
       drafts.change((story, context) => pasteRows(story, cellId, splitting.labels, context));
     return splitting.kind !== 'keep';
