@@ -7,6 +7,8 @@ export const MAX_FILE_CELLS = 50_000;
 
 /** Enough for speech: five minutes take 14 MB. */
 export const WAV_SAMPLE_RATE = 24_000;
+/** The rate of a browser's recordings. Leaving the halving to the browser takes half as long again. */
+export const DECODING_RATE = 2 * WAV_SAMPLE_RATE;
 
 /** In points. */
 export const PAPERS = { letter: { width: 612, height: 792 }, a4: { width: 595, height: 842 } } as const;

@@ -37,7 +37,7 @@ const boardSchema = v.object({
   ext_storyvoice_page: fields,
 });
 
-export interface OwnMedia extends ZipEntry {
+export interface OwnMedia extends Pick<ZipEntry, 'size' | 'crc' | 'read'> {
   /** What the file's stories call it. */
   id: string;
   /** The checksum of the browser's recording from which this WAV was made. */
@@ -95,10 +95,11 @@ export async function readOwn(archive: Archive): Promise<{ parcel: Parcel; media
   for (const path of manifest.ext_storyvoice_stories) stories.push(await readStory(path));
   const kind = manifest.ext_storyvoice_kind;
   if (kind === 'story' && stories.length !== 1) throw new FileProblem('damaged');
-  const media = Object.entries({ ...manifest.paths.images, ...manifest.paths.sounds }).map(
-    ([name, path]) =>
-      [name, { ...entryAt(path), id: name, originalCrc: manifest.ext_storyvoice_originals[name] }] as const,
-  );
+  const media = new Map<string, OwnMedia>();
+  for (const [id, path] of Object.values(manifest.paths).flatMap(Object.entries<string>)) {
+    const { size, crc, read } = entryAt(path);
+    media.set(id, { id, size, crc, read, originalCrc: manifest.ext_storyvoice_originals[id] });
+  }
   const {
     ext_storyvoice_images: images,
     ext_storyvoice_settings: settings,
@@ -106,6 +107,6 @@ export async function readOwn(archive: Archive): Promise<{ parcel: Parcel; media
   } = manifest;
   return {
     parcel: { kind, stories, images, ...(kind === 'backup' && { settings, words }) },
-    media: new Map(media),
+    media,
   };
 }

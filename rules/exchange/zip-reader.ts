@@ -3,8 +3,9 @@ import { Inflate } from 'fflate';
 import { MAX_ENTRY_BYTES, MAX_FILE_BYTES } from '@/constants/exchange';
 import type { Bytes, ByteSource } from '@/types/exchange';
 
+import { checksum } from './checksum';
 import { FileProblem } from './file-problem';
-import { checksum, DEFLATED, DIRECTORY_ENTRY, END_RECORD, LOCAL_HEADER, STORED, viewOf } from './zip-format';
+import { DEFLATED, DIRECTORY_ENTRY, END_RECORD, LOCAL_HEADER, STORED, viewOf } from './zip-format';
 
 // fflate reads a zip's directory only from a file that is wholly in memory, and checks no checksum.
 

@@ -1,8 +1,9 @@
 import { MAX_ENTRY_BYTES, MAX_FILE_BYTES } from '@/constants/exchange';
 import type { Bytes } from '@/types/exchange';
 
+import { checksum } from './checksum';
 import { FileProblem } from './file-problem';
-import { checksum, DIRECTORY_ENTRY, END_RECORD, LOCAL_HEADER, viewOf } from './zip-format';
+import { DIRECTORY_ENTRY, END_RECORD, LOCAL_HEADER, viewOf } from './zip-format';
 
 const VERSION = 20;
 const UTF8_NAMES = 0x800;

@@ -22,12 +22,12 @@ export function createBackupMemory({ state, services: { store }, exchangeState }
     exchangeState.setState({ needsBackup: hasWorkBeyond(marks, state.getState()) });
   }
 
-  /** Never rejects: if this is lost, the Library only asks for a backup that it need not. */
+  /** Neither rejects nor waits for the disk: if this is lost, the Library only asks for a backup that it need not. */
   async function remember(work: Parameters<typeof marksOf>[0], how: 'made' | 'restored') {
     const earlier = how === 'restored' ? await read().catch(() => []) : [];
     held = [...new Set([...earlier, ...marksOf(work)])];
     await check();
-    if (!state.getState().isNewerFormat) await store.set(KEY, seal(held)).catch(() => undefined);
+    if (!state.getState().isNewerFormat) store.set(KEY, seal(held)).catch(() => undefined);
   }
 
   return { check, remember };

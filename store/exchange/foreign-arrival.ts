@@ -1,9 +1,9 @@
 import { MAX_RECORDING_MS } from '@/constants/limits';
 import type { Archive } from '@/rules/exchange/archive';
+import { checksum } from '@/rules/exchange/checksum';
 import { readForeign, type ForeignMedia } from '@/rules/exchange/foreign-boards';
 import { storyFromBoards } from '@/rules/exchange/foreign-story';
 import { mediaTypeOf, soundExtension, stemByContent, stemOf } from '@/rules/exchange/media-types';
-import { checksum } from '@/rules/exchange/zip-format';
 import { causeOf } from '@/rules/storage/failure';
 import type { EditContext } from '@/types/content';
 import type { Bytes } from '@/types/exchange';

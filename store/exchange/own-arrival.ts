@@ -1,11 +1,11 @@
 import type { Archive } from '@/rules/exchange/archive';
 import { inBatches, readingAhead } from '@/rules/exchange/batches';
+import { checksum } from '@/rules/exchange/checksum';
 import { lookalikesOf, nameHere } from '@/rules/exchange/media-names';
 import { isMediaName, mediaTypeOf } from '@/rules/exchange/media-types';
 import { readOwn, type OwnMedia } from '@/rules/exchange/own-boards';
 import { mediaNamesIn } from '@/rules/exchange/parcels';
 import { withMediaNames } from '@/rules/exchange/story-mapping';
-import { checksum } from '@/rules/exchange/zip-format';
 import { libraryPictureId } from '@/rules/story/media';
 
 import type { Arrival } from './arrival';
@@ -15,15 +15,16 @@ import type { Job } from './transfers';
 
 /** What each file of the archive is called here. One whose bytes are here already takes that file's name. */
 async function namesHere(needs: Needs, incoming: OwnMedia[], saved: Set<string>, job: Job) {
-  const names = new Map<string, string>();
-  for (const batch of inBatches(incoming, needs.tools.batchBytes)) {
-    job.report(names.size / incoming.length);
-    const lookalikes = batch.flatMap((media) => lookalikesOf(media, saved).map(({ name }) => name));
-    const contents = lookalikes.length > 0 ? await readMedia(needs, lookalikes) : [];
-    const checksums = new Map([...contents].map(([name, bytes]) => [name, checksum(bytes)]));
-    for (const media of batch) names.set(media.id, nameHere(media, saved, checksums));
+  const lookalikes = incoming.flatMap((media) =>
+    lookalikesOf(media, saved).map(({ name }) => ({ name, size: media.size })),
+  );
+  const checksums = new Map<string, number>();
+  for (const batch of inBatches(lookalikes, needs.tools.batchBytes)) {
+    job.report(checksums.size / lookalikes.length);
+    const names = batch.map(({ name }) => name);
+    for (const [name, bytes] of await readMedia(needs, names)) checksums.set(name, checksum(bytes));
   }
-  return names;
+  return new Map(incoming.map((media) => [media.id, nameHere(media, saved, checksums)]));
 }
 
 /** A story file or a backup of this app's, whose pictures and recordings keep their bytes. */

@@ -1,11 +1,11 @@
 import { t } from '@/locales';
 import { inBatches, readingAhead } from '@/rules/exchange/batches';
+import { checksum } from '@/rules/exchange/checksum';
 import { fileNameFor } from '@/rules/exchange/file-name';
 import { FileProblem } from '@/rules/exchange/file-problem';
 import { outgoingMedia, type OutgoingMedia } from '@/rules/exchange/outgoing-media';
 import { backupParcel, mediaNamesIn, storyParcel } from '@/rules/exchange/parcels';
 import { boardsOf, manifestOf } from '@/rules/exchange/write-boards';
-import { checksum } from '@/rules/exchange/zip-format';
 import { createZipWriter, type ZipWriter } from '@/rules/exchange/zip-writer';
 import { causeOf } from '@/rules/storage/failure';
 import type { Parcel } from '@/types/exchange';
@@ -36,14 +36,13 @@ export function createSending(needs: Needs & { transfer: Transfer; backups: Back
       needs,
       batch.map(({ name }) => name),
     );
-    return Promise.all(
-      batch.map(async (media) => {
-        const saved = contents.get(media.name);
-        // A recording that this browser cannot decode leaves as it is, for one that can.
-        const wav = saved && media.becomesWav ? await tools.toWav?.(saved).catch(() => undefined) : undefined;
-        return { media, bytes: wav ?? saved, originalCrc: wav && saved && checksum(saved) };
-      }),
-    );
+    // Each file is written as soon as it is ready, while the browser decodes those after it.
+    return batch.map(async (media) => {
+      const saved = contents.get(media.name);
+      // A recording that this browser cannot decode leaves as it is, for one that can.
+      const wav = saved && media.becomesWav ? await tools.toWav?.(saved).catch(() => undefined) : undefined;
+      return { media, bytes: wav ?? saved, originalCrc: wav && saved && checksum(saved) };
+    });
   }
 
   /** Gives how many of the parcel's pictures and recordings were not to be found. */
@@ -57,7 +56,8 @@ export function createSending(needs: Needs & { transfer: Transfer; backups: Back
     const batches = inBatches([...wanted.values()], tools.batchBytes);
     await readingAhead(batches, readBatch, async (files, progress) => {
       job.report(progress);
-      for (const { media, bytes, originalCrc } of files) {
+      for (const file of files) {
+        const { media, bytes, originalCrc } = await file;
         if (!bytes) continue;
         await zip.add(media.path, bytes);
         written.push(media);

@@ -1,4 +1,4 @@
-import { WAV_SAMPLE_RATE } from '@/constants/exchange';
+import { DECODING_RATE } from '@/constants/exchange';
 import { encodeWav } from '@/rules/exchange/wav';
 import { countTo } from '@/rules/numbers';
 import type { FileTools } from '@/services/interfaces/exchange';
@@ -7,7 +7,7 @@ let decoder: OfflineAudioContext | undefined;
 
 /** Empties the buffer that it is given. */
 const decode = (sound: ArrayBuffer) =>
-  (decoder ??= new OfflineAudioContext(1, 1, WAV_SAMPLE_RATE)).decodeAudioData(sound);
+  (decoder ??= new OfflineAudioContext(1, 1, DECODING_RATE)).decodeAudioData(sound);
 
 /** For the page's own addresses alone. */
 async function contentAt(uri: string) {
