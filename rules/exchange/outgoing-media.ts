@@ -1,4 +1,4 @@
-import { WAV_SAMPLE_RATE } from '@/constants/exchange';
+import { MAX_ENTRY_BYTES, WAV_SAMPLE_RATE } from '@/constants/exchange';
 import { libraryPictureId } from '@/rules/story/media';
 import { everyCell } from '@/rules/story/story';
 import type { Parcel } from '@/types/exchange';
@@ -44,17 +44,19 @@ export function outgoingMedia(parcel: Parcel, savedFiles: string[], canMakeWav: 
     const pictureId = libraryPictureId(name);
     const durationMs = lengths.get(name);
     const group = durationMs === undefined ? 'images' : 'sounds';
-    const becomesWav = canMakeWav && BROWSER_SOUNDS.includes(extensionOf(name));
+    const duration = Math.max(1, Math.ceil((durationMs ?? 0) / 1000));
+    const wavBytes = 2 * WAV_SAMPLE_RATE * duration;
+    // Another app's sound may be too long for a WAV, and must not stop every backup.
+    const becomesWav = canMakeWav && BROWSER_SOUNDS.includes(extensionOf(name)) && wavBytes < MAX_ENTRY_BYTES;
     const path = `${group}/${pictureId ? `library-${pictureId}.webp` : becomesWav ? `${stemOf(name)}.wav` : name}`;
     const { width, height } = photos.get(name) ?? LIBRARY_PICTURE;
-    const duration = Math.max(1, Math.ceil((durationMs ?? 0) / 1000));
     const picture = pictureId ? LIBRARY_PICTURE : { width: Math.round(width), height: Math.round(height) };
     return {
       name,
       group,
       path,
       becomesWav,
-      size: group === 'sounds' ? 2 * WAV_SAMPLE_RATE * duration : LARGE_PHOTO_BYTES,
+      size: group === 'sounds' ? wavBytes : LARGE_PHOTO_BYTES,
       listing: {
         id: name,
         path,

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { MAX_ENTRY_BYTES } from '@/constants/exchange';
 import { countTo } from '@/rules/numbers';
 import { liveStories } from '@/rules/story/story';
 
@@ -174,6 +175,15 @@ it('knows a browser’s recording again after it has been to a phone as a WAV', 
   await importInto(browser, await backupOf(phone));
   expect([storiesOn(phone).length, phone.disk.media.size]).toEqual([1, 1]);
   expect([storiesOn(browser), [...browser.disk.media.keys()]]).toEqual([[story], ['hello.webm']]);
+});
+
+it('backs up a sound that is too long for a WAV as it is', async () => {
+  const audio = { localUri: 'audiobook.ogg', durationMs: 20 * 60_000 };
+  const browser = await deviceWith([makeStory('arrows', { cells: { 1: { audio } } })]);
+  browser.exchange.tools.toWav = async () => new Uint8Array(MAX_ENTRY_BYTES + 1);
+  const fresh = await deviceWith();
+  await importInto(fresh, await backupOf(browser));
+  expect(fresh.disk.media).toEqual(browser.disk.media);
 });
 
 it('says when a photo is gone, and backs up the rest', async () => {
