@@ -28,7 +28,9 @@ export function launch() {
   void preventAutoHideAsync();
   watchUncaughtErrors(app.reportCrash);
   keepListsFilling();
-  void app.start().then(() => clock.after(OFFLINE_COPY_DELAY_MS, () => device.offlineCopy?.keep()));
-  watchBrowserBack(() => goBack(app));
+  void app.start().then(() => {
+    clock.after(0, () => watchBrowserBack(() => goBack(app)));
+    clock.after(OFFLINE_COPY_DELAY_MS, () => device.offlineCopy?.keep());
+  });
   registerRootComponent(() => <Root app={app} />);
 }

@@ -5,14 +5,13 @@ import { useApp } from '@/hooks/use-app';
 import type { LoadedPicture } from '@/store/app-state';
 import type { Rect } from '@/types/geometry';
 
-interface Props extends Rect {
+export interface CardPictureProps extends Rect {
   imageId: string;
   source: LoadedPicture['source'];
   radius: number;
   onDrawn?(): void;
 }
 
-/** Apart from its card, since on the web each redraw of an image makes the browser lay out the page. */
 export const CardPicture = memo(function CardPicture({
   imageId,
   source,
@@ -22,7 +21,7 @@ export const CardPicture = memo(function CardPicture({
   height,
   radius,
   onDrawn,
-}: Props) {
+}: CardPictureProps) {
   const { media } = useApp();
   return (
     <Image

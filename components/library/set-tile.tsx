@@ -3,7 +3,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText, Hint } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
-import { Row } from '@/components/ui/layout';
+import { Later, Row } from '@/components/ui/layout';
 import { ScanRing } from '@/components/ui/ring';
 import { Touchable } from '@/components/ui/touchable';
 import { COLORS, LAYER, OPACITY, RADIUS, TEXT_SIZE } from '@/constants/theme';
@@ -67,11 +67,13 @@ export function SetTile({ style, shelf, rect, limit, sketched }: Props) {
       ]}
     >
       <View aria-hidden style={{ width: side, height: side }}>
-        {sketched ? (
-          <StyleSketch style={style} shelf={shelf} side={side} />
-        ) : (
-          <MiniGrid slots={slots} shelf={shelf} side={side} />
-        )}
+        <Later>
+          {sketched ? (
+            <StyleSketch style={style} shelf={shelf} side={side} />
+          ) : (
+            <MiniGrid slots={slots} shelf={shelf} side={side} />
+          )}
+        </Later>
       </View>
       <View style={upright ? styles.below : styles.beside}>
         <Row>

@@ -22,8 +22,12 @@ const WIDEST = 1.3;
 // A flag, or a character with its accents, skin tone, tags and whatever is joined to it.
 const LETTER = /[\u{1f1e6}-\u{1f1ff}]{2}|.(?:[\p{M}\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]|\u200d.?)*/gu;
 
+// The engine takes milliseconds to prepare `LETTER`, which a launch with plain titles is spared.
+const PLAIN = /^[ -~]*$/;
+
 /** A text cut into what a reader sees as single characters, so that no emoji is split. */
-export const lettersOf = (text: string): string[] => text.match(LETTER) ?? [];
+export const lettersOf = (text: string): string[] =>
+  PLAIN.test(text) ? [...text] : (text.match(LETTER) ?? []);
 
 export const initialOf = (text: string) => lettersOf(text.trimStart())[0] ?? '';
 
