@@ -8,9 +8,10 @@ import { lazyModule, useLazy } from './use-lazy';
 const prediction = lazyModule(() => import('@/rules/words/prediction'));
 const NOTHING_LEARNED: WordStats = {};
 
-export function useSuggestions(prefix: string): string[] {
+/** Undefined until the word list has loaded. */
+export function useSuggestions(prefix: string): string[] | undefined {
   const { words } = useApp();
   const learned = useAppState((state) => (state.settings.wordLearning ? state.words : NOTHING_LEARNED));
   useEffect(() => void words.load(), [words]);
-  return useLazy(prediction)?.suggestWords(prefix, learned) ?? [];
+  return useLazy(prediction)?.suggestWords(prefix, learned);
 }

@@ -3,10 +3,15 @@ const { delimiter, join } = require('node:path');
 
 const NAMES = ['chromium', 'google-chrome', 'google-chrome-stable'];
 
-/** The browser named by CHROMIUM_PATH, or one on the PATH. Undefined leaves Playwright to its own. */
-exports.findChromium = () =>
+const findBrowser = (names) =>
   process.env.CHROMIUM_PATH ??
   (process.env.PATH ?? '')
     .split(delimiter)
-    .flatMap((folder) => NAMES.map((name) => join(folder, name)))
+    .flatMap((folder) => names.map((name) => join(folder, name)))
     .find((path) => existsSync(path));
+
+/** The browser named by CHROMIUM_PATH, or one on the PATH. Undefined leaves Playwright to its own. */
+exports.findChromium = () => findBrowser(NAMES);
+
+/** The same, but Chromium's headless shell comes first: it needs a third less CPU, and has no camera or microphone. */
+exports.findLightChromium = () => findBrowser(['chromium-headless-shell']) ?? findBrowser(NAMES);

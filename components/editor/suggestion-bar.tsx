@@ -37,7 +37,12 @@ export function SuggestionBar({ minWidth }: { minWidth: number }) {
   // Long words overflow a phone.
   const onScroll = useScrollToStart(prefix, () => scroller.current?.scrollTo({ x: 0, animated: false }));
   return (
-    <View role="toolbar" aria-label={t('form.suggestions')} style={{ height: target + 2 * SPACE.xs }}>
+    <View
+      role="toolbar"
+      aria-busy={!suggestions}
+      aria-label={t('form.suggestions')}
+      style={{ height: target + 2 * SPACE.xs }}
+    >
       <ScrollView
         ref={scroller}
         horizontal
@@ -48,7 +53,7 @@ export function SuggestionBar({ minWidth }: { minWidth: number }) {
         contentContainerStyle={styles.centred}
       >
         <View style={[styles.words, { minWidth }]}>
-          {suggestions.map((word, index) => (
+          {suggestions?.map((word, index) => (
             <Touchable
               key={index}
               testID="suggestion"
