@@ -1,4 +1,3 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
 import { HomeGridScreen } from '@/components/home-grid/home-grid-screen';
@@ -11,9 +10,8 @@ import { useEditing } from '@/hooks/use-app';
 import { useLazy } from '@/hooks/use-lazy';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import type { ScreenProps } from '@/hooks/use-routes';
-import type { Routes } from '@/types/navigation';
 
-const Stack = createNativeStackNavigator<Routes>();
+import { Stack } from './stack';
 
 const EDITOR_SCREENS = [
   'StoryForm',

@@ -4,6 +4,10 @@ const MS_PER_LETTER = 130;
 
 /** How many letters it takes to say a character: a digit may be "seven hundred", and a capital is spelled. */
 const SPOKEN_LENGTHS: [RegExp, number][] = [
+  // Plain English comes first: a Unicode class takes milliseconds to prepare, just as the first story opens.
+  [/[a-z ']/, 1],
+  [/[A-Z.,!?]/, 4],
+  [/\d/, 12],
   [/[\p{Ll}\p{M}\s'’]/u, 1],
   [/[\p{L}.,;:!?"“”-]/u, 4],
   [/\p{N}/u, 12],
