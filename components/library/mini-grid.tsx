@@ -1,28 +1,18 @@
 import { memo } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import { fontFamily } from '@/components/ui/app-text';
 import { stylesBy } from '@/components/ui/styles-by';
-import { GRID_SIDE } from '@/constants/limits';
-import { COLORS, RADIUS, WEIGHT } from '@/constants/theme';
+import { COLORS, WEIGHT } from '@/constants/theme';
 import { initialOf } from '@/rules/layout/text-width';
 import { appearanceOf } from '@/rules/visibility/visibility';
 import type { LoadedPicture } from '@/store/app-state';
 import type { Story } from '@/types/story';
 
-import { MiniPicture, type MiniPictureProps } from './mini-picture';
+import { MiniGaps } from './mini-gaps';
+import { MiniPicture } from './mini-picture';
+import { MINI_SLOT, placeOf, placed } from './mini-places';
 import { useLoadedPictures, type Shelf } from './use-shelf';
-
-/** As percentages of the grid. */
-const SLOT = 17.6;
-const PITCH = (100 - SLOT) / (GRID_SIDE - 1);
-
-const placeOf = (index: number): MiniPictureProps['place'] => ({
-  left: `${(index % GRID_SIDE) * PITCH}%`,
-  top: `${Math.floor(index / GRID_SIDE) * PITCH}%`,
-  width: `${SLOT}%`,
-  height: `${SLOT}%`,
-});
 
 interface Props {
   /** Undefined where nothing is drawn. */
@@ -34,25 +24,25 @@ interface Props {
 /** A Home Grid in small. Each slot is a single view with no hooks, since 75 are mounted at launch. */
 export function MiniGrid({ slots, shelf, side }: Props) {
   useLoadedPictures(slots.flatMap((story) => story?.coverImageId ?? []));
-  return slots.map((story, index) =>
-    story ? (
-      <MiniSlot
-        key={index}
-        index={index}
-        title={story.title}
-        picture={story.coverImageId ? shelf.pictures[story.coverImageId] : null}
-        opacity={appearanceOf(story, shelf).opacity}
-        side={Math.round((side * SLOT) / 100)}
-      />
-    ) : (
-      <Gap key={index} index={index} />
-    ),
+  return (
+    <>
+      <MiniGaps indexes={slots.flatMap((story, index) => (story ? [] : index))} side={side} />
+      {slots.map(
+        (story, index) =>
+          story && (
+            <MiniSlot
+              key={index}
+              index={index}
+              title={story.title}
+              picture={story.coverImageId ? shelf.pictures[story.coverImageId] : null}
+              opacity={appearanceOf(story, shelf).opacity}
+              side={Math.round((side * MINI_SLOT) / 100)}
+            />
+          ),
+      )}
+    </>
   );
 }
-
-const Gap = memo(function Gap({ index }: { index: number }) {
-  return <View style={[placed(index), styles.gap]} />;
-});
 
 interface SlotProps {
   index: number;
@@ -75,14 +65,8 @@ const MiniSlot = memo(function MiniSlot({ index, title, picture, opacity, side }
   );
 });
 
-const placed = stylesBy((index: number) => ({
-  ...placeOf(index),
-  position: 'absolute',
-  borderRadius: RADIUS.mini,
-}));
 const filling = stylesBy((side: number) => ({ fontSize: Math.max(side * 0.62, 1), lineHeight: side }));
 const styles = StyleSheet.create({
-  gap: { backgroundColor: COLORS.panel },
   initial: {
     overflow: 'hidden',
     fontFamily,

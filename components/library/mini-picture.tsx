@@ -3,9 +3,11 @@ import { Image } from 'expo-image';
 import { COLORS, RADIUS } from '@/constants/theme';
 import type { LoadedPicture } from '@/store/app-state';
 
+import type { MiniPlace } from './mini-places';
+
 export interface MiniPictureProps {
   source: LoadedPicture['source'];
-  place: Record<'left' | 'top' | 'width' | 'height', `${number}%`>;
+  place: MiniPlace;
   opacity?: number;
 }
 
