@@ -13,6 +13,8 @@ import { isBusy } from '@/rules/drafts/draft';
 import { chooseField, focusField, resetFormFocus } from './form-focus';
 import { SuggestionBar } from './suggestion-bar';
 
+const MOST_TOOLS = 5;
+
 interface Props {
   title: string;
   /** Whose label takes a suggested word before any field has been touched. */
@@ -25,9 +27,11 @@ interface Props {
 /** A screen over the open draft, with its Save, Undo and Redo. */
 export function FormFrame({ title, firstItemId, tools, children }: Props) {
   const { drafts } = useApp();
-  const { landscape, body } = useMetrics();
+  const { landscape, body, target } = useMetrics();
+  // A keyboard can leave even an upright phone's window wider than it is tall.
+  const toolsFitHalf = MOST_TOOLS * (target + SPACE.xs) < body.width / 2;
   // A phone on its side has room for only one bar above its keyboard.
-  const sharesBar = !!tools && landscape && body.height < WIDE_SCREEN;
+  const sharesBar = !!tools && toolsFitHalf && landscape && body.height < WIDE_SCREEN;
   const width = Math.min(sharesBar ? body.width / 2 : body.width, FORM_WIDTH);
   const busy = useDraft(isBusy);
   const canUndo = useDraft(({ undo }) => undo.length > 0);
