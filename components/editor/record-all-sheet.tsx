@@ -82,7 +82,7 @@ export function RecordAllSheet() {
                 testID="record-cell"
                 face={faceOf(cell)}
                 width={landscape ? width / 2 - SPACE.m : width}
-                height={body.height * (landscape ? 0.75 : 0.5)}
+                height={body.height * (landscape ? 0.75 : 0.44)}
               />
             )}
             {cell.spokenText !== '' && (
