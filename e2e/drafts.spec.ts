@@ -56,7 +56,8 @@ test('"Save and next" goes on to a new page, which starts hidden after a hidden 
   await expect(page.getByRole('heading', { name: 'Cell 9' })).toBeVisible();
   await expect(app.get('mask-note')).toContainText('starts hidden');
   await app.tap('back');
-  await expect(app.get('cell-7')).toContainText('Then we slept');
+  await expect(app.get('selection')).toHaveText('Cell 8');
+  await expect(app.get('strip-7')).toContainText('Then we slept');
 });
 
 test('the link picker’s new page ends linked, and leaves nothing behind when abandoned', async ({

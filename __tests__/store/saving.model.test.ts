@@ -14,7 +14,7 @@ import { EDITS, anyEdit, type EditName, type Save } from '../support/random-edit
 import { makeStory } from '../support/stories';
 import { launchWith, relaunch, type TestApp } from '../support/test-app';
 
-const RUNS = 40;
+const RUNS = 100;
 const EDITS_A_RUN = 20;
 
 type Failure = Omit<Fault, 'after'> | null;
