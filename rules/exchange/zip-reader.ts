@@ -78,20 +78,28 @@ function entryAt(source: ByteSource, view: DataView, at: number, name: string): 
   const method = view.getUint16(at + 10, true);
   const isReadable = !(view.getUint16(at + 8, true) & ENCRYPTED) && [STORED, DEFLATED].includes(method);
   const crc = view.getUint32(at + 16, true);
-  const wide = widener(view, at + DIRECTORY_ENTRY.length + view.getUint16(at + 28, true));
+  const nameLength = view.getUint16(at + 28, true);
+  const isBare = method === STORED && view.getUint16(at + 30, true) === 0;
+  const wide = widener(view, at + DIRECTORY_ENTRY.length + nameLength);
   const size = wide(view.getUint32(at + 24, true));
   const packedSize = wide(view.getUint32(at + 20, true));
   const offset = wide(view.getUint32(at + 42, true));
   if (size > MAX_ENTRY_BYTES || packedSize > 2 * MAX_ENTRY_BYTES) throw new FileProblem('entryTooLarge');
   if (offset + LOCAL_HEADER.length + packedSize > source.size) throw new FileProblem('damaged');
 
+  const isWhole = (bytes: Bytes) => bytes.length === size && checksum(bytes) === crc;
+
   async function read() {
     if (!isReadable) throw new FileProblem('packing');
+    // Our own entries start straight after their names, which saves reading their headers.
+    const guess = isBare && (await source.read(offset + LOCAL_HEADER.length + nameLength, size));
+    if (guess && isWhole(guess)) return guess;
+
     const header = viewOf(await source.read(offset, LOCAL_HEADER.length));
     const start = offset + LOCAL_HEADER.length + header.getUint16(26, true) + header.getUint16(28, true);
     const packed = await source.read(start, packedSize);
     const bytes = method === STORED ? packed : inflate(packed, size);
-    if (bytes.length !== size || checksum(bytes) !== crc) throw new FileProblem('damaged');
+    if (!isWhole(bytes)) throw new FileProblem('damaged');
     return bytes;
   }
   return { name, size, crc, offset, read };
