@@ -1,7 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Dimensions, Keyboard, Platform } from 'react-native';
+import { Dimensions, Keyboard, Platform, ScrollView } from 'react-native';
 
 import { navigator } from '@/app/navigation';
 import { Root } from '@/app/root';
@@ -133,6 +133,17 @@ describe.each(['ios', 'android'] as const)('on %s', (system) => {
       dismissals.push(dismiss.mock.calls.length);
     }
     expect(dismissals).toEqual([1, 0]);
+  });
+
+  it('the locked Library’s note takes a drifting finger only if it has more to show', async () => {
+    await start('arrows');
+    const note = () => screen.UNSAFE_getByType(ScrollView);
+    fireEvent(note(), 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 700 } } });
+    const scrolls = [100, 700, 900].map((height) => {
+      fireEvent(note(), 'contentSizeChange', 390, height);
+      return note().props.scrollEnabled;
+    });
+    expect(scrolls).toEqual([false, false, true]);
   });
 
   it('a scroll that begins on a slider or a toggle changes nothing, and a drag or a tap does', async () => {

@@ -52,7 +52,7 @@ export function ScanSetupScreen() {
             onChange={(value) => void changeSettings({ scanInput: value })}
           />
           {scanInput === 'bluetooth' ? (
-            <SwitchMapping key={switchCount} />
+            <SwitchMapping />
           ) : (
             <Hint>{t(`scanSetup.touchHint.${COUNT_NAMES[switchCount]}`)}</Hint>
           )}

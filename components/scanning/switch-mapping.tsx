@@ -14,6 +14,7 @@ export function SwitchMapping() {
   const { keys, edits, overlays } = useApp();
   const { switchCount, switchKeys } = useSettings();
   const [waitingFor, setWaitingFor] = useState<'A' | 'B' | null>(null);
+  if (waitingFor === 'B' && switchCount === 1) setWaitingFor(null);
 
   const learn = useEffectEvent((which: 'A' | 'B', key: string) => {
     const mapped = mapSwitch(switchKeys, which, key);

@@ -1,12 +1,38 @@
-import type { ComponentPropsWithRef } from 'react';
+import { useState, type ComponentPropsWithRef } from 'react';
 import { Platform, ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useEditing } from '@/hooks/use-app';
+
 import { usePresses } from './presses/use-press-target';
 
-/** A scroll view that may hold sliders and handles. A phone's would take their finger as soon as it wandered. */
-export function Scroller(props: ComponentPropsWithRef<typeof ScrollView>) {
+/**
+ * A scroll view takes a finger as soon as it wanders, and calls off every other press. So this one keeps still while
+ * a phone's slider or handle has the finger, and in the locked app while it has nothing to scroll.
+ */
+export function Scroller({
+  onLayout,
+  onContentSizeChange,
+  ...props
+}: ComponentPropsWithRef<typeof ScrollView>) {
   const { feedback } = usePresses().tracker;
-  const staysStill = useStore(feedback, ({ isDragging }) => isDragging && Platform.OS !== 'web');
-  return <ScrollView keyboardShouldPersistTaps="handled" scrollEnabled={!staysStill} {...props} />;
+  const isHeld = useStore(feedback, ({ isDragging }) => isDragging && Platform.OS !== 'web');
+  const editing = useEditing();
+  const [height, setHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(Infinity);
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      scrollEnabled={!isHeld && (editing || contentHeight - height > 1)}
+      {...props}
+      onLayout={(event) => {
+        setHeight(event.nativeEvent.layout.height);
+        onLayout?.(event);
+      }}
+      onContentSizeChange={(width, wholeHeight) => {
+        setContentHeight(wholeHeight);
+        onContentSizeChange?.(width, wholeHeight);
+      }}
+    />
+  );
 }
