@@ -1,7 +1,7 @@
 import { hide } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { I18nextProvider, useTranslation } from 'react-i18next';
+import { I18nextProvider } from 'react-i18next';
 import { AppState, StyleSheet, useWindowDimensions } from 'react-native';
 import { SafeAreaProvider, initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,7 +12,7 @@ import { PressSurface } from '@/components/ui/presses/press-surface';
 import { COLORS } from '@/constants/theme';
 import { AppContext, useApp, useAppState } from '@/hooks/use-app';
 import { MetricsContext, metricsFor } from '@/hooks/use-metrics';
-import { i18n } from '@/locales';
+import { i18n, t } from '@/locales';
 import type { App } from '@/store/create-app';
 
 import { CrashBoundary } from './crash-boundary';
@@ -38,7 +38,6 @@ export function Root({ app }: { app: App }) {
 }
 
 function Ground() {
-  const { t } = useTranslation();
   const app = useApp();
   const status = useAppState((state) => state.status);
   const metrics = metricsFor(useWindowDimensions(), useSafeAreaInsets());

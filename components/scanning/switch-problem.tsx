@@ -1,11 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { Hint } from '@/components/ui/app-text';
 import { useApp } from '@/hooks/use-app';
+import { t } from '@/locales';
 
 /** Says why Bluetooth switches cannot be heard, where they cannot. */
 export function SwitchProblem() {
-  const { t } = useTranslation();
   const problem = useApp().services.switchInput.problem?.();
   if (!problem) return null;
   return (

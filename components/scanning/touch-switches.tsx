@@ -1,15 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { Touchable } from '@/components/ui/touchable';
 import { LAYER } from '@/constants/theme';
 import { useApp, useAppState } from '@/hooks/use-app';
 import { useMetrics } from '@/hooks/use-metrics';
+import { t } from '@/locales';
 import { isScanning } from '@/store/app-state';
 
 /** Makes the whole screen a switch, or two side by side, but for the corner where the lock is. */
 export function TouchSwitches() {
-  const { t } = useTranslation();
   const { keys } = useApp();
   const { insets, headerHeight } = useMetrics();
   const active = useAppState((state) => isScanning(state) && state.settings.scanInput === 'touch');
