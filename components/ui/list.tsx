@@ -5,6 +5,7 @@ import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 import { useScrollToStart } from '@/hooks/use-scroll-to-start';
 
 import { layoutStyles } from './layout';
+import { Scroller } from './scroller';
 
 interface Props<Item> extends FlatListProps<Item> {
   /** What the rows were found by. */
@@ -25,7 +26,7 @@ export function List<Item>({ query, ...props }: Props<Item>) {
       ref={list}
       onScroll={onScroll}
       windowSize={3}
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={(scrolling) => <Scroller {...scrolling} />}
       contentContainerStyle={[layoutStyles.column, styles.gapless]}
       {...props}
     />

@@ -18,7 +18,6 @@ export const launchOptions: LaunchOptions = {
     '--use-fake-device-for-media-stream',
     '--autoplay-policy=no-user-gesture-required',
     '--disable-quic',
-    '--disable-gpu',
     '--no-proxy-server',
     `--host-resolver-rules=MAP ${PLAIN_HTTP_HOST} 127.0.0.1`,
   ],

@@ -20,7 +20,7 @@ export const launchText = {
     unavailable:
       'Here the app needs its server each time. To use it offline, open it at an https address, outside a private window.',
     dataNotKept:
-      'This browser has not promised to keep your stories, and may clear them. Install the app from the browser’s menu or with Add to Home Screen, and keep a backup file.',
+      'This browser has not promised to keep your stories, and may clear them. Make a backup file, and then install the app from the browser’s menu. If the installed app starts empty, import that file.',
   },
   crash: {
     title: 'Something went wrong',
