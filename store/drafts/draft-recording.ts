@@ -107,6 +107,9 @@ export function createDraftRecording({ state, services, shelf, media, overlays, 
     stop,
     cancel,
 
+    /** For a take that began by itself, where it is no failure if nothing was said. */
+    stopUnasked: () => stop().finally(() => overlays.succeeded(TASK)),
+
     /** Keeps this take and goes straight on to another item. A take that held nothing begins again instead. */
     next: (itemId: string): Promise<boolean> =>
       inTurn(async () => {

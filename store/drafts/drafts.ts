@@ -113,7 +113,7 @@ export function createDrafts(needs: Needs) {
   async function askAboutLastTake() {
     const draft = shelf.open();
     const found = draft?.take && findCell(draft.now.story, draft.take.itemId);
-    if (!found || !(await recording.stop()) || shelf.openId() !== draft.id) return;
+    if (!found || !(await recording.stopUnasked()) || shelf.openId() !== draft.id) return;
     const { id, audio: earlier } = found.cell;
     const cutShort = findCell((shelf.open() ?? draft).now.story, id)?.cell.audio ?? null;
     // A question that is closed unanswered must not cost a whole recording.

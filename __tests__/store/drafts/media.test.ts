@@ -173,6 +173,19 @@ describe('a recording that is under way', () => {
     expect(savedTakes(forms)).toBe(takes);
   });
 
+  it('reports no failure when Record all is closed before the next take holds anything', async () => {
+    const forms = await inForm();
+    forms.app.overlays.openSheet({ kind: 'record-all' });
+    await forms.drafts.recording.start(forms.rowId(1));
+    await forms.drafts.recording.next(forms.rowId(2));
+    jest.spyOn(forms.services.recorder, 'stop').mockResolvedValueOnce(null);
+    forms.app.overlays.closeSheet();
+    await settled();
+    expect(forms.notice()).toBeUndefined();
+    await forms.drafts.save();
+    expect(savedTakes(forms)).toBe('1-------');
+  });
+
   it('stays on its cell when Next finds that nothing was recorded', async () => {
     const forms = await inForm();
     await forms.drafts.recording.start(forms.rowId(1));
