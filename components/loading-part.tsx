@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/button';
-import { EmptyState, Loading } from '@/components/ui/layout';
+import { EmptyState } from '@/components/ui/layout';
+import { Loading } from '@/components/ui/loading';
 import { COLORS, SPACE } from '@/constants/theme';
 import type { Lazy } from '@/hooks/use-lazy';
 import { t } from '@/locales';

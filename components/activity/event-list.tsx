@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Hint } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
-import { EmptyState, Loading, Row } from '@/components/ui/layout';
+import { EmptyState, Row } from '@/components/ui/layout';
+import { Loading } from '@/components/ui/loading';
 import { List, listStyles } from '@/components/ui/list';
 import { useApp } from '@/hooks/use-app';
 import { useAsync } from '@/hooks/use-async';

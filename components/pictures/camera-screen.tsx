@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { EmptyState, Loading } from '@/components/ui/layout';
+import { EmptyState } from '@/components/ui/layout';
+import { Loading } from '@/components/ui/loading';
 import { RoundButton } from '@/components/ui/round-button';
 import { SystemSettingsButton } from '@/components/ui/system-settings-button';
 import { COLORS, RADIUS, SPACE } from '@/constants/theme';

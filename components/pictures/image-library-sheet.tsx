@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Field } from '@/components/ui/field';
-import { EmptyState, Loading } from '@/components/ui/layout';
+import { EmptyState } from '@/components/ui/layout';
+import { Loading } from '@/components/ui/loading';
 import { BottomSheet, useSheetWidth } from '@/components/ui/overlay-frame';
 import { TileGrid } from '@/components/ui/tile-grid';
 import { Touchable } from '@/components/ui/touchable';

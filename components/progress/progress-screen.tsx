@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Hint } from '@/components/ui/app-text';
-import { EmptyState, Form, Loading, Section } from '@/components/ui/layout';
+import { EmptyState, Form, Section } from '@/components/ui/layout';
+import { Loading } from '@/components/ui/loading';
 import { Screen } from '@/components/ui/screen';
 import { TaskButton } from '@/components/ui/task-button';
 import { Toggle } from '@/components/ui/toggle';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Hint } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
-import { Loading } from '@/components/ui/layout';
+import { Loading } from '@/components/ui/loading';
 import { Dialog } from '@/components/ui/overlay-frame';
 import { MAX_SHARED_CELLS } from '@/constants/limits';
 import { useApp, useAppState } from '@/hooks/use-app';

@@ -1,8 +1,7 @@
 import { useDeferredValue, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { COLORS, FORM_WIDTH, RADIUS, SPACE } from '@/constants/theme';
-import { t } from '@/locales';
 
 import { AppText, Hint } from './app-text';
 import { Icon, type IconName } from './icon';
@@ -55,17 +54,6 @@ export function EmptyState({ icon, title, detail, children, testID }: EmptyState
       {detail && <Hint centered>{detail}</Hint>}
       {children}
     </View>
-  );
-}
-
-export function Loading() {
-  return (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      size="large"
-      color={COLORS.accent}
-      style={styles.empty}
-    />
   );
 }
 
