@@ -63,7 +63,8 @@ export function createPlayer({ state, services, navigator, voice, messages }: Ne
     messages.log({ type: 'open', story }, method);
     if (title) {
       void title.then((outcome) => {
-        if (state.getState().player?.visit === visit) void dispatch({ type: 'sound-ended', cellId: null, outcome });
+        if (state.getState().player?.visit === visit)
+          void dispatch({ type: 'sound-ended', cellId: null, outcome });
       });
     }
     return true;

@@ -93,7 +93,8 @@ export function turn(
 /** Whether Pages needs its corner Next button, because a tap on this cell would not turn the page. */
 export function needsNextButton(state: PlayerState, view: PlayerView, masked: MaskedStories): boolean {
   const { story, cell } = view;
-  if (story.style !== 'pages' || !cell || masked.editing || neighbourStop(view, 1) === undefined) return false;
+  if (story.style !== 'pages' || !cell || masked.editing || neighbourStop(view, 1) === undefined)
+    return false;
   return (
     !appearanceOf(cell, masked.maskSettings).responds ||
     jumpFrom(view, masked) !== null ||

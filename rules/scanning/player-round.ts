@@ -7,7 +7,9 @@ import type { ScanRound } from './scanning';
 
 /** The position of the first responding cell at or after `position`. */
 export function respondingFrom({ cells }: PlayerView, maskSettings: MaskSettings, position: number) {
-  const index = cells.findIndex((cell, at) => at + 1 >= position && appearanceOf(cell, maskSettings).responds);
+  const index = cells.findIndex(
+    (cell, at) => at + 1 >= position && appearanceOf(cell, maskSettings).responds,
+  );
   return index < 0 ? undefined : index + 1;
 }
 
@@ -31,12 +33,19 @@ function talkBar(phrases: string[], leadsTo: string): ScanTarget {
   return {
     id: scanId.talkBar,
     kind: 'talk-bar',
-    targets: [{ id: scanId.again, kind: 'again' }, ...spoken, { id: scanId.leaveBar, kind: 'leave-bar', leadsTo }],
+    targets: [
+      { id: scanId.again, kind: 'again' },
+      ...spoken,
+      { id: scanId.leaveBar, kind: 'leave-bar', leadsTo },
+    ],
   };
 }
 
 /** The eight cells in view and the ways on. The talk bar comes just after the next cell to tell. */
-export function playerRound(view: PlayerView, { maskSettings, canRetrace, phrases, toldUpTo }: Options): ScanRound {
+export function playerRound(
+  view: PlayerView,
+  { maskSettings, canRetrace, phrases, toldUpTo }: Options,
+): ScanRound {
   const { first, last } = roundOf(view.place.position);
   const next = respondingFrom(view, maskSettings, toldUpTo);
   const more = moreTarget(view, maskSettings);
