@@ -82,6 +82,8 @@ module.exports = defineConfig([
       ],
     },
   },
+  // Nothing imports a test, so it is in no cycle, and looking for one is slow.
+  { files: ['**/*.{test,spec}.*'], rules: { 'import/no-cycle': 'off' } },
   // These have their own packages, installed only to rebuild the bundled data.
   { files: ['scripts/data/**'], rules: { 'import/no-unresolved': 'off' } },
 ]);

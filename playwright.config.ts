@@ -6,7 +6,11 @@ import { findLightChromium } from './scripts/find-chromium.cjs';
 const port = Number(process.env.E2E_PORT ?? 4173);
 const build = process.env.E2E_BUILD ?? 'dist';
 // Where there is no GPU, Chromium would emulate one, slowly.
-const withoutGpu = { ...launchOptions, args: [...(launchOptions.args ?? []), '--disable-gpu'] };
+const args = [...(launchOptions.args ?? []), '--disable-gpu'];
+const lightBrowser = {
+  executablePath: findLightChromium(),
+  args: [...args, '--use-fake-ui-for-media-stream'],
+};
 
 export default defineConfig({
   testDir: 'e2e',
@@ -25,13 +29,13 @@ export default defineConfig({
     // Only the tests of offline use pay for copying the app into the browser.
     serviceWorkers: 'block',
   },
-  // A test that uses the camera or the microphone is tagged, since it needs the whole browser.
+  // The light browser always allows the camera and the microphone, so a test of their refusal needs the whole one.
   projects: [
-    { name: 'devices', grep: /@devices/, use: { channel: 'chromium', launchOptions: withoutGpu } },
+    { name: 'light', grepInvert: /@refusal/, use: { launchOptions: lightBrowser } },
     {
-      name: 'light',
-      grepInvert: /@devices/,
-      use: { launchOptions: { ...withoutGpu, executablePath: findLightChromium() } },
+      name: 'whole',
+      grep: /@refusal/,
+      use: { channel: 'chromium', launchOptions: { ...launchOptions, args } },
     },
   ],
   webServer: { command: `npx sirv ${build} --host 127.0.0.1 --port ${port} --quiet`, port },

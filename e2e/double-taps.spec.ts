@@ -140,17 +140,11 @@ const EDITOR_PARTS = [
 ];
 
 for (const { part, skips, holds, finds } of EDITOR_PARTS)
-  test(
-    `a double tap on any control of ${part} does what one tap does`,
-    { tag: '@devices' },
-    async ({ app }) => {
-      const binned = [1, 2].map((slotIndex) =>
-        makeStory('arrows', { slotIndex, deletedAt: editContext.now }),
-      );
-      await app.launch([storyIn('arrows'), ...binned], { tracking: true });
-      // The editor's screens are the same in every style.
-      const allSkips = new RegExp(`${MAY_REPEAT.source}|${skips.source}|(set|try)-(pages|swipe)`, 'i');
-      const tapped = await doubleTapEverything(app, { skips: allSkips, holds }, () => app.unlock());
-      expect(tapped).toEqual(expect.arrayContaining(finds));
-    },
-  );
+  test(`a double tap on any control of ${part} does what one tap does`, async ({ app }) => {
+    const binned = [1, 2].map((slotIndex) => makeStory('arrows', { slotIndex, deletedAt: editContext.now }));
+    await app.launch([storyIn('arrows'), ...binned], { tracking: true });
+    // The editor's screens are the same in every style.
+    const allSkips = new RegExp(`${MAY_REPEAT.source}|${skips.source}|(set|try)-(pages|swipe)`, 'i');
+    const tapped = await doubleTapEverything(app, { skips: allSkips, holds }, () => app.unlock());
+    expect(tapped).toEqual(expect.arrayContaining(finds));
+  });

@@ -68,46 +68,41 @@ test('another app’s boards are imported, told, and restored on a new device', 
   await context.close();
 });
 
-test(
-  'a browser’s recording leaves as a WAV, and is known again when it comes back',
-  { tag: '@devices' },
-  async ({ app }) => {
-    await app.launch([
-      makeStory('arrows', { cells: { 2: { visibility: 'hidden', imageId: 'library:1f31e' } } }),
-    ]);
-    await openCellEditor(app);
-    await app.tap('record');
-    await expect(app.page.getByRole('timer')).toHaveText(/0:(?!00)\d\d of/);
-    await app.tap('record-stop');
-    await app.get('record-play').waitFor();
-    await saveForm(app);
-    await app.tap('share');
-    await expect(app.get('share-caution')).toContainText('1 hidden cell');
-    const { name, path } = await app.download('share-file');
-    expect(name).toBe('The park.obz');
+test('a browser’s recording leaves as a WAV, and is known again when it comes back', async ({ app }) => {
+  await app.launch([
+    makeStory('arrows', { cells: { 2: { visibility: 'hidden', imageId: 'library:1f31e' } } }),
+  ]);
+  await openCellEditor(app);
+  await app.tap('record');
+  await expect(app.page.getByRole('timer')).toHaveText(/0:(?!00)\d\d of/);
+  await app.tap('record-stop');
+  await app.get('record-play').waitFor();
+  await saveForm(app);
+  await app.tap('share');
+  await expect(app.get('share-caution')).toContainText('1 hidden cell');
+  const { name, path } = await app.download('share-file');
+  expect(name).toBe('The park.obz');
 
-    const entries = unzipSync(readFileSync(path));
-    expect(Buffer.from(entries['images/library-1f31e.webp'] ?? [])).toEqual(
-      readFileSync('assets/pictures/1f31e.webp'),
-    );
-    const [, wav = new Uint8Array()] =
-      Object.entries(entries).find(([entry]) => entry.endsWith('.wav')) ?? [];
-    const [recorded = Buffer.of()] = await savedFiles(app.page);
-    const measure = (bytes: Uint8Array) =>
-      app.page.evaluate(async (content) => {
-        const sound = await new OfflineAudioContext(1, 1, 48_000).decodeAudioData(
-          new Uint8Array(content).buffer,
-        );
-        return { seconds: sound.duration, peak: sound.getChannelData(0).reduce((a, b) => Math.max(a, b)) };
-      }, new Uint8Array(bytes));
-    const { seconds, peak } = await measure(recorded);
-    expect(await measure(wav)).toEqual({
-      seconds: expect.closeTo(seconds, 1),
-      peak: expect.closeTo(peak, 0.5),
-    });
+  const entries = unzipSync(readFileSync(path));
+  expect(Buffer.from(entries['images/library-1f31e.webp'] ?? [])).toEqual(
+    readFileSync('assets/pictures/1f31e.webp'),
+  );
+  const [, wav = new Uint8Array()] = Object.entries(entries).find(([entry]) => entry.endsWith('.wav')) ?? [];
+  const [recorded = Buffer.of()] = await savedFiles(app.page);
+  const measure = (bytes: Uint8Array) =>
+    app.page.evaluate(async (content) => {
+      const sound = await new OfflineAudioContext(1, 1, 48_000).decodeAudioData(
+        new Uint8Array(content).buffer,
+      );
+      return { seconds: sound.duration, peak: sound.getChannelData(0).reduce((a, b) => Math.max(a, b)) };
+    }, new Uint8Array(bytes));
+  const { seconds, peak } = await measure(recorded);
+  expect(await measure(wav)).toEqual({
+    seconds: expect.closeTo(seconds, 1),
+    peak: expect.closeTo(peak, 0.5),
+  });
 
-    await app.tap('home', 'back');
-    await chooseFile(app, path);
-    await expect(app.get('import-found')).toContainText('An identical story is already here.');
-  },
-);
+  await app.tap('home', 'back');
+  await chooseFile(app, path);
+  await expect(app.get('import-found')).toContainText('An identical story is already here.');
+});

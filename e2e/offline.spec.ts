@@ -51,58 +51,59 @@ async function tellFirstAndLastCell(app: Driver, style: Style) {
 test.describe('with a service worker', () => {
   test.use({ serviceWorkers: 'allow' });
 
-  test(
-    'loaded once from a sub-folder, the app tells and makes stories with no server',
-    { tag: '@devices' },
-    async ({ app, page, context, site }) => {
-      await context.grantPermissions(['microphone']);
-      await app.launch(oneOfEachStyle());
-      expect(decodeURI(page.url())).toContain(FOLDER);
-      await openSettings(app);
-      await expectStatus(app, 'Ready to use offline');
-      const session = await context.newCDPSession(page);
-      const { installabilityErrors } = await session.send('Page.getInstallabilityErrors');
-      // A test's browser profile is a private one.
-      expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
+  test('loaded once from a sub-folder, the app tells and makes stories with no server', async ({
+    app,
+    page,
+    context,
+    site,
+  }) => {
+    await context.grantPermissions(['microphone']);
+    await app.launch(oneOfEachStyle());
+    expect(decodeURI(page.url())).toContain(FOLDER);
+    await openSettings(app);
+    await expectStatus(app, 'Ready to use offline');
+    const session = await context.newCDPSession(page);
+    const { installabilityErrors } = await session.send('Page.getInstallabilityErrors');
+    // A test's browser profile is a private one.
+    expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
 
-      site.stop();
-      await app.relaunch();
-      for (const style of STYLES) await tellFirstAndLastCell(app, style);
+    site.stop();
+    await app.relaunch();
+    for (const style of STYLES) await tellFirstAndLastCell(app, style);
 
-      await openSettings(app);
-      await expectStatus(app, 'Ready to use offline');
-      await app.tap('back');
-      await app.addStory('arrows', 'Offline', ['A pizza', 'My photo']);
-      await editCell(app, 1);
-      await app.tap('source-library');
-      await app.tap(app.get('picture').first());
-      await saveForm(app);
-      expect((await pictureIn(app.get('cell-1'))).width).toBeGreaterThan(0);
+    await openSettings(app);
+    await expectStatus(app, 'Ready to use offline');
+    await app.tap('back');
+    await app.addStory('arrows', 'Offline', ['A pizza', 'My photo']);
+    await editCell(app, 1);
+    await app.tap('source-library');
+    await app.tap(app.get('picture').first());
+    await saveForm(app);
+    expect((await pictureIn(app.get('cell-1'))).width).toBeGreaterThan(0);
 
-      await editCell(app, 2);
-      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap('source-device')]);
-      await chooser.setFiles(await makePhoto(page, 'jpeg'));
-      await app.get('cell-preview').locator('img').waitFor();
-      await app.tap('record');
-      await expect(page.getByRole('timer')).toHaveText(/0:(?!00)/);
-      await app.tap('record-stop');
-      await app.get('record-play').waitFor();
-      await saveForm(app);
-      expect(await pictureIn(app.get('cell-2'))).toMatchObject({ width: 400, bottomLeft: 'red' });
+    await editCell(app, 2);
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap('source-device')]);
+    await chooser.setFiles(await makePhoto(page, 'jpeg'));
+    await app.get('cell-preview').locator('img').waitFor();
+    await app.tap('record');
+    await expect(page.getByRole('timer')).toHaveText(/0:(?!00)/);
+    await app.tap('record-stop');
+    await app.get('record-play').waitFor();
+    await saveForm(app);
+    expect(await pictureIn(app.get('cell-2'))).toMatchObject({ width: 400, bottomLeft: 'red' });
 
-      const played = await page.evaluateHandle(() => {
-        const recordings: string[] = [];
-        const { play } = HTMLMediaElement.prototype;
-        HTMLMediaElement.prototype.play = function () {
-          return play.call(this).then(() => void recordings.push(this.src));
-        };
-        return recordings;
-      });
-      await app.tap('cell-2');
-      await expect.poll(() => played.jsonValue()).toEqual([expect.stringMatching(/^blob:/)]);
-      expect(await app.spoken()).not.toContain('My photo');
-    },
-  );
+    const played = await page.evaluateHandle(() => {
+      const recordings: string[] = [];
+      const { play } = HTMLMediaElement.prototype;
+      HTMLMediaElement.prototype.play = function () {
+        return play.call(this).then(() => void recordings.push(this.src));
+      };
+      return recordings;
+    });
+    await app.tap('cell-2');
+    await expect.poll(() => played.jsonValue()).toEqual([expect.stringMatching(/^blob:/)]);
+    expect(await app.spoken()).not.toContain('My photo');
+  });
 
   test('a version deployed under an open app waits for the next launch', async ({
     app,

@@ -33,7 +33,7 @@ test.beforeEach(async ({ app, page }) => {
   await app.launch([makeStory('arrows')]);
 });
 
-test.describe('with a microphone', { tag: '@devices' }, () => {
+test.describe('with a microphone', () => {
   test.use({ permissions: ['microphone'] });
   test.beforeEach(({ app }) => openCellEditor(app, 2));
 
@@ -129,40 +129,39 @@ test.describe('with a microphone', { tag: '@devices' }, () => {
   });
 });
 
-test(
-  'in Record all a take is heard, redone or skipped, and the title has a sound too',
-  { tag: '@devices' },
-  async ({ app, context }) => {
-    await context.grantPermissions(['microphone']);
-    await openStoryForm(app);
-    await app.tap('record-all');
-    await speakATake(app);
-    await expect(app.get('level-meter')).toBeVisible();
-    expect(await hear(app, 'record-play')).toBe((await takes(app))[0]);
-    await app.tap('record-again');
-    await speakATake(app);
-    await app.tap('record-next');
-    await expect(app.get('record-cell')).toContainText('It was sunny');
-    await app.tap('record-skip');
-    await expect(app.get('record-cell')).toContainText('I saw a dog');
-    await speakATake(app);
-    await app.tap('done', 'discard', 'title-sound');
-    await record(app);
-    await saveForm(app);
-    const [, redone, , , title] = await takes(app);
+test('in Record all a take is heard, redone or skipped, and the title has a sound too', async ({
+  app,
+  context,
+}) => {
+  await context.grantPermissions(['microphone']);
+  await openStoryForm(app);
+  await app.tap('record-all');
+  await speakATake(app);
+  await expect(app.get('level-meter')).toBeVisible();
+  expect(await hear(app, 'record-play')).toBe((await takes(app))[0]);
+  await app.tap('record-again');
+  await speakATake(app);
+  await app.tap('record-next');
+  await expect(app.get('record-cell')).toContainText('It was sunny');
+  await app.tap('record-skip');
+  await expect(app.get('record-cell')).toContainText('I saw a dog');
+  await speakATake(app);
+  await app.tap('done', 'discard', 'title-sound');
+  await record(app);
+  await saveForm(app);
+  const [, redone, , , title] = await takes(app);
 
-    await app.relaunch();
-    await app.tap('set-arrows');
-    expect(await hear(app, 'slot-1')).toBe(title);
-    expect(await hear(app, 'cell-1')).toBe(redone);
-    await app.tap('next', 'cell-2', 'next', 'cell-3');
-    await app.expectSpoken(['It was sunny', 'I saw a dog']);
-  },
-);
+  await app.relaunch();
+  await app.tap('set-arrows');
+  expect(await hear(app, 'slot-1')).toBe(title);
+  expect(await hear(app, 'cell-1')).toBe(redone);
+  await app.tap('next', 'cell-2', 'next', 'cell-3');
+  await app.expectSpoken(['It was sunny', 'I saw a dog']);
+});
 
 test(
   'a denied microphone disables Record and says why, until it is allowed',
-  { tag: '@devices' },
+  { tag: '@refusal' },
   async ({ app, context }) => {
     await context.grantPermissions([]);
     await openCellEditor(app);
@@ -178,7 +177,7 @@ test(
 
 test(
   'Record all says that the microphone is off, and can ask again',
-  { tag: '@devices' },
+  { tag: '@refusal' },
   async ({ app, context }) => {
     await context.grantPermissions([]);
     await openStoryForm(app);

@@ -36,66 +36,66 @@ const STORY = [
   'What did you do?',
 ];
 
-test(
-  'a story is pasted, reordered, pictured, recorded and moved in a few taps, and then told',
-  { tag: '@devices' },
-  async ({ app, page, context }) => {
-    await watchDevices(app);
-    await app.launch([]);
-    await app.unlock();
-    await app.tap('set-arrows', 'slot-1');
-    await app.get('story-title').fill('The dentist');
-    const photos = await Promise.all(countTo(6).map((index) => makePhoto(page, 'jpeg', 400 + index)));
+test('a story is pasted, reordered, pictured, recorded and moved in a few taps, and then told', async ({
+  app,
+  page,
+  context,
+}) => {
+  await watchDevices(app);
+  await app.launch([]);
+  await app.unlock();
+  await app.tap('set-arrows', 'slot-1');
+  await app.get('story-title').fill('The dentist');
+  const photos = await Promise.all(countTo(6).map((index) => makePhoto(page, 'jpeg', 400 + index)));
 
-    await test.step('a pasted message takes no tap', () => paste(app, 'story-label-1', MESSAGE));
-    await test.step('cell 6 goes to place 2 in one drag', async () => {
-      const to = await app.centre('story-drag-2');
-      // The finger rests before it lifts, or Chromium takes the next tap as stopping a fling.
-      await app.touch(await app.centre('story-drag-6'), {
-        to,
-        during: () =>
-          expect(page.getByTestId('lifted-row'))
-            .toBeInViewport()
-            .then(() => page.waitForTimeout(100)),
-      });
+  await test.step('a pasted message takes no tap', () => paste(app, 'story-label-1', MESSAGE));
+  await test.step('cell 6 goes to place 2 in one drag', async () => {
+    const to = await app.centre('story-drag-2');
+    // The finger rests before it lifts, or Chromium takes the next tap as stopping a fling.
+    await app.touch(await app.centre('story-drag-6'), {
+      to,
+      during: () =>
+        expect(page.getByTestId('lifted-row'))
+          .toBeInViewport()
+          .then(() => page.waitForTimeout(100)),
     });
-    await test.step('a sentence goes in at place 4 in two taps', async () => {
-      await app.tap('story-label-4', 'row-insert');
-      await page.keyboard.type('I was brave.');
-      await expectRows(app, STORY);
-    });
-    await test.step('six photos take one tap', () => chooseFiles(app, 'add-photos', ...photos));
-    await test.step('eight recordings take ten taps, with Save', async () => {
-      await context.grantPermissions(['microphone']);
-      await app.tap('record-all');
-      for (const label of STORY) {
-        await expect(app.get('record-cell')).toContainText(label);
-        await speakATake(app);
-        await app.tap('record-next');
-      }
-      await saveForm(app);
-    });
-    const recorded = await takes(app);
-    await app.tap('home');
-    await test.step('Arrows to Pages takes four', async () => {
-      await app.holdUntil('slot-1', 'slot-move');
-      await app.tap('slot-move', 'move-pages', 'move-slot-3');
-      await expect(app.get('notice')).toContainText('Pages');
-    });
-
-    await app.lock();
-    await app.relaunch();
-    await app.openStory('pages', 3);
-    expect(new Set(recorded).size).toBe(STORY.length);
-    for (const [index, label] of STORY.entries()) {
-      const cell = `cell-${index + 1}`;
-      await expect(app.get(cell)).toContainText(label);
-      if (index < photos.length) expect((await pictureIn(app.get(cell))).width).toBe(400 + index);
-      expect(await hear(app, cell)).toBe(recorded[index]);
+  });
+  await test.step('a sentence goes in at place 4 in two taps', async () => {
+    await app.tap('story-label-4', 'row-insert');
+    await page.keyboard.type('I was brave.');
+    await expectRows(app, STORY);
+  });
+  await test.step('six photos take one tap', () => chooseFiles(app, 'add-photos', ...photos));
+  await test.step('eight recordings take ten taps, with Save', async () => {
+    await context.grantPermissions(['microphone']);
+    await app.tap('record-all');
+    for (const label of STORY) {
+      await expect(app.get('record-cell')).toContainText(label);
+      await speakATake(app);
+      await app.tap('record-next');
     }
-    await app.expectSpoken(['The dentist']);
-  },
-);
+    await saveForm(app);
+  });
+  const recorded = await takes(app);
+  await app.tap('home');
+  await test.step('Arrows to Pages takes four', async () => {
+    await app.holdUntil('slot-1', 'slot-move');
+    await app.tap('slot-move', 'move-pages', 'move-slot-3');
+    await expect(app.get('notice')).toContainText('Pages');
+  });
+
+  await app.lock();
+  await app.relaunch();
+  await app.openStory('pages', 3);
+  expect(new Set(recorded).size).toBe(STORY.length);
+  for (const [index, label] of STORY.entries()) {
+    const cell = `cell-${index + 1}`;
+    await expect(app.get(cell)).toContainText(label);
+    if (index < photos.length) expect((await pictureIn(app.get(cell))).width).toBe(400 + index);
+    expect(await hear(app, cell)).toBe(recorded[index]);
+  }
+  await app.expectSpoken(['The dentist']);
+});
 
 test('a paste overwrites nothing and is one step, and buttons move and remove rows', async ({
   app,

@@ -83,7 +83,7 @@ test('speech waits for the list of voices, and is never given to a network voice
   expect(await app.spoken()).toEqual([]);
 });
 
-test.describe('with a microphone', { tag: '@devices' }, () => {
+test.describe('with a microphone', () => {
   test.use({ permissions: ['microphone'] });
 
   test('a recording is kept when the microphone goes away', async ({ app, page }) => {

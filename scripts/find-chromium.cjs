@@ -13,5 +13,5 @@ const findBrowser = (names) =>
 /** The browser named by CHROMIUM_PATH, or one on the PATH. Undefined leaves Playwright to its own. */
 exports.findChromium = () => findBrowser(NAMES);
 
-/** The same, but Chromium's headless shell comes first: it needs a third less CPU, and has no camera or microphone. */
+/** The same, but Chromium's headless shell comes first, since it needs a third less CPU. */
 exports.findLightChromium = () => findBrowser(['chromium-headless-shell']) ?? findBrowser(NAMES);
