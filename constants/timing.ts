@@ -14,5 +14,6 @@ export const TIMING = {
   pageTurn: 200,
   infoNotice: 3500,
   problemNotice: 8000,
-  afterLaunch: 300,
+  /** Tidying waits until someone in a hurry has opened their story. */
+  afterLaunch: 1000,
 } as const;

@@ -12,14 +12,21 @@ export interface Lazy<T> {
 
 export function lazyModule<T>(importModule: () => Promise<T>): Lazy<T> {
   const state: Lazy<T>['state'] = createStore(() => ({ hasFailed: false }));
-  async function load() {
-    try {
-      if (!state.getState().module) state.setState({ module: await importModule(), hasFailed: false });
-    } catch {
-      state.setState({ hasFailed: true });
-    }
-    return state.getState().module;
-  }
+  let loading: Promise<T | undefined> | undefined;
+  const load = () =>
+    (loading ??= Promise.resolve()
+      .then(importModule)
+      .then(
+        (module) => {
+          state.setState({ module, hasFailed: false });
+          return module;
+        },
+        () => {
+          loading = undefined;
+          state.setState({ hasFailed: true });
+          return undefined;
+        },
+      ));
   return { state, load };
 }
 

@@ -1,5 +1,5 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
+import type Ionicons from '@expo/vector-icons/Ionicons';
+import { Text, type StyleProp, type TextStyle } from 'react-native';
 
 import { COLORS } from '@/constants/theme';
 import { lazyModule, useLazy } from '@/hooks/use-lazy';
@@ -15,18 +15,23 @@ interface Props {
   style?: StyleProp<TextStyle>;
 }
 
-const font = lazyModule(() => Ionicons.loadFont().then(() => Ionicons.glyphMap));
+// No icon can be drawn before its font is here, so the icon library need not hold up the first screen either.
+const iconFont = lazyModule(async () => {
+  const { default: icons } = await import('@expo/vector-icons/Ionicons');
+  await icons.loadFont();
+  return { face: inFamily(icons.getFontFamily()), glyphs: icons.glyphMap };
+});
 
 /** One text with shared styles. The library's own component wraps it twice, and styles each icon in place. */
 export function Icon({ name, size = 24, color = 'text', style }: Props) {
-  const glyphs = useLazy(font);
+  const font = useLazy(iconFont);
   return (
     <Text
       aria-hidden
       allowFontScaling={false}
-      style={[styles.icon, sized(Math.round(size)), coloured(color), style]}
+      style={[font?.face, sized(Math.round(size)), coloured(color), style]}
     >
-      {glyphs && String.fromCodePoint(Number(glyphs[name]))}
+      {font && String.fromCodePoint(Number(font.glyphs[name]))}
     </Text>
   );
 }
@@ -34,11 +39,9 @@ export function Icon({ name, size = 24, color = 'text', style }: Props) {
 // Every glyph is square, so an icon keeps its room while the font loads.
 const sized = stylesBy((size: number) => ({ fontSize: size, minWidth: size }));
 const coloured = stylesBy((name: keyof typeof COLORS) => ({ color: COLORS[name] }));
-const styles = StyleSheet.create({
-  icon: {
-    fontFamily: Ionicons.getFontFamily(),
-    fontWeight: 'normal',
-    fontStyle: 'normal',
-    userSelect: 'none',
-  },
-});
+const inFamily = stylesBy((fontFamily: string): TextStyle => ({
+  fontFamily,
+  fontWeight: 'normal',
+  fontStyle: 'normal',
+  userSelect: 'none',
+}));

@@ -3,7 +3,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { Script } from 'node:vm';
 
-const PARTS = 4;
+/** Chromium compiles three at a time on four cores. A fourth would wait its turn. */
+const PARTS = 3;
 const ENTRY_TAG = /<script src="([^"]*\/index-\w+\.js)" defer><\/script>/;
 const MODULE_START = /^(?=__d\()/m;
 
