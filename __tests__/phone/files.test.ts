@@ -17,6 +17,8 @@ import {
 import { Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
 
+import { TIMING } from '@/constants/timing';
+
 import { disk, filesIn } from './native/disk';
 import { cameraPermission, pictures } from './native/pictures';
 import { shareSheet } from './native/sharing';
@@ -148,6 +150,7 @@ describe('the share sheet', () => {
         [expect.stringMatching(name), expect.stringMatching(content)],
       ]);
       await launch();
+      await wait(TIMING.afterLaunch);
       expect(cachedFiles()).toEqual([]);
     },
   );
